@@ -1,0 +1,43 @@
+const SCREEN_TESTS = ['<rootDir>/test/screens/**/*.test.js', '<rootDir>/src/device/**/*.test.js'];
+const ES_MODULES = 'postgrator|react-localization';
+
+const shared = { modulePathIgnorePatterns: ['<rootDir>/bench/node_modules', '<rootDir>/build'] };
+
+const node = {
+  ...shared,
+  displayName: 'node',
+  testMatch: ['**/*.test.js'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/screens/', '<rootDir>/src/device/'],
+  setupFilesAfterEnv: ['./test/support/jestSetup.js'],
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: [
+          'babel-plugin-transform-import-meta',
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}))`],
+};
+
+const phone = platform => ({
+  ...shared,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: SCREEN_TESTS,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/support/jestSetup.js', './test/support/jestNativeSetup.js'],
+  moduleNameMapper: { '^(victory-[a-z-]+)/es$': '$1' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(@?react-native|@react-navigation|react-redux|@reduxjs|immer|uuid|${ES_MODULES}))`,
+  ],
+});
+
+module.exports = { testTimeout: 120000, projects: [node, phone('android'), phone('ios')] };
