@@ -1,0 +1,32 @@
+import moment from 'moment-timezone';
+
+export const MINUTE_MS = 60 * 1000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+export const toIso = time => new Date(time).toISOString();
+
+/** The calendar day on which an instant falls in a time zone. */
+export const dayIn = (time, timeZone) => {
+  const ms = new Date(time).getTime();
+  return toIso(ms - moment.tz.zone(timeZone).utcOffset(ms) * MINUTE_MS).slice(0, 10);
+};
+
+/** The last instant of a calendar day in a time zone. */
+export const endOfDay = (day, timeZone) => moment.tz(day, timeZone).endOf('day').toISOString();
+
+export const addDays = (day, count) => moment.utc(day).add(count, 'days').format(DAY_FORMAT);
+
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** Every day from `start` to `end`, both included. */
+export const eachDay = (start, end) =>
+  Array.from({ length: daysBetween(start, end) + 1 }, (_, offset) => addDays(start, offset));
+
+/** 1 for Monday to 7 for Sunday. */
+export const weekdayOf = day => moment.utc(day).isoWeekday();
+
+export const timeZoneNames = () => moment.tz.names();
+
+export const isTimeZone = name => timeZoneNames().includes(name);

@@ -1,0 +1,18 @@
+export const LIMITS = {
+  nameLength: 200,
+  commentLength: 1000,
+  textLength: 4000,
+  passwordLength: 200,
+  productsPerVisit: 20,
+  minutesPerProduct: 600,
+  samplesPerProduct: 10000,
+  linesPerOrder: 100,
+  quantity: 100000000,
+  photosPerPost: 3,
+  visitsPerCycle: 31,
+  cycleDays: 366,
+  carriedTerritories: 15,
+  changesPerPush: 1000,
+  recordsPerPull: 2000,
+  bodyBytes: 5 * 1024 * 1024,
+};

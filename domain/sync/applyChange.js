@@ -1,0 +1,95 @@
+import lowerCase from 'lodash/lowerCase.js';
+import pick from 'lodash/pick.js';
+
+import { toIso } from '../dates.js';
+import { isDerivedId } from '../ids.js';
+import { ensure, ensureValid } from '../problems.js';
+import { DEFINITIONS, canSee, idForNew } from '../records/definitions.js';
+import { ensureNoErrors, ensureSchema } from '../validation.js';
+import { mergeFields, writeTimeOf } from './mergeFields.js';
+import { ensureReferences, referredRecord, typesReferringTo } from './references.js';
+import { draftOver } from './world.js';
+
+/** The id and stored record that a change lands on. */
+const locate = ({ world, viewer }, { type, recordId, fields }) => {
+  const { naturalKey, claim } = DEFINITIONS[type];
+  let stored = world.get(type, recordId);
+
+  const claimedId = stored && fields && claim?.({ world, viewer, stored, fields });
+  if (claimedId) return { id: claimedId, stored: world.get(type, claimedId) };
+
+  const key = !stored && fields && naturalKey?.(fields, viewer);
+  if (key && !Object.values(key).includes(undefined)) [stored] = world.find(type, key);
+  ensure(!stored || canSee(viewer, type, stored), 'notYours');
+  return { id: stored?.id ?? recordId, stored };
+};
+
+const writeRecord = (context, change, { id, stored }) => {
+  const { world, viewer } = context;
+  const { type, fields } = change;
+  const definition = DEFINITIONS[type];
+  const isWhole = definition.required.every(field => fields[field] !== undefined);
+  ensure(stored || isWhole || !change.after, 'gone');
+
+  const time = writeTimeOf(change, stored?.fieldTimes);
+  const base = stored ?? { id, companyId: viewer.user.companyId, ...definition.blank };
+  const merged = mergeFields(definition, base, change, time);
+  const key = definition.naturalKey?.(merged, viewer);
+  if (key) Object.assign(merged, stored ? pick(stored, Object.keys(key)) : key);
+
+  ensureSchema(definition.recordSchema, merged);
+  // Anyone can work out a derived id, so nobody may occupy the one meant for another key.
+  ensure(stored || !key || !isDerivedId(id) || id === idForNew(type, merged, viewer), 'notYours');
+  ensureNoErrors(definition.errors(merged));
+  ensureReferences(world, type, merged, stored);
+
+  const edit = { ...context, stored, merged, fields, at: toIso(time) };
+  const record = definition.write(edit);
+  if (record === stored) return;
+  world.put(type, record);
+  definition.afterWrite?.(edit, record);
+};
+
+const removeRecord = (context, change, { id, stored }) => {
+  const { world } = context;
+  const { type } = change;
+  const { remove, retire, isInUse } = DEFINITIONS[type];
+  ensure(remove, 'permanent');
+  if (!stored) return;
+  remove({ ...context, stored });
+
+  const [referrer] = typesReferringTo(world, type, id);
+  if (referrer || isInUse?.(stored)) {
+    ensureValid(
+      retire,
+      'id',
+      `${stored.name} cannot be deleted while a ${lowerCase(referrer)} uses it`
+    );
+    writeRecord(context, { ...change, fields: retire }, { id, stored });
+    return;
+  }
+  world.remove(type, id);
+  if (retire) world.put('deletedRecord', { id, companyId: stored.companyId, type, record: stored });
+};
+
+/** Runs one change through the rules, leaving `context.world` untouched. See `startBatch`. */
+export const applyChange = (context, change) => {
+  const definition = DEFINITIONS[change.type];
+  ensure(definition.allows(context.viewer), 'notAllowed');
+  if (!change.remove) ensureSchema(definition.changeSchema, change.fields);
+
+  const world = draftOver(context.world);
+  const draftContext = {
+    ...context,
+    world,
+    referred: (type, id) => referredRecord(world, type, id),
+  };
+  const target = locate(draftContext, change);
+  (change.remove ? removeRecord : writeRecord)(draftContext, change, target);
+
+  const stamp = write => ({
+    ...write,
+    record: write.record && { ...write.record, updatedAt: context.now },
+  });
+  return { recordId: target.id, writes: world.writes().map(stamp) };
+};

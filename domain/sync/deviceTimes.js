@@ -1,0 +1,44 @@
+import { MINUTE_MS, toIso } from '../dates.js';
+import { DEFINITIONS } from '../records/definitions.js';
+
+const TOLERANCE_MS = 2 * MINUTE_MS;
+
+/** Milliseconds to add to a phone's clock to reach the server's; 0 while they roughly agree. */
+export const clockCorrection = (deviceMs, serverMs) =>
+  Math.abs(serverMs - deviceMs) > TOLERANCE_MS ? serverMs - deviceMs : 0;
+
+const deviceTimesIn = ({ type, fields }) =>
+  DEFINITIONS[type].deviceTimes.filter(field => fields?.[field]);
+
+/** A change with `at`, and the device times among its fields, moved by some milliseconds. */
+export const shiftChange = (change, shiftMs, fieldShiftMs = shiftMs) => {
+  const shifted = { ...change, at: toIso(Date.parse(change.at) + shiftMs) };
+  deviceTimesIn(change).forEach(field => {
+    const time = Math.max(0, Date.parse(change.fields[field]) + fieldShiftMs);
+    shifted.fields = { ...shifted.fields, [field]: toIso(time) };
+  });
+  return shifted;
+};
+
+/**
+ * Brings one push's times onto the server's clock. Nothing ends up later than `nowMs`, and the
+ * times of one record move back together, so that a visit keeps its length.
+ */
+export const correctDeviceTimes = (changes, sentAt, nowMs) => {
+  const shiftMs = clockCorrection(Date.parse(sentAt), nowMs);
+  const cappedShift = time => Math.min(shiftMs, nowMs - Date.parse(time));
+
+  const recordShifts = new Map();
+  changes.forEach(change => {
+    const shifts = deviceTimesIn(change).map(field => cappedShift(change.fields[field]));
+    recordShifts.set(
+      change.recordId,
+      Math.min(recordShifts.get(change.recordId) ?? shiftMs, ...shifts)
+    );
+  });
+
+  return changes.map(change => ({
+    ...shiftChange(change, cappedShift(change.at), recordShifts.get(change.recordId)),
+    after: change.after && toIso(Math.min(Date.parse(change.after), nowMs)),
+  }));
+};
