@@ -1,0 +1,74 @@
+import {
+  createViewer,
+  ensure,
+  newId,
+  normaliseEmail,
+  toIso,
+  withoutFieldTimes,
+} from '@dayround/domain';
+
+import { isPasswordOf } from './passwords.js';
+import { expiryOf, findToken, issueToken } from './tokens.js';
+
+/**
+ * Who holds a token: `{ viewer, session, setup, clock }`, where `setup` is a world of their
+ * company's set-up records. Refuses a token that is unknown, expired or from before a deactivation.
+ */
+export const identify = async ({ store, clock: time, setupAt }, kind, token, carriedTeamId) => {
+  const session = await findToken(store, kind, token);
+  ensure(session, 'signInNeeded');
+  const [clock] = await store.find('clock', { companyId: session.companyId });
+  const setup = await setupAt(store, clock);
+
+  const user = setup.get('user', session.userId);
+  ensure(user?.active, 'deactivated');
+  const predatesDeactivation = user.deactivatedAt && session.signedInAt < user.deactivatedAt;
+  ensure(session.expiresAt > toIso(time.now()) && !predatesDeactivation, 'signInNeeded');
+  return { viewer: createViewer(setup, user.id, carriedTeamId), session, setup, clock };
+};
+
+/** Signs in a user whose identity is already proven. */
+export const startSession = async ({ store, clock }, user) => {
+  const now = clock.now();
+  const signedInAt = toIso(Math.max(now, Date.parse(user.updatedAt)));
+  const session = { companyId: user.companyId, userId: user.id, sessionId: newId(), signedInAt };
+  return {
+    token: await issueToken(store, 'access', session, now),
+    refreshToken: await issueToken(store, 'refresh', session, now),
+    user: withoutFieldTimes(user),
+  };
+};
+
+export const signIn = async (services, { email, password }) => {
+  const { store } = services;
+  const [user] = await store.find('user', { email: normaliseEmail(email) });
+  const [account] = user
+    ? await store.find('account', { companyId: user.companyId, id: user.id })
+    : [];
+  ensure(await isPasswordOf(account, password), 'wrongPassword');
+  ensure(user.active, 'deactivated');
+  return startSession(services, user);
+};
+
+/** The refresh token is prolonged, not replaced: a reply lost on poor signal must cost nothing. */
+export const refreshSession = async (services, refreshToken) => {
+  const { store, clock } = services;
+  const { session } = await identify(services, 'refresh', refreshToken);
+  const { companyId, id } = session;
+  const token = await issueToken(store, 'access', session, clock.now());
+  // Checked after issuing, so that a session revoked meanwhile never hands the new token out.
+  const isLive = await store.update(
+    'token',
+    { companyId, id },
+    { expiresAt: expiryOf('refresh', clock.now()) }
+  );
+  ensure(isLive, 'signInNeeded');
+  return { token, refreshToken };
+};
+
+export const endSession = async ({ store }, refreshToken) => {
+  const session = await findToken(store, 'refresh', refreshToken);
+  if (!session) return;
+  const { companyId, userId, sessionId } = session;
+  await store.remove('token', { companyId, userId, sessionId });
+};

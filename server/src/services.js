@@ -1,0 +1,13 @@
+import { EventEmitter } from 'node:events';
+
+import { createSetupCache } from './sync/setup.js';
+
+/** What routes and commands work with: a `store`, a `mail` sender, a `clock` and a `log`. */
+export const createServices = ({ store, mail, clock = Date, log }) => ({
+  store,
+  mail,
+  clock,
+  log,
+  events: new EventEmitter(),
+  setupAt: createSetupCache(),
+});

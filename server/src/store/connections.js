@@ -1,0 +1,76 @@
+import pg from 'pg';
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
+
+// Values come back as the domain holds them, whatever the time zone of this process.
+const PARSERS = {
+  [builtins.DATE]: text => text,
+  [builtins.INT8]: Number,
+  [builtins.TIMESTAMPTZ]: text => parseTimestamp(text).toISOString(),
+};
+
+const RELISTEN_MS = 1000;
+
+export const createPool = (connectionString, log) => {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10000,
+    // A process that hangs mid-write must not hold its company's clock for ever.
+    idle_in_transaction_session_timeout: 60000,
+    types: { getTypeParser: (oid, format) => PARSERS[oid] ?? getTypeParser(oid, format) },
+  });
+  // An unheard 'error' ends the process, and the pool hears only those of idle clients.
+  pool.on('connect', client =>
+    client.on('error', ({ code }) => log?.warn({ code }, 'A database connection broke'))
+  );
+  pool.on('error', () => {});
+  return pool;
+};
+
+/** Runs `work(client)` in a transaction, and resolves once it has committed. */
+export const inTransaction = async (pool, work) => {
+  const client = await pool.connect();
+  let isBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await work(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    isBroken = await client.query('ROLLBACK').then(
+      () => false,
+      () => true
+    );
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
+};
+
+/** Hears a NOTIFY channel, reconnecting whenever the connection drops. Resolves to a stopper. */
+export const listenTo = async (connectionString, channel, onPayload) => {
+  let client;
+  let retry;
+  const connect = async () => {
+    const attempt = new pg.Client({ connectionString, keepAlive: true });
+    client = attempt;
+    attempt.on('notification', ({ payload }) => onPayload(payload));
+    attempt.on('error', () => attempt.end());
+    attempt.once('end', () => {
+      if (client === attempt) retry = setTimeout(connect, RELISTEN_MS);
+    });
+    await attempt
+      .connect()
+      .then(() => attempt.query(`LISTEN ${channel}`))
+      .catch(() => attempt.end());
+  };
+  await connect();
+
+  return () => {
+    const last = client;
+    client = null;
+    clearTimeout(retry);
+    return last.end();
+  };
+};

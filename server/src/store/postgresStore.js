@@ -1,0 +1,68 @@
+import { createPool, inTransaction, listenTo } from './connections.js';
+import { migrate } from './migrate.js';
+import {
+  deleteRows,
+  lockRow,
+  selectFeed,
+  selectRows,
+  updateRows,
+  upsertRows,
+} from './statements.js';
+import { readTables } from './tables.js';
+
+const CHANNEL = 'dayround';
+
+const operationsOn = (connection, tableOf) => ({
+  /**
+   * Rows matching `where`, whose values are each a value, a list of values, or a range such as
+   * `{ gte, lt }`. Options: `newestFirstBy` a field, `limit`, and the `fields` wanted.
+   */
+  find: async (type, where, options) =>
+    (await connection.query(selectRows(tableOf(type), where, options))).rows,
+
+  /** Inserts or replaces whole rows of one company. */
+  save: async (type, rows) => {
+    if (!rows.length) return;
+    for (const statement of upsertRows(tableOf(type), rows)) await connection.query(statement);
+  },
+
+  /** Sets plain values on the rows that match, and resolves to how many there were. */
+  update: async (type, where, values) =>
+    (await connection.query(updateRows(tableOf(type), where, values))).rowCount,
+
+  remove: async (type, where) =>
+    (await connection.query(deleteRows(tableOf(type), where))).rowCount,
+
+  /**
+   * About `limit` feed entries of some `audiences`, stamped after `since` and up to `until`, never
+   * splitting a stamp. One dated before `keepFrom[type]` loses its body, and entries without a
+   * body are left out up to the `baseline` stamp.
+   */
+  changesSince: async query => (await connection.query(selectFeed(query))).rows,
+
+  /** Tells every process's listeners, once the transaction (if any) has committed. */
+  notify: async message => {
+    await connection.query('SELECT pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)]);
+  },
+});
+
+/** Connects to PostgreSQL, migrates it, and returns the store. */
+export const openPostgresStore = async (databaseUrl, log) => {
+  const pool = createPool(databaseUrl, log);
+  await migrate(pool);
+  const tableOf = await readTables(pool);
+
+  return {
+    ...operationsOn(pool, tableOf),
+
+    /** Runs `work(transaction, row)` holding one row's lock. The row starts as `initial`. */
+    withLock: (type, initial, work) =>
+      inTransaction(pool, async client => {
+        const { rows } = await client.query(lockRow(tableOf(type), initial));
+        return work(operationsOn(client, tableOf), rows[0]);
+      }),
+
+    listen: listener => listenTo(databaseUrl, CHANNEL, payload => listener(JSON.parse(payload))),
+    close: () => pool.end(),
+  };
+};

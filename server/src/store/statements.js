@@ -1,0 +1,135 @@
+import isPlainObject from 'lodash/isPlainObject.js';
+
+// SQL for the store's general operations. Names come from the schema, and values are always bound.
+
+const COMPARISONS = { gt: '>', gte: '>=', lt: '<', lte: '<=' };
+
+const columnFor = (table, field) => {
+  const column = table.columns.find(candidate => candidate.field === field);
+  if (!column) throw new Error(`${table.name} has no column for ${field}`);
+  return `"${column.name}"`;
+};
+
+const names = columns => columns.map(({ name }) => `"${name}"`);
+const asFields = columns => columns.map(({ name, field }) => `"${name}" AS "${field}"`);
+const typedFields = columns => columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
+
+const ofParent = list =>
+  `${list.name} item WHERE item.company_id = main.company_id AND item.${list.parentColumn} = main.id`;
+
+const statement = write => {
+  const values = [];
+  const text = write(value => `$${values.push(value)}`);
+  return { text, values };
+};
+
+const test = (column, wanted, bind) => {
+  if (wanted === undefined) throw new Error(`No value was given for ${column}`);
+  if (wanted === null) return `${column} IS NULL`;
+  if (Array.isArray(wanted)) return `${column} = ANY(${bind(wanted)})`;
+  if (!isPlainObject(wanted)) return `${column} = ${bind(wanted)}`;
+  return Object.entries(wanted)
+    .map(([comparison, value]) => `${column} ${COMPARISONS[comparison]} ${bind(value)}`)
+    .join(' AND ');
+};
+
+const conditions = (table, where, bind) =>
+  Object.entries(where)
+    .map(([path, wanted]) => {
+      const [field, itemField] = path.split('.');
+      if (!itemField) return test(`main.${columnFor(table, field)}`, wanted, bind);
+      const list = table.lists.find(candidate => candidate.field === field);
+      return `EXISTS (SELECT FROM ${ofParent(list)} AND ${test(`item.${columnFor(list, itemField)}`, wanted, bind)})`;
+    })
+    .join(' AND ') || 'true';
+
+const listAsJson = list => `(
+  SELECT coalesce(json_agg(entry), '[]')
+  FROM (SELECT ${asFields(list.columns)} FROM ${ofParent(list)} ORDER BY position) entry
+) AS "${list.field}"`;
+
+export const selectRows = (table, where, { newestFirstBy, limit, fields } = {}) =>
+  statement(bind => {
+    const wanted = ({ field }) => !fields || fields.includes(field);
+    return `
+      SELECT ${[...asFields(table.columns.filter(wanted)), ...table.lists.filter(wanted).map(listAsJson)]}
+      FROM ${table.name} main WHERE ${conditions(table, where, bind)}
+      ${newestFirstBy ? `ORDER BY main.${columnFor(table, newestFirstBy)} DESC` : ''}
+      ${limit ? `LIMIT ${bind(limit)}` : ''}`;
+  });
+
+export const deleteRows = (table, where) =>
+  statement(bind => `DELETE FROM ${table.name} main WHERE ${conditions(table, where, bind)}`);
+
+export const updateRows = (table, where, values) =>
+  statement(bind => {
+    const assignments = Object.keys(values).map(
+      field => `${columnFor(table, field)} = ${bind(values[field])}`
+    );
+    return `UPDATE ${table.name} main SET ${assignments} WHERE ${conditions(table, where, bind)}`;
+  });
+
+const rowsAsJson = (table, rows) => {
+  const binary = table.columns.filter(({ sqlType }) => sqlType === 'bytea');
+  const hex = row =>
+    binary.map(({ field }) => [field, row[field] && `\\x${row[field].toString('hex')}`]);
+  return JSON.stringify(
+    binary.length ? rows.map(row => ({ ...row, ...Object.fromEntries(hex(row)) })) : rows
+  );
+};
+
+const insert = (table, rows, onConflict) => ({
+  text: `
+    INSERT INTO ${table.name} AS main (${names(table.columns)})
+    SELECT * FROM json_to_recordset($1) AS given (${typedFields(table.columns)})
+    ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE SET ${onConflict}`,
+  values: [rowsAsJson(table, rows)],
+});
+
+const replaceList = (list, rows) => [
+  {
+    text: `DELETE FROM ${list.name} WHERE company_id = $1 AND ${list.parentColumn} = ANY($2)`,
+    values: [rows[0].companyId, rows.map(({ id }) => id)],
+  },
+  {
+    text: `
+      INSERT INTO ${list.name} (company_id, ${list.parentColumn}, position, ${names(list.columns)})
+      SELECT $1, * FROM json_to_recordset($2)
+        AS given ("parentId" uuid, position integer, ${typedFields(list.columns)})`,
+    values: [
+      rows[0].companyId,
+      JSON.stringify(
+        rows.flatMap(row =>
+          row[list.field].map((item, position) => ({ ...item, parentId: row.id, position }))
+        )
+      ),
+    ],
+  },
+];
+
+/** The statements that store one company's rows, however many there are. */
+export const upsertRows = (table, rows) => [
+  insert(
+    table,
+    rows,
+    names(table.columns).map(name => `${name} = excluded.${name}`)
+  ),
+  ...table.lists.flatMap(list => replaceList(list, rows)),
+];
+
+/** Locks and returns a row, inserting `initial` if there is none yet. */
+export const lockRow = (table, initial) =>
+  insert(table, [initial], `id = main.id RETURNING ${asFields(table.columns)}`);
+
+export const selectFeed = ({ companyId, audiences, since, until, baseline, keepFrom, limit }) => ({
+  text: `
+    SELECT stamp, type, record_id AS "recordId", CASE WHEN is_kept THEN body END AS body
+    FROM (
+      SELECT *, body IS NOT NULL AND (dated_on IS NULL OR dated_on >= ($6::jsonb ->> type)::date) AS is_kept
+      FROM feed_entries
+    ) entries
+    WHERE company_id = $1 AND (audience = ANY($2) OR other_audience = ANY($2))
+      AND stamp > $3 AND stamp <= $4 AND (is_kept OR stamp > $5)
+    ORDER BY stamp FETCH FIRST ($7) ROWS WITH TIES`,
+  values: [companyId, audiences, since, until, baseline, keepFrom, limit],
+});
