@@ -1,0 +1,72 @@
+import { idForNew, newId, shiftChange, startBatch, toIso } from '@dayround/domain';
+import cloneDeep from 'lodash/cloneDeep';
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
+
+import { selectClockOffset, selectRecord, selectWorld } from '../selectors';
+import { SyncActions } from './SyncActions';
+
+/**
+ * Queues edits, each `{ type, id?, fields }` or `{ type, id, remove: true }`, and returns their
+ * record ids. If the rules refuse any, it throws that Problem and queues none.
+ */
+const saveAll =
+  (edits, { isTyping = false, replacedId } = {}) =>
+  (dispatch, getState, { clock }) => {
+    const state = getState();
+    const offset = selectClockOffset(state);
+    const batch = startBatch({ world: selectWorld(state), userId: state.userId, isPreview: true });
+
+    const changes = edits.map(({ type, id, fields, remove }) => {
+      const recordId = id ?? idForNew(type, fields, batch.currentViewer());
+      const change = {
+        id: newId(),
+        type,
+        recordId,
+        at: toIso(clock.now()),
+        after: state.database[type].get(recordId)?.updatedAt,
+        ...(remove ? { remove } : { fields: cloneDeep(fields) }),
+      };
+      const landed = batch.apply(shiftChange(change, offset), toIso(clock.now() + offset));
+      return { ...change, recordId: landed.recordId };
+    });
+
+    if (changes.length) dispatch(SyncActions.queued({ changes, isTyping, replacedId }));
+    return changes.map(({ recordId }) => recordId);
+  };
+
+const create = (type, fields) => dispatch => dispatch(saveAll([{ type, fields }]))[0];
+
+/**
+ * Queues only the `values` that differ from the record. With `isTyping`, successive calls for one
+ * record share a change until it is sent.
+ */
+const update =
+  (type, id, values, { isTyping = false } = {}) =>
+  (dispatch, getState) => {
+    const state = getState();
+    const record = selectRecord(state, type, id);
+    const fields = pickBy(values, (value, field) => !isEqual(value, record?.[field]));
+    if (!Object.keys(fields).length) return;
+
+    const typed = isTyping ? state.database.outbox.get(state.sync.typingChangeId) : undefined;
+    const replaced = typed?.recordId === id ? typed : undefined;
+    dispatch(
+      saveAll([{ type, id, fields: { ...replaced?.fields, ...fields } }], {
+        isTyping,
+        replacedId: replaced?.id,
+      })
+    );
+  };
+
+const remove = (type, id) => saveAll([{ type, id, remove: true }]);
+
+/** Sends a refused change again, for when its cause has been put right. */
+const retry =
+  ({ change }) =>
+  dispatch => {
+    dispatch(SyncActions.queued({ changes: [{ ...change, id: newId() }] }));
+    dispatch(SyncActions.refusalDiscarded(change.id));
+  };
+
+export const RecordActions = { saveAll, create, update, remove, retry };

@@ -1,0 +1,3 @@
+import { useRoute } from '@react-navigation/native';
+
+export const useParams = () => useRoute().params ?? {};

@@ -1,0 +1,5 @@
+import { useContext } from 'react';
+
+import { ServicesContext } from '../context';
+
+export const useServices = () => useContext(ServicesContext);

@@ -1,0 +1,34 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import { Provider } from 'react-redux';
+
+import { layoutStyles } from '../globalStyles';
+import { useSelected, useSession } from '../hooks';
+import { FirstSyncPage, StorageFailedPage, UnlockPage } from '../pages';
+import { selectIsReady } from '../selectors';
+import { Navigator, SignedOutNavigator } from './Navigator';
+
+const SyncedNavigator = () => (useSelected(selectIsReady) ? <Navigator /> : <FirstSyncPage />);
+
+/** Shows what the session's phase calls for. */
+export const SessionGate = () => {
+  const { phase, workspace } = useSession();
+  if (phase === 'starting') return null;
+  if (phase === 'failed') return <StorageFailedPage />;
+  if (phase === 'signedOut') return <SignedOutNavigator />;
+
+  // The app stays mounted behind the lock, so that a half-filled form is still there afterwards.
+  const isLocked = phase === 'locked';
+  return (
+    <Provider store={workspace.store}>
+      <QueryClientProvider client={workspace.queryClient}>
+        <View style={[layoutStyles.fill, isLocked && localStyles.hidden]}>
+          <SyncedNavigator />
+        </View>
+        {isLocked && <UnlockPage />}
+      </QueryClientProvider>
+    </Provider>
+  );
+};
+
+const localStyles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,0 +1,38 @@
+import { useSelected, useSession } from '../../hooks';
+import { authStrings, counted, generalStrings } from '../../localization';
+import { selectCopyCount, selectIsSyncing, selectSyncFailure } from '../../selectors';
+import { Button, Notice, Waiting } from '../../widgets';
+import { GateFrame } from './GateFrame';
+
+export const FirstSyncPage = () => {
+  const { workspace, signOut } = useSession();
+  const received = useSelected(selectCopyCount);
+  const failure = useSelected(selectSyncFailure);
+  const isSyncing = useSelected(selectIsSyncing);
+  return (
+    <GateFrame
+      title={authStrings.firstSync}
+      message={failure ? authStrings.firstSyncStalled : undefined}
+      actions={
+        failure && (
+          <>
+            <Button label={authStrings.signOut} fills onPress={signOut} />
+            <Button
+              label={generalStrings.tryAgain}
+              kind="filled"
+              fills
+              isBusy={isSyncing}
+              onPress={workspace.sync.run}
+            />
+          </>
+        )
+      }
+    >
+      {failure ? (
+        <Notice tone="warning" message={failure.message} />
+      ) : (
+        <Waiting message={counted(authStrings.firstSyncCount, received)} />
+      )}
+    </GateFrame>
+  );
+};

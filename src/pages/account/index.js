@@ -1,0 +1,4 @@
+export * from './FirstSyncPage';
+export * from './SignInPage';
+export * from './StorageFailedPage';
+export * from './UnlockPage';

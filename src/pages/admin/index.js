@@ -1,0 +1,3 @@
+export const AdminPage = null;
+
+export const ADMIN_PAGES = {};

@@ -1,0 +1,3 @@
+export const DashboardPage = null;
+
+export const DASHBOARD_PAGES = {};

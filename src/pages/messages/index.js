@@ -1,0 +1,3 @@
+export const MessagesPage = null;
+
+export const MESSAGE_PAGES = {};

@@ -1,0 +1,3 @@
+export const NewsPage = null;
+
+export const NEWS_PAGES = {};

@@ -1,0 +1,3 @@
+export const SIGNED_OUT_PASSWORD_PAGES = {};
+
+export const PASSWORD_PAGES = {};

@@ -1,0 +1,10 @@
+import { ROUTES } from '../routes';
+import { PhysicianFormPage } from './PhysicianFormPage';
+import { PhysicianPage } from './PhysicianPage';
+
+export { PhysiciansPage } from './PhysiciansPage';
+
+export const PHYSICIAN_PAGES = {
+  [ROUTES.PHYSICIAN]: PhysicianPage,
+  [ROUTES.PHYSICIAN_FORM]: PhysicianFormPage,
+};

@@ -1,0 +1,27 @@
+/** Every screen's name. The comments give its params. */
+export const ROUTES = {
+  SIGN_IN: 'signIn',
+  SIGN_IN_CODE: 'signInCode', // email, serverUrl
+  CHANGE_PASSWORD: 'changePassword',
+  SYNC: 'sync',
+
+  TABS: 'tabs',
+  TODAY: 'today',
+  PHYSICIANS: 'physicians',
+  DASHBOARD: 'dashboard',
+  NEWS: 'news',
+  MESSAGES: 'messages',
+  ADMIN: 'admin',
+
+  VISIT: 'visit', // visitId
+  PHYSICIAN: 'physician', // physicianId
+  PHYSICIAN_FORM: 'physicianForm', // physicianId?
+  CYCLE_PLAN: 'cyclePlan', // repId?, cycleId?
+  ROUTE: 'route', // day?
+  ORDERS: 'orders', // status?
+  ORDER: 'order', // orderId
+  REP_DAY: 'repDay', // repId
+  FLAGGED_VISITS: 'flaggedVisits', // visitId?
+  THREAD: 'thread', // userId for one-to-one, or managerId for a team
+  EXPORT: 'export', // cycleId?, repId?, productId?
+};

@@ -1,0 +1,76 @@
+import { useAttempt, useHeader, usePullToSync, useSelected, useSession } from '../../hooks';
+import { authStrings, fill, syncStrings } from '../../localization';
+import {
+  selectIsOffline,
+  selectRefusals,
+  selectSyncFailure,
+  selectSyncedAt,
+  selectUnsynced,
+} from '../../selectors';
+import { formatDateTime } from '../../utilities';
+import { Button, Notice, PageFrame, RowList, Section, Type } from '../../widgets';
+import { AccountCard } from './AccountCard';
+import { RefusalCard } from './RefusalCard';
+import { WaitingRow } from './WaitingRow';
+
+const noticeFor = ({ failure, isOffline, isSettled }) => {
+  if (failure?.code === 'updateNeeded')
+    return { tone: 'danger', message: syncStrings.updateMessage };
+  if (isOffline) return { tone: 'warning', message: syncStrings.offlineMessage };
+  if (failure) return { tone: 'warning', message: failure.message };
+  return isSettled && { tone: 'success', message: syncStrings.allSynced };
+};
+
+export const SyncPage = () => {
+  const waiting = useSelected(selectUnsynced);
+  const refusals = useSelected(selectRefusals);
+  const syncedAt = useSelected(selectSyncedAt);
+  const notice = noticeFor({
+    failure: useSelected(selectSyncFailure),
+    isOffline: useSelected(selectIsOffline),
+    isSettled: !waiting.length && !refusals.length,
+  });
+  const [syncNow, isSyncing] = useAttempt(useSession().workspace.sync.run);
+  useHeader(syncStrings.title);
+
+  return (
+    <PageFrame
+      scrolls={false}
+      actions={
+        <Button
+          label={syncStrings.syncNow}
+          icon="refresh-cw"
+          kind="filled"
+          fills
+          isBusy={isSyncing}
+          onPress={syncNow}
+        />
+      }
+    >
+      <RowList
+        items={waiting}
+        renderRow={(change, index) => <WaitingRow change={change} index={index} />}
+        refreshControl={usePullToSync()}
+        header={
+          <>
+            {notice && <Notice {...notice} />}
+            <Type variant="secondary">
+              {fill(syncStrings.lastSynced, { time: formatDateTime(syncedAt) })}
+            </Type>
+            {refusals.length > 0 && (
+              <Section title={syncStrings.refused}>
+                {refusals.map(refusal => (
+                  <RefusalCard key={refusal.id} refusal={refusal} />
+                ))}
+              </Section>
+            )}
+            <Section title={authStrings.account}>
+              <AccountCard />
+            </Section>
+            {waiting.length > 0 && <Section title={syncStrings.waiting} />}
+          </>
+        }
+      />
+    </PageFrame>
+  );
+};

@@ -1,0 +1,4 @@
+import { ROUTES } from '../routes';
+import { SyncPage } from './SyncPage';
+
+export const SYNC_PAGES = { [ROUTES.SYNC]: SyncPage };

@@ -1,0 +1,3 @@
+export const TeamPage = null;
+
+export const TEAM_PAGES = {};

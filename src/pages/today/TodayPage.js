@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useHeader, usePullToSync, useSelected, useToday } from '../../hooks';
+import { fill, navStrings, todayStrings } from '../../localization';
+import { selectMe, selectStopsOn } from '../../selectors';
+import { formatDay, joinParts } from '../../utilities';
+import { Card, EmptyState, Notice, PageFrame, Section, StopRow, StopsMap } from '../../widgets';
+import { ROUTES } from '../routes';
+import { NextVisit } from './NextVisit';
+import { OverdueVisits } from './OverdueVisits';
+import { Shortcuts } from './Shortcuts';
+import { UnplannedVisitButton } from './UnplannedVisitButton';
+
+export const TodayPage = () => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const stops = useSelected(selectStopsOn, useSelected(selectMe).id, today);
+
+  const inState = state => stops.filter(({ visit }) => visit.state === state);
+  const [next] = [...inState('pending'), ...inState('new')];
+  const progress = fill(todayStrings.progress, {
+    done: inState('submitted').length,
+    total: stops.length,
+  });
+  useHeader(navStrings.today, joinParts(formatDay(today), stops.length && progress));
+
+  const openVisit = visitId => navigation.navigate(ROUTES.VISIT, { visitId });
+  return (
+    <PageFrame refreshControl={usePullToSync()}>
+      {stops.length > 0 && (
+        <Card isFlush>
+          <StopsMap
+            label={todayStrings.routeMap}
+            stops={stops}
+            nextId={next?.id}
+            height={150}
+            onPinPress={openVisit}
+          />
+          {next ? (
+            <NextVisit stop={next} />
+          ) : (
+            <Notice tone="success" message={todayStrings.allDone} />
+          )}
+        </Card>
+      )}
+      <Shortcuts />
+      <Section title={todayStrings.visits} action={<UnplannedVisitButton />}>
+        <Card isFlush>
+          {stops.map((stop, index) => (
+            <StopRow
+              key={stop.id}
+              stop={stop}
+              nextId={next?.id}
+              index={index}
+              onPress={() => openVisit(stop.id)}
+            />
+          ))}
+          {!stops.length && (
+            <EmptyState
+              icon="sun"
+              title={todayStrings.noVisits}
+              message={todayStrings.noVisitsHint}
+            />
+          )}
+        </Card>
+      </Section>
+      <OverdueVisits />
+    </PageFrame>
+  );
+};

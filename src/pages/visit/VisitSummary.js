@@ -1,0 +1,118 @@
+import { FAR_M, MINUTE_MS, pinOf } from '@dayround/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { RecordActions } from '../../actions';
+import { useClock, useLocate, useSelected } from '../../hooks';
+import { fill, visitStrings } from '../../localization';
+import { selectRecord, selectVisitsTo } from '../../selectors';
+import {
+  formatDateTime,
+  formatDay,
+  formatDecimal,
+  formatDistance,
+  formatMinutes,
+  formatShortDay,
+  formatTime,
+  joinParts,
+} from '../../utilities';
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  Notice,
+  PhysicianRow,
+  Type,
+  VisitTags,
+  recordProp,
+} from '../../widgets';
+import { ROUTES } from '../routes';
+import { VisitMap } from './VisitMap';
+import { averageRatingOf } from './wording';
+
+const checkInLine = ({ state, checkInAt, distanceM, durationMin }, nowMs) => {
+  const isDone = state === 'submitted';
+  const minutesSince = Math.floor((nowMs - Date.parse(checkInAt)) / MINUTE_MS);
+  return joinParts(
+    fill(visitStrings.checkedIn, { time: (isDone ? formatDateTime : formatTime)(checkInAt) }),
+    distanceM !== null &&
+      fill(visitStrings.away, { distance: formatDistance(Math.ceil(distanceM)) }),
+    isDone
+      ? formatMinutes(durationMin)
+      : minutesSince > 0 && fill(visitStrings.ago, { duration: formatMinutes(minutesSince) })
+  );
+};
+
+const lastVisitLine = last =>
+  [
+    fill(visitStrings.lastVisit, {
+      day: formatShortDay(last.day),
+      rating: formatDecimal(averageRatingOf(last)),
+    }),
+    last.nextSteps && fill(visitStrings.lastNextSteps, { text: last.nextSteps }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+/** Who, where and when, with what the last visit left to do. */
+export const VisitSummary = ({ visit }) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { physicianId } = visit;
+  const physician = useSelected(selectRecord, 'physician', physicianId);
+  const last = useSelected(selectVisitsTo, physicianId).find(({ state }) => state === 'submitted');
+  const checkedIn = useClock(now => visit.checkInAt && checkInLine(visit, now));
+  const [setPinHere, isLocating] = useLocate(pin =>
+    dispatch(RecordActions.update('physician', physicianId, pin))
+  );
+
+  const isOpen = visit.state !== 'submitted';
+  const isNear = visit.distanceM !== null && visit.distanceM <= FAR_M;
+  const tags = <VisitTags visit={visit} />;
+  return (
+    <Card isFlush>
+      {physician ? (
+        <PhysicianRow
+          physician={physician}
+          hasChevron
+          onPress={() => navigation.navigate(ROUTES.PHYSICIAN, { physicianId })}
+        >
+          {tags}
+        </PhysicianRow>
+      ) : (
+        <ListRow title={visit.physicianName}>{tags}</ListRow>
+      )}
+      <VisitMap visit={visit} physician={physician} height={visit.state === 'pending' ? 80 : 150} />
+      <Column gap={4} isPadded>
+        {checkedIn ? (
+          <Type tone={isNear ? 'success' : 'warning'}>{checkedIn}</Type>
+        ) : (
+          <Type>{fill(visitStrings.plannedFor, { day: formatDay(visit.day) })}</Type>
+        )}
+        {isOpen && last && <Type variant="secondary">{lastVisitLine(last)}</Type>}
+        {visit.attempts.map(({ at, reason }) => (
+          <Type key={at} variant="secondary">
+            {fill(visitStrings.attempt, {
+              time: formatDateTime(at),
+              reason: visitStrings.notMetReasons[reason],
+            })}
+          </Type>
+        ))}
+        {isOpen && physician && !pinOf(physician) && (
+          <Notice message={visitStrings.noPin}>
+            <Button
+              label={visitStrings.setPinHere}
+              kind="plain"
+              tone="info"
+              isBusy={isLocating}
+              onPress={setPinHere}
+            />
+          </Notice>
+        )}
+      </Column>
+    </Card>
+  );
+};
+
+VisitSummary.propTypes = { visit: recordProp.isRequired };

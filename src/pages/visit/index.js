@@ -1,0 +1,4 @@
+import { ROUTES } from '../routes';
+import { VisitPage } from './VisitPage';
+
+export const VISIT_PAGES = { [ROUTES.VISIT]: VisitPage };

@@ -1,0 +1,2 @@
+export * from './DatabaseReducer';
+export * from './SyncReducer';

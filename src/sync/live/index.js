@@ -1,0 +1,2 @@
+/** Further jobs that run for as long as a user is signed in, as `keepSyncing` does. */
+export const LIVE_JOBS = [];

@@ -1,0 +1,6 @@
+export * from './formValues';
+export * from './formats';
+export * from './maps';
+export * from './numbers';
+export * from './search';
+export * from './text';

@@ -1,0 +1,24 @@
+import { foldText } from './text';
+
+/**
+ * Returns `search(items, query)`: the items whose `textsOf(item)` hold every word of the query,
+ * whatever its case, accents or order. Each item's text is folded once.
+ */
+export const createSearch = textsOf => {
+  const folded = new WeakMap();
+  const textOf = item =>
+    folded.get(item) ?? folded.set(item, foldText(textsOf(item).join(' '))).get(item);
+  return (items, query) => {
+    const words = foldText(query).split(' ');
+    return words[0]
+      ? items.filter(item => words.every(word => textOf(item).includes(word)))
+      : items;
+  };
+};
+
+export const searchPhysicians = createSearch(({ name, clinic, specialty, area }) => [
+  name,
+  clinic,
+  specialty,
+  area,
+]);

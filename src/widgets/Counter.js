@@ -1,0 +1,60 @@
+import clamp from 'lodash/clamp';
+import PropTypes from 'prop-types';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { COLORS, TOUCH_SIZE, TYPE, layoutStyles } from '../globalStyles';
+import { fill, generalStrings } from '../localization';
+import { parseCount } from '../utilities';
+import { Field } from './Field';
+import { IconAction } from './IconAction';
+import { Row } from './Row';
+
+/** A number from 0 to `max`, changed by taps or typed over. */
+export const Counter = ({ label, value, max, onChange }) => {
+  const change = next => Number.isInteger(next) && onChange(clamp(next, 0, max));
+  return (
+    <Field label={label} fills>
+      <Row gap={0} style={layoutStyles.outlined}>
+        <IconAction
+          icon="minus"
+          label={fill(generalStrings.decrease, { label })}
+          disabled={value <= 0}
+          onPress={() => change(value - 1)}
+        />
+        <TextInput
+          aria-label={label}
+          inputMode="numeric"
+          selectTextOnFocus
+          value={String(value)}
+          onChangeText={text => change(parseCount(text) ?? 0)}
+          style={localStyles.value}
+        />
+        <IconAction
+          icon="plus"
+          label={fill(generalStrings.increase, { label })}
+          disabled={value >= max}
+          onPress={() => change(value + 1)}
+        />
+      </Row>
+    </Field>
+  );
+};
+
+Counter.propTypes = {
+  label: PropTypes.string.isRequired,
+  value: PropTypes.number.isRequired,
+  max: PropTypes.number.isRequired,
+  onChange: PropTypes.func.isRequired,
+};
+
+const localStyles = StyleSheet.create({
+  value: {
+    ...TYPE.heading,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    padding: 0,
+    textAlign: 'center',
+    color: COLORS.text,
+  },
+});

@@ -1,0 +1,67 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, GAP, SMALL_GAP, layoutStyles } from '../globalStyles';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { Type } from './Type';
+
+/** One line of a list, striped by its `index`. Children go at its end. */
+export const ListRow = ({
+  index = 0,
+  leading,
+  title,
+  subtitle,
+  hasChevron = false,
+  onPress,
+  children,
+}) => {
+  const style = [localStyles.row, index % 2 === 1 && localStyles.striped];
+  const content = (
+    <>
+      {leading}
+      <View style={layoutStyles.fill}>
+        <Type variant="heading" lines={2}>
+          {title}
+        </Type>
+        {Boolean(subtitle) && (
+          <Type variant="secondary" lines={2}>
+            {subtitle}
+          </Type>
+        )}
+      </View>
+      {children}
+      {hasChevron && <Icon name="chevron-right" size={18} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable style={style} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+};
+
+ListRow.propTypes = {
+  index: PropTypes.number,
+  leading: PropTypes.node,
+  title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
+  hasChevron: PropTypes.bool,
+  onPress: PropTypes.func,
+  children: PropTypes.node,
+};
+
+const localStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 56,
+    paddingHorizontal: GAP,
+    paddingVertical: SMALL_GAP,
+    backgroundColor: COLORS.card,
+  },
+  striped: { backgroundColor: COLORS.zebra },
+});

@@ -1,0 +1,59 @@
+import PropTypes from 'prop-types';
+import { useMemo, useState } from 'react';
+
+import { COLORS } from '../globalStyles';
+import { generalStrings } from '../localization';
+import { createSearch } from '../utilities';
+import { Card } from './Card';
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { optionsProp } from './propTypes';
+import { RowList } from './RowList';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+
+const MOST_WITHOUT_SEARCH = 9;
+
+const searchOptions = createSearch(({ name, detail }) => [name, detail]);
+
+/** Picks one of `options`, each `{ id, name, detail? }`, and closes. A long list gets a search. */
+export const OptionSheet = ({ title, options, value, onPick, onClose }) => {
+  const [query, setQuery] = useState('');
+  const found = useMemo(() => searchOptions(options, query), [options, query]);
+  const isShort = options.length <= MOST_WITHOUT_SEARCH;
+  const empty = <EmptyState icon="search" title={generalStrings.noMatches} />;
+
+  const pick = id => {
+    onClose();
+    onPick(id);
+  };
+  const renderRow = ({ id, name, detail }, index) => (
+    <ListRow key={id} index={index} title={name} subtitle={detail} onPress={() => pick(id)}>
+      {id === value && <Icon name="check" color={COLORS.accent} />}
+    </ListRow>
+  );
+
+  return (
+    <Sheet title={title} scrolls={isShort} onClose={onClose}>
+      {isShort ? (
+        <Card isFlush>{options.length ? options.map(renderRow) : empty}</Card>
+      ) : (
+        <RowList
+          items={found}
+          renderRow={renderRow}
+          header={<SearchField value={query} onChange={setQuery} />}
+          empty={empty}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+OptionSheet.propTypes = {
+  title: PropTypes.string.isRequired,
+  options: optionsProp.isRequired,
+  value: PropTypes.string,
+  onPick: PropTypes.func.isRequired,
+  onClose: PropTypes.func.isRequired,
+};

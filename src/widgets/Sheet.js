@@ -1,0 +1,123 @@
+import PropTypes from 'prop-types';
+import { useContext } from 'react';
+import {
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import ModalBox from 'react-native-modalbox';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SessionContext } from '../context';
+import { COLORS, GAP, GUTTER, TOUCH_SIZE, layoutStyles } from '../globalStyles';
+import { generalStrings } from '../localization';
+import { IconAction } from './IconAction';
+import { Row } from './Row';
+import { ToastOutlet } from './Toast';
+import { Type } from './Type';
+
+/**
+ * Slides up over the page for as long as it is mounted, with `actions` at its foot. With `scrolls`
+ * off it takes the full height, for a list that scrolls by itself.
+ */
+export const Sheet = ({ title, actions, scrolls = true, onClose, children }) => {
+  const insets = useSafeAreaInsets();
+  const { phase } = useContext(SessionContext);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={phase !== 'locked'}
+      onRequestClose={onClose}
+    >
+      <ModalBox
+        isOpen
+        position="top"
+        swipeToClose={false}
+        keyboardTopOffset={0}
+        animationDuration={180}
+        easing={Easing.out(Easing.quad)}
+        useNativeDriver={false}
+        style={localStyles.box}
+      >
+        <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={[{ minHeight: insets.top + TOUCH_SIZE }, scrolls && layoutStyles.fill]}
+          />
+          <View
+            style={[
+              layoutStyles.column,
+              localStyles.sheet,
+              !scrolls && layoutStyles.fill,
+              { paddingBottom: insets.bottom },
+            ]}
+          >
+            <Row style={localStyles.header}>
+              <Type variant="heading" role="heading" fills>
+                {title}
+              </Type>
+              <IconAction
+                icon="x"
+                label={generalStrings.close}
+                color={COLORS.secondary}
+                onPress={onClose}
+              />
+            </Row>
+            {scrolls ? (
+              <ScrollView
+                contentContainerStyle={localStyles.content}
+                keyboardShouldPersistTaps="handled"
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {Boolean(actions) && (
+              <Row gap={10} style={localStyles.content}>
+                {actions}
+              </Row>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+        <ToastOutlet />
+      </ModalBox>
+    </Modal>
+  );
+};
+
+Sheet.propTypes = {
+  title: PropTypes.string.isRequired,
+  actions: PropTypes.node,
+  scrolls: PropTypes.bool,
+  onClose: PropTypes.func.isRequired,
+  children: PropTypes.node,
+};
+
+const localStyles = StyleSheet.create({
+  box: { backgroundColor: 'transparent' },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: COLORS.page,
+    borderTopLeftRadius: GAP,
+    borderTopRightRadius: GAP,
+    overflow: 'hidden',
+  },
+  header: {
+    padding: 4,
+    paddingLeft: GUTTER,
+    backgroundColor: COLORS.card,
+    borderBottomColor: COLORS.line,
+    borderBottomWidth: 1,
+  },
+  content: { gap: GAP, paddingHorizontal: GUTTER, paddingVertical: GAP },
+});

@@ -1,0 +1,28 @@
+import PropTypes from 'prop-types';
+
+import { formatMinutes, formatTime, joinParts } from '../utilities';
+import { ListRow } from './ListRow';
+import { MapMark } from './MapMark';
+import { recordProp } from './propTypes';
+import { markOfStop } from './StopsMap';
+import { VisitTags } from './VisitTags';
+
+/** A ListRow for one of a day's stops: where it is until the check-in, and then when it was. */
+export const StopRow = ({ stop, nextId, ...rowProps }) => {
+  const { visit, physician } = stop;
+  const duration = visit.state === 'submitted' && formatMinutes(visit.durationMin);
+  return (
+    <ListRow
+      leading={<MapMark {...markOfStop(stop, nextId)} />}
+      title={physician?.name ?? visit.physicianName}
+      subtitle={
+        visit.checkInAt ? joinParts(formatTime(visit.checkInAt), duration) : physician?.clinic
+      }
+      {...rowProps}
+    >
+      <VisitTags visit={visit} />
+    </ListRow>
+  );
+};
+
+StopRow.propTypes = { stop: recordProp.isRequired, nextId: PropTypes.string };
