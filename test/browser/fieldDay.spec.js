@@ -1,0 +1,97 @@
+import { sampleId } from '../../dev/sample/company.js';
+import { expect, test } from '../support/browser.js';
+
+test('check 1: a first physician, added by GPS, is in the list and on the map', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('newrep');
+  await phone.openTab('Physicians');
+  await expect(phone.text('No physicians yet — add your first')).toBeVisible();
+
+  await phone.tap('Add physician');
+  await phone.field('Name').fill('Dr Zoë Quintero');
+  await phone.field('Specialty').fill('Cardiology');
+  await phone.tap('A', 'radio');
+  await phone.tap('Use my location');
+  await phone.checkAccess();
+  await phone.tap('Save');
+
+  await expect(phone.button(/Dr Zoë Quintero/)).toBeVisible();
+  await phone.checkAccess();
+  await phone.tap('Show the map');
+  await expect(phone.page.getByRole('img', { name: 'Dr Zoë Quintero' })).toBeVisible();
+});
+
+test('check 3: a report made offline in four taps reaches PostgreSQL by itself', async ({
+  openPhone,
+  backend,
+}) => {
+  const phone = await openPhone('rep');
+  await phone.checkAccess();
+  await phone.setOffline(true);
+
+  await phone.tap('Check in');
+  await phone.tap('Corvanta', 'checkbox');
+  await phone.tap('4', 'radio');
+  await phone.checkAccess();
+  await phone.letFiveMinutesPass();
+  await phone.tap('Submit');
+
+  const row = phone.button(/Submitted$/);
+  await expect(row.getByRole('img', { name: 'Unsynced' })).toBeVisible();
+  await expect(phone.button('Sync status: Offline · 1 unsynced')).toBeVisible();
+
+  await phone.setOffline(false);
+  await expect(row.getByRole('img', { name: 'Unsynced' })).toBeHidden({ timeout: 30000 });
+  const stored = await backend.store.find('visit', {
+    repId: sampleId('rep'),
+    day: backend.today(),
+    state: 'submitted',
+  });
+  expect(stored).toMatchObject([
+    { flag: 'none', durationMin: 5, feedback: [{ productId: sampleId('corvanta'), rating: 4 }] },
+  ]);
+});
+
+test('check 5: submitting without products names what is missing', async ({ openPhone }) => {
+  const phone = await openPhone('rep');
+  await phone.tap('Check in');
+  await phone.tap('Submit');
+  await expect(phone.text('Add at least one product you detailed')).toBeVisible();
+
+  await phone.tap('Lipexa', 'checkbox');
+  await phone.tap('Submit');
+  await expect(phone.text('Add a feedback rating for Lipexa')).toBeVisible();
+});
+
+test('check 11: deleting a physician who has a submitted visit archives them', async ({
+  openPhone,
+  backend,
+}) => {
+  const phone = await openPhone('rep');
+  await phone.openTab('Physicians');
+  await phone.tap(/Dr Amal Haddad/);
+  await phone.checkAccess();
+  await phone.tap('Delete');
+  await phone.checkAccess();
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(phone.text('Dr Amal Haddad has history, so was archived instead')).toBeVisible();
+  await phone.untilSynced();
+  expect(await backend.store.find('physician', { name: 'Dr Amal Haddad' })).toMatchObject([
+    { archived: true },
+  ]);
+});
+
+test('a half-written report is still there after a restart', async ({ openPhone }) => {
+  const phone = await openPhone('rep');
+  await phone.page.route('**/api/sync*', route => route.abort());
+  await phone.tap('Check in');
+  await phone.field('Next steps').fill('Bring the study');
+  await phone.tap(/^Sync status/);
+  await phone.checkAccess();
+
+  await phone.page.reload();
+  await phone.tap('Continue report');
+  await expect(phone.field('Next steps')).toHaveValue('Bring the study');
+});

@@ -1,0 +1,98 @@
+import { test as base, expect } from '@playwright/test';
+import axe from 'axe-core';
+import { preview } from 'vite';
+
+import { panelRoutes } from '../../dev/backend/panelRoutes.js';
+import { PASSWORD, emailOf } from '../../dev/sample/company.js';
+import { loadSample } from '../../dev/sample/loadSample.js';
+import { hostConfig } from '../../dev/viteConfig.js';
+import { STORES, middayZone, startBackend } from './backend.js';
+import { afterTest, cleanUp } from './cleanup.js';
+
+export { expect };
+
+// Chromium's own notes of a request that failed, as requests do offline or when refused.
+const NETWORK_NOTE = /^(Failed to load resource|WebSocket connection to)/;
+
+/** Serves the built app in front of a server, and resolves to its address. */
+export const serveHost = async serverUrl => {
+  const host = await preview({ ...hostConfig({ serverUrl }), logLevel: 'silent' });
+  afterTest(host.close);
+  return host.resolvedUrls.local[0];
+};
+
+const asPhone = page => {
+  const button = name => page.getByRole('button', { name, exact: true });
+  const field = label => page.getByRole('textbox', { name: label, exact: true });
+  return {
+    page,
+    button,
+    field,
+    text: words => page.locator('body').getByText(words).filter({ visible: true }),
+    tap: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
+    openTab: name => page.getByRole('tab', { name }).click(),
+    setOffline: isOffline => page.context().setOffline(isOffline),
+    /** One of the GPS_MODES of dev/host/device.js. */
+    setGps: mode => page.locator('#panel select').selectOption(mode, { force: true }),
+    letFiveMinutesPass: () => page.locator('#panel').getByText('+5 min').dispatchEvent('click'),
+    untilSynced: () => expect(button(/^Sync status: Synced/)).toBeVisible({ timeout: 30000 }),
+    signIn: async (email, password) => {
+      await field('E-mail').fill(email);
+      await field('Password').fill(password);
+      await button('Sign in').click();
+    },
+    /** Fails on any serious or critical violation that axe finds in what is on screen. */
+    checkAccess: async () => {
+      await page.evaluate(axe.source);
+      const violations = async () =>
+        (await page.evaluate(() => window.axe.run(document.body))).violations
+          .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+      await expect.poll(violations).toEqual([]);
+    },
+  };
+};
+
+/**
+ * `backend` is the real server on PostgreSQL with the sample company. `openPhone('rep')` signs in on
+ * a new device, and `openHost(url)` only opens one. A warning in any console fails the test.
+ */
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern
+  tidy: [({}, use) => use().then(cleanUp), { auto: true }],
+
+  // eslint-disable-next-line no-empty-pattern
+  backend: async ({}, use) => {
+    const backend = await startBackend({ openStore: STORES.PostgreSQL, seed: loadSample });
+    backend.app.register(panelRoutes, { clock: backend.clock, mailbox: backend.mailbox });
+    await use({
+      ...backend,
+      hostUrl: await serveHost(await backend.app.listen({ host: '127.0.0.1', port: 0 })),
+    });
+  },
+
+  openHost: async ({ browser }, use) => {
+    const complaints = [];
+    await use(async (url, contextOptions) => {
+      const context = await browser.newContext({ timezoneId: middayZone(), ...contextOptions });
+      afterTest(() => context.close());
+      const page = await context.newPage();
+      page.on('pageerror', error => complaints.push(error.stack));
+      page.on('console', message => {
+        if (['warning', 'error'].includes(message.type()) && !NETWORK_NOTE.test(message.text()))
+          complaints.push(message.text());
+      });
+      await page.goto(url);
+      return asPhone(page);
+    });
+    expect(complaints).toEqual([]);
+  },
+
+  openPhone: ({ backend, openHost }, use) =>
+    use(async (account, contextOptions) => {
+      const phone = await openHost(backend.hostUrl, contextOptions);
+      await phone.signIn(emailOf(account), PASSWORD);
+      await phone.untilSynced();
+      return phone;
+    }),
+});

@@ -1,0 +1,7 @@
+import { build } from 'vite';
+
+import { hostConfig } from '../../dev/viteConfig.js';
+
+export default async () => {
+  await build({ ...hostConfig(), logLevel: 'error' });
+};
