@@ -23,5 +23,6 @@ export const ROUTES = {
   REP_DAY: 'repDay', // repId
   FLAGGED_VISITS: 'flaggedVisits', // visitId?
   THREAD: 'thread', // userId for one-to-one, or managerId for a team
+  IMPORT: 'import', // type?
   EXPORT: 'export', // cycleId?, repId?, productId?
 };
