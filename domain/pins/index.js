@@ -1,1 +1,2 @@
-export {};
+export * from './flagCause.js';
+export * from './pinMoves.js';

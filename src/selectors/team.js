@@ -1,1 +1,71 @@
-export {};
+import { findFlagCause, findLongPinMoves, teamOf } from '@dayround/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy';
+import union from 'lodash/union';
+
+import { selectOverseenReps, selectViewer } from './company';
+import { selectAll, selectTable, selectWhere } from './records';
+import { selectCursor } from './sync';
+
+/** Finished field records from before this day are on the server only. */
+export const selectFirstCarriedDay = state => selectCursor(state).keepFrom?.cycles;
+
+/** `(state, headId)`: the active representatives of a manager, or all those overseen without one. */
+export const selectRepsUnder = createSelector(
+  [selectOverseenReps, state => selectAll(state, 'user'), (_, headId) => headId],
+  (reps, users, headId) => {
+    const team = new Set(headId ? teamOf(users, headId) : reps);
+    return reps.filter(rep => rep.active && (rep.id === headId || team.has(rep)));
+  }
+);
+
+const decidable = (records, viewer) => records.filter(({ repId }) => viewer.oversees(repId));
+
+export const selectPlansToDecide = createSelector(
+  [state => selectWhere(state, 'cyclePlan', 'status', 'submitted'), selectViewer],
+  decidable
+);
+
+export const selectOrdersToDecide = createSelector(
+  [state => selectWhere(state, 'orderRequest', 'status', 'open'), selectViewer],
+  decidable
+);
+
+/** `(state, review)`: the team's flagged visits that are open, accepted or rejected, newest first. */
+export const selectFlaggedVisits = createSelector(
+  [(state, review) => selectWhere(state, 'visit', 'flagReview', review), selectViewer],
+  (visits, viewer) => orderBy(decidable(visits, viewer), 'checkInAt', 'desc')
+);
+
+/** `(state, review)`: the same for pins that representatives moved far. */
+export const selectPinMoves = createSelector(
+  [
+    state => selectAll(state, 'physician'),
+    state => selectTable(state, 'user'),
+    (_, review) => review,
+  ],
+  (physicians, users, review) => {
+    const isRep = userId => users.get(userId)?.role === 'rep';
+    const moves = physicians.flatMap(physician => findLongPinMoves(physician, isRep));
+    return orderBy(
+      moves.filter(move => move.review === review),
+      'endedAt',
+      'desc'
+    );
+  }
+);
+
+/** `(state, visit)`: see `findFlagCause`. Only visits that the user may accept are `explained`. */
+export const selectFlagCause = createSelector(
+  [
+    (_, visit) => visit,
+    (state, visit) => selectWhere(state, 'visit', 'physicianId', visit.physicianId),
+    (state, visit) => selectWhere(state, 'visit', 'repId', visit.repId),
+    state => selectTable(state, 'physician'),
+    selectViewer,
+  ],
+  (visit, toPhysician, byRep, physicians, viewer) => {
+    const cause = findFlagCause(visit, union(toPhysician, byRep), id => physicians.get(id));
+    return cause && { ...cause, explained: decidable(cause.explained ?? [], viewer) };
+  }
+);

@@ -1,3 +1,6 @@
-export const TeamPage = null;
+import { ROUTES } from '../routes';
+import { RepDayPage } from './RepDayPage';
 
-export const TEAM_PAGES = {};
+export { TeamPage } from './TeamPage';
+
+export const TEAM_PAGES = { [ROUTES.REP_DAY]: RepDayPage };
