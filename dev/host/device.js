@@ -8,7 +8,7 @@ import { TERRITORIES } from '../sample/company.js';
 import { createClock } from '../standIns/clock.js';
 import { fileServices } from '../standIns/fileServices.js';
 import { GridMap } from '../standIns/GridMap.js';
-import { liveServices } from '../standIns/liveServices.js';
+import { createLiveServices } from '../standIns/liveServices.js';
 import { pickerServices } from '../standIns/pickerServices.js';
 import { createSwitch } from '../standIns/switch.js';
 
@@ -95,7 +95,7 @@ export const createBrowserDevice = getState => {
     location: { read: async () => GPS_MODES[gps.mode](nextStopOf(getState(), clock.now())) },
     MapView: GridMap,
     openLink: async url => window.open(url, '_blank', 'noopener'),
-    ...liveServices,
+    ...createLiveServices(controls),
     ...fileServices,
     ...pickerServices,
   };

@@ -1,1 +1,3 @@
-export const liveServices = {};
+export const liveServices = {
+  openSocket: url => new global.WebSocket(url),
+};
