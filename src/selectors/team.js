@@ -1,14 +1,21 @@
-import { findFlagCause, findLongPinMoves, teamOf } from '@dayround/domain';
+import { addDays, findFlagCause, findLongPinMoves, teamOf } from '@dayround/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 import union from 'lodash/union';
 
-import { selectOverseenReps, selectViewer } from './company';
+import { selectCycles, selectOverseenReps, selectViewer } from './company';
 import { selectAll, selectTable, selectWhere } from './records';
 import { selectCursor } from './sync';
 
 /** Finished field records from before this day are on the server only. */
 export const selectFirstCarriedDay = state => selectCursor(state).keepFrom?.cycles;
+
+/** `(state, today)`: the cycles that have begun and that the phone still carries, latest first. */
+export const selectBegunCycles = createSelector(
+  [selectCycles, selectFirstCarriedDay, (_, today) => today],
+  (cycles, firstDay, today) =>
+    cycles.filter(({ start, end }) => start <= today && end >= firstDay).reverse()
+);
 
 /** `(state, headId)`: the active representatives of a manager, or all those overseen without one. */
 export const selectRepsUnder = createSelector(
@@ -67,5 +74,43 @@ export const selectFlagCause = createSelector(
   (visit, toPhysician, byRep, physicians, viewer) => {
     const cause = findFlagCause(visit, union(toPhysician, byRep), id => physicians.get(id));
     return cause && { ...cause, explained: decidable(cause.explained ?? [], viewer) };
+  }
+);
+
+const OUTCOME_DAYS = 14;
+
+const DECISIONS_ON = {
+  visit: ({ flagReview: outcome, reviewedBy: by, reviewedAt: at, reviewNote: note }) =>
+    outcome && outcome !== 'open' ? [{ outcome, by, at, note }] : [],
+  orderRequest: ({ status: outcome, history }) =>
+    outcome === 'open' ? [] : [{ ...history.at(-1), outcome }],
+  physician: ({ history }, userId) =>
+    history
+      .filter(({ undone, by }) => undone && by === userId)
+      .slice(-1)
+      .map(({ decidedBy: by, decidedAt: at }) => ({ outcome: 'undone', by, at })),
+};
+
+const selectMine = type => state => selectWhere(state, type, 'repId', state.userId);
+
+/** `(state, today)`: the latest decision on each piece of the user's work, if recent, newest first. */
+export const selectOutcomes = createSelector(
+  [
+    selectMine('visit'),
+    selectMine('orderRequest'),
+    state => selectAll(state, 'physician'),
+    state => state.userId,
+    (_, today) => today,
+  ],
+  (visit, orderRequest, physician, userId, today) => {
+    const since = addDays(today, -OUTCOME_DAYS);
+    const outcomes = Object.entries({ visit, orderRequest, physician }).flatMap(([type, records]) =>
+      records.flatMap(record =>
+        DECISIONS_ON[type](record, userId)
+          .filter(({ at }) => at >= since)
+          .map(decision => ({ ...decision, id: `${record.id} ${decision.at}`, type, record }))
+      )
+    );
+    return orderBy(outcomes, 'at', 'desc');
   }
 );

@@ -1,1 +1,4 @@
-export const FLAG_PAGES = {};
+import { ROUTES } from '../routes';
+import { FlaggedVisitsPage } from './FlaggedVisitsPage';
+
+export const FLAG_PAGES = { [ROUTES.FLAGGED_VISITS]: FlaggedVisitsPage };

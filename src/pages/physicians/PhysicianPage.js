@@ -11,19 +11,21 @@ import {
   useToday,
 } from '../../hooks';
 import { generalStrings, physicianStrings } from '../../localization';
-import { selectMe, selectRecord } from '../../selectors';
-import { Button, GoneState, Notice, PageFrame } from '../../widgets';
+import { selectMe } from '../../selectors';
+import { Button, Notice, PageFrame } from '../../widgets';
+import { MissingRecord } from '../records/MissingRecord';
+import { useAnyRecord } from '../records/useAnyRecord';
 import { ROUTES } from '../routes';
 import { useCheckIn } from '../visit/useCheckIn';
 import { PhysicianCard } from './PhysicianCard';
-import { PhysicianVisits } from './PhysicianVisits';
+import { PhysicianHistory } from './PhysicianHistory';
 import { RemovalButtons } from './RemovalButtons';
 
 export const PhysicianPage = () => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { physicianId } = useParams();
-  const physician = useSelected(selectRecord, 'physician', physicianId);
+  const { record: physician, isCarried, ...missing } = useAnyRecord('physician', physicianId);
   const isRep = useSelected(selectMe).role === 'rep';
   const today = useToday();
   const refreshControl = usePullToSync();
@@ -32,7 +34,7 @@ export const PhysicianPage = () => {
     dispatch(RecordActions.update('physician', physicianId, { archived: false }))
   );
   useHeader(physicianStrings.profile);
-  if (!physician) return <GoneState />;
+  if (!physician) return <MissingRecord {...missing} />;
 
   const actions = physician.archived ? (
     <Button
@@ -63,11 +65,11 @@ export const PhysicianPage = () => {
     </>
   );
   return (
-    <PageFrame actions={actions} refreshControl={refreshControl}>
+    <PageFrame actions={isCarried && actions} refreshControl={refreshControl}>
       {physician.archived && <Notice tone="warning" message={physicianStrings.archivedNotice} />}
       <PhysicianCard physician={physician} />
-      <PhysicianVisits physicianId={physicianId} />
-      {!physician.archived && <RemovalButtons physician={physician} />}
+      <PhysicianHistory physicianId={physicianId} isCarried={isCarried} />
+      {isCarried && !physician.archived && <RemovalButtons physician={physician} />}
     </PageFrame>
   );
 };

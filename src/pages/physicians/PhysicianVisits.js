@@ -2,37 +2,37 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import PropTypes from 'prop-types';
 
-import { useNameOf, useSelected, useToday } from '../../hooks';
+import { useNameOf, useToday } from '../../hooks';
 import { physicianStrings } from '../../localization';
-import { selectVisitsTo } from '../../selectors';
-import { formatDay, joinParts } from '../../utilities';
-import { Card, ListRow, Section, Type, VisitTags } from '../../widgets';
+import { formatDay, formatFullDay, joinParts } from '../../utilities';
+import { ListRow, VisitTags, recordProp } from '../../widgets';
+import { ShortList } from '../records/ShortList';
 import { ROUTES } from '../routes';
+import { useIsMissed } from '../visit/useIsMissed';
 import { FeedbackTrend } from './FeedbackTrend';
 
-export const PhysicianVisits = ({ physicianId }) => {
+/** The feedback trend, planned visits and visit history among `visits`, which come newest first. */
+export const PhysicianVisits = ({ visits }) => {
   const navigation = useNavigation();
   const today = useToday();
+  const isMissed = useIsMissed();
   const productNameOf = useNameOf('product');
   const userNameOf = useNameOf('user');
-  const [coming, past] = partition(
-    useSelected(selectVisitsTo, physicianId),
-    ({ state, day }) => state === 'new' && day >= today
-  );
+  const [coming, past] = partition(visits, ({ state, day }) => state === 'new' && day >= today);
   const submitted = past.filter(({ state }) => state === 'submitted');
 
   const renderRow = (visit, index) => (
     <ListRow
       key={visit.id}
       index={index}
-      title={formatDay(visit.day)}
+      title={(coming.includes(visit) ? formatDay : formatFullDay)(visit.day)}
       subtitle={joinParts(
         userNameOf(visit.repId),
         visit.products.map(({ productId }) => productNameOf(productId)).join(', ')
       )}
       onPress={() => navigation.navigate(ROUTES.VISIT, { visitId: visit.id })}
     >
-      <VisitTags visit={visit} />
+      <VisitTags visit={visit} isMissed={isMissed(visit)} />
     </ListRow>
   );
 
@@ -40,19 +40,20 @@ export const PhysicianVisits = ({ physicianId }) => {
     <>
       {submitted.length > 0 && <FeedbackTrend visits={submitted} />}
       {coming.length > 0 && (
-        <Section title={physicianStrings.comingVisits}>
-          <Card isFlush>{coming.reverse().map(renderRow)}</Card>
-        </Section>
+        <ShortList
+          title={physicianStrings.comingVisits}
+          items={coming.reverse()}
+          renderRow={renderRow}
+        />
       )}
-      <Section title={physicianStrings.visitHistory}>
-        {past.length ? (
-          <Card isFlush>{past.map(renderRow)}</Card>
-        ) : (
-          <Type variant="secondary">{physicianStrings.noVisits}</Type>
-        )}
-      </Section>
+      <ShortList
+        title={physicianStrings.visitHistory}
+        items={past}
+        renderRow={renderRow}
+        emptyText={physicianStrings.noVisits}
+      />
     </>
   );
 };
 
-PhysicianVisits.propTypes = { physicianId: PropTypes.string.isRequired };
+PhysicianVisits.propTypes = { visits: PropTypes.arrayOf(recordProp).isRequired };

@@ -4,7 +4,12 @@ import PropTypes from 'prop-types';
 
 import { useSelected, useToday } from '../../hooks';
 import { counted, teamStrings } from '../../localization';
-import { selectCarriedReps, selectRepsUnder } from '../../selectors';
+import {
+  selectCarriedReps,
+  selectCoverageByRep,
+  selectCycleOn,
+  selectRepsUnder,
+} from '../../selectors';
 import { Card, EmptyState, Notice } from '../../widgets';
 import { RepRow } from './RepRow';
 import { useLastSyncs } from './useLastSyncs';
@@ -14,6 +19,7 @@ export const RepList = ({ headId }) => {
   const today = useToday();
   const team = useSelected(selectRepsUnder, headId);
   const reps = intersection(team, useSelected(selectCarriedReps));
+  const coverage = useSelected(selectCoverageByRep, today, useSelected(selectCycleOn, today)?.id);
   const lastSyncOf = useLastSyncs();
   const leftOut = team.length - reps.length;
 
@@ -32,6 +38,7 @@ export const RepList = ({ headId }) => {
             rep={rep}
             index={index}
             today={today}
+            coverage={coverage[rep.id]?.ratio}
             lastSync={lastSyncOf(rep.id)}
           />
         ))}

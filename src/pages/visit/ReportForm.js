@@ -10,6 +10,7 @@ import { ProductReport } from './ProductReport';
 import { useFlagForecast } from './useFlagForecast';
 import { useReportForm } from './useReportForm';
 import { VisitSummary } from './VisitSummary';
+import { VisitOrders, VisitShares } from './VisitTrade';
 
 export const ReportForm = ({ visit }) => {
   const form = useReportForm(visit);
@@ -48,6 +49,8 @@ export const ReportForm = ({ visit }) => {
           onChange={fields => form.changeEntry(entry, fields)}
         />
       ))}
+      <VisitOrders visit={visit} canAdd />
+      <VisitShares physicianId={visit.physicianId} />
       <TextField
         label={visitStrings.nextSteps}
         multiline

@@ -1,19 +1,24 @@
 import { useHeader, useNameOf, useParams, useSelected } from '../../hooks';
 import { visitStrings } from '../../localization';
-import { selectMe, selectRecord } from '../../selectors';
-import { GoneState } from '../../widgets';
+import { selectMe } from '../../selectors';
+import { MissingRecord } from '../records/MissingRecord';
+import { useAnyRecord } from '../records/useAnyRecord';
 import { PlannedVisit } from './PlannedVisit';
 import { ReportForm } from './ReportForm';
+import { useIsMissed } from './useIsMissed';
 import { VisitRecord } from './VisitRecord';
 
 export const VisitPage = () => {
-  const visit = useSelected(selectRecord, 'visit', useParams().visitId);
+  const { record: visit, isCarried, ...missing } = useAnyRecord('visit', useParams().visitId);
   const isMine = useSelected(selectMe).id === visit?.repId;
+  const isMissed = useIsMissed();
   const userNameOf = useNameOf('user');
   useHeader(visitStrings.title, visit && !isMine ? userNameOf(visit.repId) : undefined);
+  if (!visit) return <MissingRecord {...missing} />;
 
-  if (!visit) return <GoneState />;
-  if (isMine && visit.state === 'new') return <PlannedVisit visit={visit} />;
-  if (isMine && visit.state === 'pending') return <ReportForm key={visit.id} visit={visit} />;
-  return <VisitRecord visit={visit} />;
+  // Moving or making a missed visit would take it out of an ended cycle's figures.
+  if (!isMine || !isCarried || isMissed(visit) || visit.state === 'submitted')
+    return <VisitRecord visit={visit} isCarried={isCarried} />;
+  if (visit.state === 'new') return <PlannedVisit visit={visit} />;
+  return <ReportForm key={visit.id} visit={visit} />;
 };

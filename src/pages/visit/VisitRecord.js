@@ -1,33 +1,32 @@
-import { useNameOf } from '../../hooks';
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+
+import { useNameOf, usePullToSync, useSelected } from '../../hooks';
 import { counted, fill, visitStrings } from '../../localization';
-import { Card, Column, Notice, PageFrame, Row, Tag, Type, recordProp } from '../../widgets';
+import { selectViewer } from '../../selectors';
+import { Button, Card, Column, PageFrame, Row, Tag, Type, recordProp } from '../../widgets';
+import { ROUTES } from '../routes';
+import { ReviewNotice } from './ReviewNotice';
 import { VisitSummary } from './VisitSummary';
-import { describeFlagReasons } from './wording';
+import { VisitOrders } from './VisitTrade';
 
-const REVIEW_TONES = { open: 'warning', accepted: 'success', rejected: 'danger' };
-
-/** A visit that cannot be changed here: a Submitted one, or a colleague's. */
-export const VisitRecord = ({ visit }) => {
+/** A visit that cannot be changed here: Submitted, missed, a colleague's, or only on the server. */
+export const VisitRecord = ({ visit, isCarried }) => {
+  const { navigate } = useNavigation();
   const productNameOf = useNameOf('product');
-  const userNameOf = useNameOf('user');
-  const { flagReview } = visit;
+  const viewer = useSelected(selectViewer);
+  const canReview = isCarried && visit.flagReview === 'open' && viewer.oversees(visit.repId);
+  const review = () => navigate(ROUTES.FLAGGED_VISITS, { visitId: visit.id }, { pop: true });
 
   return (
-    <PageFrame>
-      <VisitSummary visit={visit} />
-      {flagReview && (
-        <Notice
-          tone={REVIEW_TONES[flagReview]}
-          message={[
-            fill(visitStrings.flagged, { reasons: describeFlagReasons(visit) }),
-            fill(visitStrings.reviews[flagReview], { name: userNameOf(visit.reviewedBy) }),
-          ].join(' ')}
-        >
-          {flagReview !== 'open' && Boolean(visit.reviewNote) && (
-            <Type variant="strong">{visit.reviewNote}</Type>
-          )}
-        </Notice>
-      )}
+    <PageFrame
+      refreshControl={usePullToSync()}
+      actions={
+        canReview && <Button label={visitStrings.review} kind="filled" fills onPress={review} />
+      }
+    >
+      <VisitSummary visit={visit} isReadOnly />
+      {visit.flagReview && <ReviewNotice visit={visit} />}
       {Boolean(visit.flagNote) && (
         <Card title={visitStrings.repNote}>
           <Type>{visit.flagNote}</Type>
@@ -51,6 +50,7 @@ export const VisitRecord = ({ visit }) => {
           </Card>
         );
       })}
+      <VisitOrders visit={visit} />
       {Boolean(visit.nextSteps) && (
         <Card title={visitStrings.nextSteps}>
           <Type>{visit.nextSteps}</Type>
@@ -60,4 +60,4 @@ export const VisitRecord = ({ visit }) => {
   );
 };
 
-VisitRecord.propTypes = { visit: recordProp.isRequired };
+VisitRecord.propTypes = { visit: recordProp.isRequired, isCarried: PropTypes.bool.isRequired };

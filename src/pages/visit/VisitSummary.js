@@ -1,11 +1,12 @@
 import { FAR_M, MINUTE_MS, pinOf } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
 import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
 import { useClock, useLocate, useSelected } from '../../hooks';
 import { fill, visitStrings } from '../../localization';
-import { selectRecord, selectVisitsTo } from '../../selectors';
+import { selectVisitsTo } from '../../selectors';
 import {
   formatDateTime,
   formatDay,
@@ -27,7 +28,9 @@ import {
   VisitTags,
   recordProp,
 } from '../../widgets';
+import { useAnyRecord } from '../records/useAnyRecord';
 import { ROUTES } from '../routes';
+import { useIsMissed } from './useIsMissed';
 import { VisitMap } from './VisitMap';
 import { averageRatingOf } from './wording';
 
@@ -56,20 +59,20 @@ const lastVisitLine = last =>
     .join(' ');
 
 /** Who, where and when, with what the last visit left to do. */
-export const VisitSummary = ({ visit }) => {
+export const VisitSummary = ({ visit, isReadOnly = false }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { physicianId } = visit;
-  const physician = useSelected(selectRecord, 'physician', physicianId);
+  const { record: physician, isCarried } = useAnyRecord('physician', physicianId);
+  const isMissed = useIsMissed()(visit);
   const last = useSelected(selectVisitsTo, physicianId).find(({ state }) => state === 'submitted');
   const checkedIn = useClock(now => visit.checkInAt && checkInLine(visit, now));
   const [setPinHere, isLocating] = useLocate(pin =>
     dispatch(RecordActions.update('physician', physicianId, pin))
   );
 
-  const isOpen = visit.state !== 'submitted';
   const isNear = visit.distanceM !== null && visit.distanceM <= FAR_M;
-  const tags = <VisitTags visit={visit} />;
+  const tags = <VisitTags visit={visit} isMissed={isMissed} />;
   return (
     <Card isFlush>
       {physician ? (
@@ -90,7 +93,8 @@ export const VisitSummary = ({ visit }) => {
         ) : (
           <Type>{fill(visitStrings.plannedFor, { day: formatDay(visit.day) })}</Type>
         )}
-        {isOpen && last && <Type variant="secondary">{lastVisitLine(last)}</Type>}
+        {isMissed && <Type variant="secondary">{visitStrings.missedNotice}</Type>}
+        {!isReadOnly && last && <Type variant="secondary">{lastVisitLine(last)}</Type>}
         {visit.attempts.map(({ at, reason }) => (
           <Type key={at} variant="secondary">
             {fill(visitStrings.attempt, {
@@ -99,7 +103,7 @@ export const VisitSummary = ({ visit }) => {
             })}
           </Type>
         ))}
-        {isOpen && physician && !pinOf(physician) && (
+        {!isReadOnly && isCarried && !pinOf(physician) && (
           <Notice message={visitStrings.noPin}>
             <Button
               label={visitStrings.setPinHere}
@@ -115,4 +119,4 @@ export const VisitSummary = ({ visit }) => {
   );
 };
 
-VisitSummary.propTypes = { visit: recordProp.isRequired };
+VisitSummary.propTypes = { visit: recordProp.isRequired, isReadOnly: PropTypes.bool };

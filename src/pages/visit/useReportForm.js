@@ -1,8 +1,8 @@
 import { formErrors, reportErrors } from '@dayround/domain';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { VisitActions } from '../../actions';
@@ -47,6 +47,13 @@ export const useReportForm = visit => {
     },
   });
   const { entries } = form.values;
+
+  // The same report can be opened again further up the stack, and edited there.
+  const { setValues } = form;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) setValues(valuesOf(visit), false);
+  }, [isFocused, setValues, visit]);
 
   const [change] = useAttempt(changed => {
     const values = { ...form.values, ...changed };

@@ -3,6 +3,8 @@ import meanBy from 'lodash/meanBy';
 import { fill, visitStrings } from '../../localization';
 import { formatDistance } from '../../utilities';
 
+export const REVIEW_TONES = { open: 'warning', accepted: 'success', rejected: 'danger' };
+
 export const averageRatingOf = ({ feedback }) =>
   meanBy(
     feedback.filter(({ rating }) => rating),

@@ -1,0 +1,65 @@
+import { visitsRelyingOn } from '@dayround/domain';
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { TeamActions } from '../../actions';
+import { useAttempt, useSelected } from '../../hooks';
+import { counted, fill, flagStrings } from '../../localization';
+import { selectVisitsTo } from '../../selectors';
+import { Button, ConfirmSheet, Notice, Row, recordProp } from '../../widgets';
+import { ROUTES } from '../routes';
+
+/** Keeps or undoes a representative's move of a pin, saying first what relies on it. */
+export const PinMoveButtons = ({ move, physician, disabled, onDecided }) => {
+  const dispatch = useDispatch();
+  const { navigate } = useNavigation();
+  const relying = visitsRelyingOn(move, useSelected(selectVisitsTo, physician.id));
+  const [isAsking, setIsAsking] = useState(false);
+  const [decide] = useAttempt((action, message) => {
+    dispatch(action(move));
+    onDecided(message);
+  });
+
+  return (
+    <>
+      {relying.length > 0 && (
+        <Notice message={counted(flagStrings.relying, relying.length)}>
+          <Button
+            label={flagStrings.openProfile}
+            kind="plain"
+            tone="info"
+            onPress={() => navigate(ROUTES.PHYSICIAN, { physicianId: physician.id })}
+          />
+        </Notice>
+      )}
+      <Row gap={10}>
+        <Button label={flagStrings.undo} fills onPress={() => setIsAsking(true)} />
+        <Button
+          label={flagStrings.keep}
+          kind="filled"
+          fills
+          disabled={disabled}
+          onPress={() => decide(TeamActions.keepPinMove, flagStrings.moveDecided.accepted)}
+        />
+      </Row>
+      {isAsking && (
+        <ConfirmSheet
+          title={fill(flagStrings.undoTitle, physician)}
+          message={flagStrings.undoMessage}
+          confirmLabel={flagStrings.putBack}
+          onConfirm={() => decide(TeamActions.undoPinMove, flagStrings.moveDecided.rejected)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+PinMoveButtons.propTypes = {
+  move: recordProp.isRequired,
+  physician: recordProp.isRequired,
+  disabled: PropTypes.bool.isRequired,
+  onDecided: PropTypes.func.isRequired,
+};

@@ -1,0 +1,61 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { VisitActions } from '../../actions';
+import { useAttempt, useNameOf } from '../../hooks';
+import { fill, flagStrings } from '../../localization';
+import { Button, Column, NoteSheet, Row, recordProp } from '../../widgets';
+
+/** Accept takes one tap, and Reject asks for a note. Children join the line of links above them. */
+export const ReviewButtons = ({ visit, disabled, onDecided, children }) => {
+  const dispatch = useDispatch();
+  const userNameOf = useNameOf('user');
+  const [noted, setNoted] = useState(null);
+
+  const decide = (review, note) => {
+    dispatch(VisitActions.review(visit.id, review, note || null));
+    onDecided(fill(flagStrings.decided[review], { name: visit.physicianName }));
+  };
+  const [accept] = useAttempt(() => decide('accepted'));
+
+  return (
+    <Column gap={0}>
+      <Row gap={10}>
+        {children}
+        <Button
+          label={flagStrings.acceptWithNote}
+          kind="plain"
+          fills
+          onPress={() => setNoted('accepted')}
+        />
+      </Row>
+      <Row gap={10}>
+        <Button label={flagStrings.reject} fills onPress={() => setNoted('rejected')} />
+        <Button
+          label={flagStrings.accept}
+          kind="filled"
+          fills
+          disabled={disabled}
+          onPress={accept}
+        />
+      </Row>
+      {noted && (
+        <NoteSheet
+          title={flagStrings.noteTitles[noted]}
+          label={fill(flagStrings.noteLabel, { name: userNameOf(visit.repId) })}
+          confirmLabel={noted === 'accepted' ? flagStrings.accept : flagStrings.reject}
+          onConfirm={note => decide(noted, note)}
+          onClose={() => setNoted(null)}
+        />
+      )}
+    </Column>
+  );
+};
+
+ReviewButtons.propTypes = {
+  visit: recordProp.isRequired,
+  disabled: PropTypes.bool.isRequired,
+  onDecided: PropTypes.func.isRequired,
+  children: PropTypes.node,
+};

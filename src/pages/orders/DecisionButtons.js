@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { OrderActions } from '../../actions';
+import { useAttempt, useNameOf } from '../../hooks';
+import { fill, orderStrings } from '../../localization';
+import { Button, Column, NoteSheet, Row, recordProp } from '../../widgets';
+
+/** A manager's moves on an open or approved order. Approve takes one tap; the others ask first. */
+export const DecisionButtons = ({ order }) => {
+  const dispatch = useDispatch();
+  const name = useNameOf('user')(order.repId);
+  const [noted, setNoted] = useState(null);
+  const decide = (status, note) => dispatch(OrderActions.decide(order.id, status, note));
+  const [approve] = useAttempt(() => decide('approved'));
+  const { decisions, decisionTitles } = orderStrings;
+
+  return (
+    <Column gap={0} fills>
+      {order.status === 'open' ? (
+        <>
+          <Button
+            label={decisionTitles.approved}
+            kind="plain"
+            onPress={() => setNoted('approved')}
+          />
+          <Row gap={10}>
+            <Button label={decisions.rejected} fills onPress={() => setNoted('rejected')} />
+            <Button label={decisions.approved} kind="filled" fills onPress={approve} />
+          </Row>
+        </>
+      ) : (
+        <Button
+          label={decisions.delivered}
+          icon="truck"
+          kind="filled"
+          onPress={() => setNoted('delivered')}
+        />
+      )}
+      {noted && (
+        <NoteSheet
+          title={decisionTitles[noted]}
+          label={noted === 'rejected' ? orderStrings.reason : fill(orderStrings.noteFor, { name })}
+          confirmLabel={decisions[noted]}
+          onConfirm={note => decide(noted, note)}
+          onClose={() => setNoted(null)}
+        />
+      )}
+    </Column>
+  );
+};
+
+DecisionButtons.propTypes = { order: recordProp.isRequired };

@@ -1,0 +1,1 @@
+export const ORDER_FORM = 'orderForm'; // orderId?, or for a new one physicianId? and visitId?

@@ -1,0 +1,1 @@
+export const SHARE_FORM = 'shareForm'; // physicianId, and entryId to edit one
