@@ -1,1 +1,2 @@
-export {};
+export * from './importFields.js';
+export * from './limits.js';

@@ -1,1 +1,84 @@
-export const importsRoutes = async () => {};
+import {
+  IMPORT_TYPES,
+  MEGABYTE,
+  SPREADSHEET_LIMITS,
+  ensure,
+  ensureFileFits,
+  ensureSchema,
+  fields,
+} from '@dayround/domain';
+import multipart from '@fastify/multipart';
+import attempt from 'lodash/attempt.js';
+import isPlainObject from 'lodash/isPlainObject.js';
+
+import { importFile } from './importFile.js';
+import { readProgress } from './progress.js';
+
+const { boolean, id, oneOf, optional, shape, shortText, text } = fields;
+
+const optionsSchema = {
+  type: 'object',
+  properties: {
+    preview: { ...boolean, default: false },
+    columns: { type: 'object', additionalProperties: optional(text()), default: {} },
+    defaults: { type: 'object', default: {} },
+    sheet: optional(shortText),
+    progressId: { ...id, title: 'Progress id' },
+  },
+};
+
+const importSchema = {
+  summary: 'Preview or import a spreadsheet',
+  description:
+    'Two parts: `file`, as CSV or .xlsx, and `options`, as JSON: ' +
+    '`{ preview, columns: { field: header }, defaults: { field: value }, sheet, progressId }`.',
+  consumes: ['multipart/form-data'],
+  params: shape({ type: oneOf(IMPORT_TYPES) }),
+};
+
+const progressSchema = {
+  summary: 'How far a running import has come',
+  params: shape({ progressId: id }),
+};
+
+const ensureRequest = (condition, message) => ensure(condition, 'badRequest', { message });
+
+// A misspelt `preview` must not save anything, so whatever is unknown is refused.
+const readOptions = sent => {
+  const options = isPlainObject(sent) ? sent : attempt(JSON.parse, sent);
+  ensureRequest(isPlainObject(options), 'Options must be a JSON object');
+  Object.keys(options).forEach(name =>
+    ensureRequest(name in optionsSchema.properties, `There is no option called ${name}`)
+  );
+  ensureSchema(optionsSchema, options);
+  return options;
+};
+
+const readUpload = async request => {
+  const usage = 'Send multipart/form-data with a file called file, and JSON called options';
+  ensureRequest(request.isMultipart(), usage);
+  const parts = {};
+  for await (const part of request.parts())
+    parts[part.fieldname] = part.file ? await part.toBuffer() : part.value;
+  const { file, options = {}, ...others } = parts;
+  ensureRequest(Buffer.isBuffer(file) && !Object.keys(others).length, usage);
+  ensureFileFits(file.length);
+  return { bytes: file, options: readOptions(options) };
+};
+
+export const importsRoutes = async (app, { services }) => {
+  const config = { access: 'admins' };
+  await app.register(multipart, {
+    throwFileSizeLimit: false,
+    // One byte more than is allowed shows that the file was cut short.
+    limits: { fileSize: SPREADSHEET_LIMITS.fileMegabytes * MEGABYTE + 1, parts: 3 },
+  });
+
+  app.post('/imports/:type', { config, schema: importSchema }, async request =>
+    importFile(services, request.caller, request.params.type, await readUpload(request))
+  );
+
+  app.get('/imports/progress/:progressId', { config, schema: progressSchema }, request =>
+    readProgress(services, request.caller.viewer.company.id, request.params.progressId)
+  );
+};

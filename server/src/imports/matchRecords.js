@@ -1,0 +1,95 @@
+import { IDENTITIES, areStrangers, likeness } from './identities.js';
+import { fold, groupInMap } from './reading/text.js';
+import { withDefaults } from './withDefaults.js';
+
+/** Pairs rows with records of the same name, the most alike first. */
+const pairNamesakes = (rows, records, claim) =>
+  rows
+    .flatMap(row =>
+      records
+        .map(record => ({ row, record, score: likeness(row.details, record.details) }))
+        .filter(({ score }) => score >= 0)
+    )
+    .sort((first, second) => second.score - first.score)
+    .forEach(({ row, record }) => claim(row, record));
+
+/**
+ * Gives each row the `recordId` that it updates or creates, and leaves out those that repeat another.
+ * No record is matched twice, and sure matches are made before likely ones.
+ */
+export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }) => {
+  const { keyOf, keyField, detailsOf, isRenamedInTheField } = IDENTITIES[type];
+  const territoryOf = new Map(setup.user?.map(({ id, territoryId }) => [id, territoryId]));
+  const identify = (source, cells, values) => ({
+    source,
+    key: keyOf(values),
+    name: fold(cells.name),
+    details: detailsOf?.(cells, values),
+  });
+
+  const records = stored.map(record => identify(record, record, record));
+  const byId = new Map(records.map(record => [record.source.id, record]));
+  const byKey = new Map(records.filter(({ key }) => key).map(record => [record.key, record]));
+
+  const matches = new Map();
+  const claimants = new Map();
+  const claim = (row, record) => {
+    if (!record || matches.has(row) || claimants.has(record)) return;
+    matches.set(row, record);
+    claimants.set(record, row.source.line);
+  };
+
+  const firstLines = new Map();
+  const distinct = rows.flatMap(source => {
+    const { line, cells, id } = source;
+    const values = withDefaults(cells, defaults);
+    values.territoryId ??= territoryOf.get(values.ownerRepId);
+    const row = identify(source, cells, values);
+    const signature =
+      id || row.key || [row.name || line, ...Object.values(row.details ?? { line })].join('|');
+    const record = byId.get(id) ?? byKey.get(row.key);
+    const field = (id && 'id') || (row.key ? keyField : 'name');
+
+    const firstLine = firstLines.get(signature) ?? claimants.get(record);
+    if (firstLine) return notes.refuse(line, field, `Repeats line ${firstLine}`);
+    if (record && !byId.has(id) && areStrangers(row, record))
+      return notes.refuse(line, keyField, `This id already belongs to ${record.source.name}`);
+    firstLines.set(signature, line);
+    row.firstId = ids.derive(type, signature);
+    claim(row, record);
+    return row;
+  });
+  const unmatched = () => distinct.filter(row => !matches.has(row));
+
+  // The very row that made a record finds it again, however it was edited since.
+  if (isRenamedInTheField)
+    unmatched().forEach(row => !row.key && claim(row, byId.get(row.firstId)));
+
+  if (detailsOf) {
+    const namesakes = groupInMap(
+      records.filter(record => !claimants.has(record)),
+      ({ name }) => name
+    );
+    const named = unmatched().filter(({ name }) => namesakes.has(name));
+    groupInMap(named, ({ name }) => name).forEach((group, name) => {
+      pairNamesakes(group, namesakes.get(name), claim);
+      const other = namesakes.get(name).find(record => !claimants.has(record));
+      group
+        .filter(row => other && !matches.has(row) && !(row.key && other.key))
+        .forEach(({ source }) =>
+          notes.warn(
+            'namesake',
+            source.line,
+            'name',
+            `Another ${other.source.name} is already listed, with other details`
+          )
+        );
+    });
+  }
+
+  return distinct.map(row => ({
+    line: row.source.line,
+    cells: row.source.cells,
+    recordId: matches.get(row)?.source.id ?? ids.vacant(row.firstId),
+  }));
+};

@@ -1,0 +1,65 @@
+import { isUtf8 } from 'node:buffer';
+
+import { ensureValid } from '@dayround/domain';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import maxBy from 'lodash/maxBy.js';
+import Papa from 'papaparse';
+
+import { HEADER_SEARCH_ROWS, createRowList } from './rowList.js';
+
+const SAMPLE_LENGTH = 64 * 1024;
+const PARSED_AT_ONCE = 1024 * 1024;
+// The empty one is Papa Parse's own guess, which a title or decimal commas can mislead.
+const DELIMITERS = ['', ',', ';', '\t', '|'];
+// A list of names is too little to tell Latin-1 from its neighbours, so only other scripts count.
+const DISTINCT_ENCODINGS = /^(UTF-(16|32)|windows-125[1356]|KOI8)/;
+// How a CSV file makes Excel keep a cell as text: ="0123" or '+34.
+const KEPT_AS_TEXT = /^="(.*)"$|^'(?=[-+=@\d])/;
+
+const decode = bytes => {
+  if (isUtf8(bytes) && !bytes.includes(0)) return iconv.decode(bytes, 'utf8');
+  const detected = chardet.detect(bytes.subarray(0, SAMPLE_LENGTH));
+  return iconv.decode(bytes, DISTINCT_ENCODINGS.test(detected) ? detected : 'windows-1252');
+};
+
+const delimiterOf = (text, countHeadings) => {
+  const trials = DELIMITERS.map(delimiter =>
+    Papa.parse(text.slice(0, SAMPLE_LENGTH), {
+      delimiter,
+      preview: HEADER_SEARCH_ROWS,
+      skipEmptyLines: 'greedy',
+    })
+  );
+  return maxBy(trials, ({ data }) => Math.max(0, ...data.map(countHeadings))).meta.delimiter;
+};
+
+/** The filled rows of a CSV file, split wherever that gives the most `countHeadings(cells)`. */
+export const readCsv = (bytes, countHeadings) => {
+  const text = decode(bytes).replace(/\r+\n?/g, '\n');
+  ensureValid(
+    !/\0|^\s*(<[!?a-z]|%PDF|\[?\s*\{)/i.test(text.slice(0, 200)),
+    'file',
+    'This is not a CSV file or an .xlsx workbook. Save it as one of those, without a password.'
+  );
+
+  const delimiter = delimiterOf(text, countHeadings);
+  const spacedQuote = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  const { rows, add, lineCount } = createRowList();
+  Papa.parse(text.includes(' "') ? text.replace(spacedQuote, '$1$2') : text, {
+    delimiter,
+    newline: '\n',
+    chunkSize: PARSED_AT_ONCE,
+    step: ({ data, errors }) => {
+      add(data.map(cell => cell.replace(KEPT_AS_TEXT, '$1')));
+      // Everything up to the next quotation mark was taken for one cell, so no later row is sure.
+      if (errors.length)
+        ensureValid(
+          false,
+          'file',
+          `Line ${lineCount()} has a stray or unclosed quotation mark (").`
+        );
+    },
+  });
+  return rows;
+};
