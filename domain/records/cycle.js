@@ -3,8 +3,9 @@ import noop from 'lodash/noop.js';
 import { daysBetween } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { ensureValid } from '../problems.js';
+import { copyTargets } from './copyTargets.js';
 import { defineSetupRecord } from './defineRecord.js';
-import { count, day, name, shape } from './fields.js';
+import { count, day, id, name, shape } from './fields.js';
 
 const frequency = count(0, LIMITS.visitsPerCycle);
 
@@ -15,6 +16,7 @@ export const cycle = defineSetupRecord({
     end: day,
     requiredFreq: shape({ A: frequency, B: frequency, C: frequency }),
   },
+  commands: { copyTargetsFrom: id },
   required: ['name', 'start', 'end'],
   initial: { requiredFreq: { A: 3, B: 2, C: 1 } },
   errors: ({ start, end }) => ({
@@ -31,11 +33,12 @@ export const cycle = defineSetupRecord({
     ensureValid(!clash, 'start', `These dates overlap ${clash?.name}`);
     return merged;
   },
-  // These records age off phones by the cycle's last day, so they are filed again under the new one.
-  afterWrite: ({ world, stored }, { id, end }) => {
-    if (!stored || stored.end === end) return;
+  afterWrite: ({ world, stored, fields }, saved) => {
+    if (fields.copyTargetsFrom) copyTargets(world, fields.copyTargetsFrom, saved);
+    if (!stored || stored.end === saved.end) return;
+    // These age off phones by the cycle's last day, so they are filed again under the new one.
     ['cyclePlan', 'target', 'marketShareEntry'].forEach(type =>
-      world.find(type, { cycleId: id }).forEach(record => world.put(type, record))
+      world.find(type, { cycleId: saved.id }).forEach(record => world.put(type, record))
     );
   },
   remove: noop,

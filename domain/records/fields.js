@@ -20,6 +20,7 @@ export const text = (maxLength = LIMITS.textLength) => ({
 });
 export const filledText = maxLength => ({ ...text(maxLength), pattern: '\\S' });
 export const name = filledText(LIMITS.nameLength);
+export const newPassword = { ...text(LIMITS.passwordLength), minLength: 8, title: 'Password' };
 export const shortText = text(LIMITS.nameLength);
 
 export const count = (minimum = 0, maximum = LIMITS.quantity) => ({

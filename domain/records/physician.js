@@ -25,17 +25,23 @@ export const PIN_NEEDED = 'Set the location by GPS or on the map';
 
 const TRACKED_FIELDS = ['class', 'archived', 'pin', ...PLACEMENT_FIELDS];
 
-// Later moves started from the undone one, so they go with it.
-const undoPinMove = (record, { viewer, fields }) => {
-  const isUndone = entry => entry.field === 'pin' && entry.at >= fields.undoPinMove;
-  const move = record.history.find(isUndone);
+// Later moves started from an undone one, so they go with it.
+const decidePinMove = (record, { viewer, fields, at }) => {
+  const movedAt = fields.undoPinMove ?? fields.keepPinMove;
+  if (!movedAt) return record;
+  const isSince = entry => entry.field === 'pin' && entry.at >= movedAt;
+  const move = record.history.find(isSince);
   ensure(viewer.user.role !== 'rep', 'notAllowed');
-  ensure(move?.at === fields.undoPinMove, 'wrongState');
-  ensure(!move.undone, 'alreadyDecided');
+  ensure(move?.at === movedAt, 'wrongState');
+  ensure(!move.decidedBy, 'alreadyDecided');
+
+  const undone = Boolean(fields.undoPinMove);
+  const decision = { undone, decidedBy: viewer.user.id, decidedAt: at };
+  const isDecided = entry => entry === move || (undone && isSince(entry));
   return {
     ...record,
-    ...(move.from ?? { lat: null, lng: null }),
-    history: record.history.map(entry => (isUndone(entry) ? { ...entry, undone: true } : entry)),
+    ...(undone && (move.from ?? { lat: null, lng: null })),
+    history: record.history.map(entry => (isDecided(entry) ? { ...entry, ...decision } : entry)),
   };
 };
 
@@ -66,7 +72,7 @@ export const physician = defineRecord({
     ownerRepId: { ...optional(idOf('user')), title: 'Representative' },
     territoryId: idOf('territory'),
   },
-  commands: { undoPinMove: time },
+  commands: { undoPinMove: time, keepPinMove: time },
   required: ['name', 'class'],
   initial: { specialty: '', clinic: '', archived: false, history: [], createdAt: null },
   pairs: [['lat', 'lng']],
@@ -77,16 +83,11 @@ export const physician = defineRecord({
   allows: anyRole,
 
   write: edit => {
-    const { stored, merged, fields, at, isImport } = edit;
+    const { stored, merged, at, isImport } = edit;
     const mayLackPin = stored ? !pinOf(stored) : isImport;
     ensureValid(pinOf(merged) || mayLackPin, 'lat', PIN_NEEDED);
     const placed = { ...placeCustomer(edit), createdAt: stored?.createdAt ?? at };
-    return withHistory(
-      fields.undoPinMove ? undoPinMove(placed, edit) : placed,
-      stored,
-      TRACKED_FIELDS,
-      edit
-    );
+    return withHistory(decidePinMove(placed, edit), stored, TRACKED_FIELDS, edit);
   },
 
   afterWrite: (edit, record) => {

@@ -50,10 +50,12 @@ const begin = (visit, edit) => {
   };
 };
 
-const resume = (visit, { viewer, stored, fields }) => {
+const resume = (visit, edit) => {
+  const { viewer, stored, fields } = edit;
   const { id } = viewer.user;
   const takesBack = visit.formerRepIds.includes(id) && visit.state === 'new' && isArrival(fields);
-  if (!takesBack) ensureAuthor(viewer, visit.repId);
+  if (takesBack) ensureCalledOn(edit.referred('physician', stored.physicianId), edit);
+  else ensureAuthor(viewer, visit.repId);
   ensure(stored.state !== 'submitted', 'alreadySubmitted');
   ensure(fields.state !== 'new' || fields.notMet || stored.state === 'new', 'wrongState');
   ensureValid(
@@ -81,6 +83,11 @@ const ensureSentPlanHolds = (world, { planId, physicianId, repId }) => {
   if (!['submitted', 'approved'].includes(plan?.status)) return;
   const physician = world.get('physician', physicianId);
   if (physician?.ownerRepId === repId) ensureFrequencies(world, plan, [physician]);
+};
+
+const ownVisitId = (world, visitId, repId) => {
+  const id = derivedId('visit', visitId, repId);
+  return (world.get('visit', id)?.repId ?? repId) === repId ? id : ownVisitId(world, id, repId);
 };
 
 export const visit = defineRecord({
@@ -148,7 +155,7 @@ export const visit = defineRecord({
   // in keeps it, and the other's report becomes a visit of its own.
   claim: ({ world, viewer, stored, fields }) => {
     if (!stored.formerRepIds.includes(viewer.user.id)) return null;
-    const ownId = derivedId('visit', stored.id, viewer.user.id);
+    const ownId = ownVisitId(world, stored.id, viewer.user.id);
     if (world.get('visit', ownId)) return ownId;
     if (!isFieldWork(fields)) return null;
     return stored.state === 'new' && isArrival(fields) ? stored.id : ownId;

@@ -10,8 +10,21 @@ import { mergeFields, writeTimeOf } from './mergeFields.js';
 import { ensureReferences, referredRecord, typesReferringTo } from './references.js';
 import { draftOver } from './world.js';
 
+const isWhole = ({ type, fields }) =>
+  DEFINITIONS[type].required.every(field => fields?.[field] !== undefined);
+
+// Anyone can work out a derived id, so nobody may occupy one that is meant for another key, or
+// learn from the refusal whether it is in use. A record that can be deleted may simply be gone.
+const mayUseId = (viewer, change) => {
+  const { type, recordId, fields = {} } = change;
+  const { naturalKey, remove } = DEFINITIONS[type];
+  if (!naturalKey || !isDerivedId(recordId) || (remove && !isWhole(change))) return true;
+  return recordId === idForNew(type, fields, viewer);
+};
+
 /** The id and stored record that a change lands on. */
-const locate = ({ world, viewer }, { type, recordId, fields }) => {
+const locate = ({ world, viewer }, change) => {
+  const { type, recordId, fields } = change;
   const { naturalKey, claim } = DEFINITIONS[type];
   let stored = world.get(type, recordId);
 
@@ -20,7 +33,7 @@ const locate = ({ world, viewer }, { type, recordId, fields }) => {
 
   const key = !stored && fields && naturalKey?.(fields, viewer);
   if (key && !Object.values(key).includes(undefined)) [stored] = world.find(type, key);
-  ensure(!stored || canSee(viewer, type, stored), 'notYours');
+  ensure(stored ? canSee(viewer, type, stored) : mayUseId(viewer, change), 'notYours');
   return { id: stored?.id ?? recordId, stored };
 };
 
@@ -28,8 +41,7 @@ const writeRecord = (context, change, { id, stored }) => {
   const { world, viewer } = context;
   const { type, fields } = change;
   const definition = DEFINITIONS[type];
-  const isWhole = definition.required.every(field => fields[field] !== undefined);
-  ensure(stored || isWhole || !change.after, 'gone');
+  ensure(stored || isWhole(change) || !change.after, 'gone');
 
   const time = writeTimeOf(change, stored?.fieldTimes);
   const base = stored ?? { id, companyId: viewer.user.companyId, ...definition.blank };
@@ -38,8 +50,6 @@ const writeRecord = (context, change, { id, stored }) => {
   if (key) Object.assign(merged, stored ? pick(stored, Object.keys(key)) : key);
 
   ensureSchema(definition.recordSchema, merged);
-  // Anyone can work out a derived id, so nobody may occupy the one meant for another key.
-  ensure(stored || !key || !isDerivedId(id) || id === idForNew(type, merged, viewer), 'notYours');
   ensureNoErrors(definition.errors(merged));
   ensureReferences(world, type, merged, stored);
 

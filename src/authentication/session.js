@@ -97,7 +97,7 @@ export const createSession = (services, openWorkspace) => {
     signIn: async ({ serverUrl: typed, ...credentials }, url = '/auth/login') => {
       const serverUrl = parseServerAddress(typed, services);
       const [{ token, refreshToken, user }, passwordProof] = await Promise.all([
-        postTo(serverUrl, url, credentials),
+        postTo(serverUrl, url, { ...credentials, deviceId: vault.deviceId }),
         createPasswordProof(credentials.password),
       ]);
       if (!refreshToken) throw new ApiError();

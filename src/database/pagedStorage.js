@@ -6,6 +6,7 @@ import { createPages, pageKey, parsePageKey } from './pages';
 
 const KEYS_PER_CALL = 900;
 const VERSION_KEY = 'version';
+const CURSOR_KEY = pageKey('cursor', 0);
 const WRITTEN_LAST = ['held', 'sent', 'refused', 'outbox', 'cursor'];
 
 /**
@@ -54,7 +55,10 @@ export const createPagedStorage = (storage, onSave) => {
 
     // Too many pages for one call: the cursor goes first and returns with the outbox in the last
     // call, so that a phone stopped in between pulls afresh instead of trusting half a save.
-    if (entries.length > KEYS_PER_CALL) await storage.setMany({ [pageKey('cursor', 0)]: '[]' });
+    if (entries.length > KEYS_PER_CALL) {
+      await storage.setMany({ [CURSOR_KEY]: '[]' });
+      entries.push([CURSOR_KEY, JSON.stringify(Array.from(tables.cursor.values()))]);
+    }
     for (const call of chunk(entries.reverse(), KEYS_PER_CALL).reverse()) {
       await storage.setMany(Object.fromEntries(call));
     }

@@ -76,7 +76,14 @@ const CASES = {
       ),
       refused: withItems(
         tables.refused,
-        refused.map(({ change, status, error }) => ({ id: change.id, change, status, error }))
+        refused.map(({ change, status, error }) => ({
+          id: change.id,
+          change,
+          status,
+          error,
+          // The record itself may be about to leave the phone.
+          name: tables[change.type].get(change.recordId)?.name,
+        }))
       ),
       sent: withItems(
         tables.sent,

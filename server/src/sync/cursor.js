@@ -1,9 +1,17 @@
+import { DAY_MS } from '@dayround/domain';
+
 import { digest } from '../digest.js';
 
+/** How long issued stamps, receipts and removals are kept. */
+export const SYNC_MEMORY_MS = 120 * DAY_MS;
+
+export const isForgotten = (clock, stamp, nowMs) =>
+  stamp < Math.min(clock.stamp, nowMs - SYNC_MEMORY_MS);
+
 /** Whether a phone that saw the stamp `seen` knows of writes that this database does not. */
-export const wasRestoredSince = async (store, { companyId, stamp }, seen) => {
-  if (!seen || Date.parse(seen) === stamp) return false;
-  const issued = await store.find('issuedStamp', { companyId, id: Date.parse(seen) });
+export const wasRestoredSince = async ({ store, clock: time }, clock, seen) => {
+  if (!seen || seen === clock.stamp || isForgotten(clock, seen, time.now())) return false;
+  const issued = await store.find('issuedStamp', { companyId: clock.companyId, id: seen });
   return !issued.length;
 };
 

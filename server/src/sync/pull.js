@@ -1,10 +1,11 @@
 import { DEFINITIONS, dayIn, historyWindowOn, toIso } from '@dayround/domain';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
+import max from 'lodash/max.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 
-import { decodeView, encodeView, entitlementOf, wasRestoredSince } from './cursor.js';
+import { decodeView, encodeView, entitlementOf, isForgotten, wasRestoredSince } from './cursor.js';
 
 const bodyFor = viewer => entry => {
   const { redact } = DEFINITIONS[entry.type];
@@ -25,26 +26,48 @@ const pageAsJson = (entries, viewer, rest) => {
   return `{"records":{${records}},${JSON.stringify({ removed, ...rest }).slice(1)}`;
 };
 
+/** Where a pull goes on from, or `reset` if what the phone holds cannot be brought up to date. */
+const resumeFrom = async (services, clock, query, current) => {
+  const fromTheStart = { since: 0, baseline: clock.stamp };
+  if (!query.since && !query.seen) return fromTheStart;
+
+  const now = services.clock.now();
+  const since = Date.parse(query.since);
+  const held = query.view ? decodeView(query.view) : current;
+  // Without a view, `since` may be any time rather than one that was issued.
+  const pulledUpTo = query.view ? Math.max(since, held.baseline) : undefined;
+  const restored = await wasRestoredSince(
+    services,
+    clock,
+    max([pulledUpTo, Date.parse(query.seen)])
+  );
+  const reset =
+    restored ||
+    held.entitlement !== current.entitlement ||
+    held.keptFrom > current.keptFrom ||
+    since > Math.max(clock.stamp, now) ||
+    isForgotten(clock, pulledUpTo, now);
+  return reset || !query.since
+    ? { ...fromTheStart, reset, restored }
+    : { since, baseline: held.baseline };
+};
+
 /** Answers `GET /sync`, as JSON text. */
-export const pull = async ({ store, clock: time }, { viewer, setup, clock }, query) => {
-  const now = time.now();
+export const pull = async (services, { viewer, setup, clock }, query) => {
+  const now = services.clock.now();
   const keepFrom = historyWindowOn(setup.all('cycle'), dayIn(now, viewer.company.timeZone));
   const current = { entitlement: entitlementOf(viewer), baseline: 0, keptFrom: keepFrom.cycles };
-  const held = query.view ? decodeView(query.view) : current;
-
-  const restored = await wasRestoredSince(store, clock, query.seen ?? (query.view && query.since));
-  const isOutdated =
-    restored || held.entitlement !== current.entitlement || held.keptFrom > current.keptFrom;
-  const reset =
-    Boolean(query.since) && (isOutdated || Date.parse(query.since) > Math.max(clock.stamp, now));
-  const startsOver = reset || !query.since;
-  const since = startsOver ? 0 : Date.parse(query.since);
-  const baseline = startsOver ? clock.stamp : held.baseline;
+  const {
+    since,
+    baseline,
+    reset = false,
+    restored,
+  } = await resumeFrom(services, clock, query, current);
 
   const entries =
     since >= clock.stamp
       ? []
-      : await store.changesSince({
+      : await services.store.changesSince({
           companyId: clock.companyId,
           audiences: [...viewer.carriedAudiences],
           since,

@@ -44,7 +44,8 @@ const shapeRefusalOf = change => {
 
 /** Answers `POST /sync`. */
 export const push = async (services, { viewer, clock }, { sentAt, deviceId, seen, changes }) => {
-  if (await wasRestoredSince(services.store, clock, seen)) return { results: [], restored: true };
+  if (await wasRestoredSince(services, clock, Date.parse(seen)))
+    return { results: [], restored: true };
 
   const refusals = changes.map(shapeRefusalOf);
   const wellFormed = changes

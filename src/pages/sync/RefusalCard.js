@@ -33,7 +33,7 @@ export const RefusalCard = ({ refusal }) => {
   const { change, error, status } = refusal;
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { title, subtitle } = useChangeLabel(change);
+  const { title, subtitle } = useChangeLabel(change, refusal.name);
   const record = useSelected(selectRecord, change.type, change.recordId);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
@@ -65,7 +65,7 @@ export const RefusalCard = ({ refusal }) => {
         <ConfirmSheet
           title={syncStrings.discardTitle}
           message={syncStrings.discardMessage}
-          confirmLabel={generalStrings.discard}
+          confirmLabel={syncStrings.confirmDiscard}
           onConfirm={() => dispatch(SyncActions.refusalDiscarded(refusal.id))}
           onClose={() => setIsDiscarding(false)}
         />

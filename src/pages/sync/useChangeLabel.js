@@ -4,12 +4,13 @@ import { selectCopiesWorld, selectWorld } from '../../selectors';
 import { formatDateTime, joinParts } from '../../utilities';
 
 /** A `title` and `subtitle` that tell the user which of their changes this is. */
-export const useChangeLabel = ({ type, recordId, fields, remove, at }) => {
+export const useChangeLabel = ({ type, recordId, fields, remove, at }, lastKnownName) => {
   const world = useSelected(selectWorld);
   const copies = useSelected(selectCopiesWorld);
   const record = { ...(world.get(type, recordId) ?? copies.get(type, recordId)), ...fields };
   const name =
     record.name ??
+    lastKnownName ??
     record.physicianName ??
     record.customerName ??
     record.text ??
