@@ -9,6 +9,8 @@ export const LIMITS = {
   linesPerOrder: 100,
   quantity: 100000000,
   photosPerPost: 3,
+  photoBytes: 10 * 1024 * 1024,
+  photoSide: 1600,
   visitsPerCycle: 31,
   cycleDays: 366,
   carriedTerritories: 15,

@@ -16,7 +16,7 @@ export const competitorNews = defineRecord({
     createdAt: deviceTime,
   },
   required: ['category', 'text'],
-  initial: { authorId: null, photos: [] },
+  initial: { authorId: null, photos: [], uploadedPhotos: [] },
   links: { authorId: idOf('user') },
   guarded: ['createdAt'],
   audiences: () => [AUDIENCE.company],

@@ -299,6 +299,7 @@ CREATE TABLE competitor_news (
   category text NOT NULL CHECK (category IN ('price', 'launch', 'promotion', 'other')),
   text text NOT NULL,
   photos uuid[] NOT NULL CHECK (cardinality(photos) <= 3),
+  uploaded_photos uuid[] NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   field_times json,

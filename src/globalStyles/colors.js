@@ -19,6 +19,7 @@ const LIGHT = {
   danger: '#c1272d',
   dangerTint: '#fde9e9',
   mapZone: '#1b7a3822',
+  ratings: ['#a5311a', '#e58a62', '#c9d3df', '#6fa3dd', '#1f5fae'],
 };
 
 const DARK = {
@@ -40,6 +41,7 @@ const DARK = {
   danger: '#ff9296',
   dangerTint: '#411d20',
   mapZone: '#74d09222',
+  ratings: ['#ff9470', '#b06a4e', '#66758a', '#4f7fbb', '#8dbbf7'],
 };
 
 /** Read once at launch, which lets every style sheet stay static. */

@@ -39,6 +39,10 @@ const conditions = (table, where, bind) =>
       const [field, itemField] = path.split('.');
       if (!itemField) return test(`main.${columnFor(table, field)}`, wanted, bind);
       const list = table.lists.find(candidate => candidate.field === field);
+      if (!list) {
+        const item = `item ->> ${bind(itemField)}::text`;
+        return `EXISTS (SELECT FROM jsonb_array_elements(main.${columnFor(table, field)}) item WHERE ${test(item, wanted, bind)})`;
+      }
       return `EXISTS (SELECT FROM ${ofParent(list)} AND ${test(`item.${columnFor(list, itemField)}`, wanted, bind)})`;
     })
     .join(' AND ') || 'true';

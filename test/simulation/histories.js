@@ -1,0 +1,44 @@
+import { DAY_MS } from '@dayround/domain';
+import fc from 'fast-check';
+
+import { PEOPLE } from '../../dev/sample/company.js';
+import { WORK_OF_ROLE } from './work.js';
+
+/** Whose phones take part. The first representative has two. */
+export const ACCOUNTS = ['rep', 'rep', 'rep2', 'manager', 'admin'];
+
+export const CLOCK_ERRORS_MS = [0, 90000, -90000, 365 * DAY_MS, -3 * DAY_MS];
+
+const SYNCS = [
+  'sync',
+  'requestLost',
+  'replyLost',
+  'pullLost',
+  'portal',
+  'requestLate',
+  'editInFlight',
+];
+const MISHAPS = ['restart', 'kill', 'toggleDisk', 'setClock', 'lateRequestsArrive'];
+
+const stepsOf = (weight, namesFor) => ({
+  weight,
+  arbitrary: fc.oneof(
+    ...ACCOUNTS.map((account, phone) =>
+      fc.record({
+        phone: fc.constant(phone),
+        name: fc.constantFrom(...namesFor(account)),
+        choice: fc.nat(11),
+      })
+    )
+  ),
+});
+
+/** Lists of steps, each `{ phone, name, choice }`. */
+export const histories = fc.array(
+  fc.oneof(
+    stepsOf(5, account => Object.keys(WORK_OF_ROLE[PEOPLE[account].role])),
+    stepsOf(3, () => SYNCS),
+    stepsOf(1, () => MISHAPS)
+  ),
+  { maxLength: 60, size: 'max' }
+);
