@@ -8,7 +8,7 @@ export const SPREADSHEET_LIMITS = {
   rows: 100000,
   columns: 500,
   listedProblems: 10000,
-  exportedRows: 200000,
+  exportedRecords: 200000,
 };
 
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

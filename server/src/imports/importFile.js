@@ -93,7 +93,7 @@ export const importFile = async (services, caller, type, upload) => {
   const listed = notes =>
     sortBy(notes, 'line')
       .slice(0, SPREADSHEET_LIMITS.listedProblems)
-      .map(note => ({ ...note, column: layout.columns[note.field] ?? note.field ?? null }));
+      .map(note => ({ ...note, column: layout.columns[note.field] ?? null }));
   const warnings = plan.warnings.filter(({ line }) => !refusedLines.has(line));
   return {
     preview,

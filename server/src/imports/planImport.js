@@ -36,6 +36,19 @@ const createIds = ({ companyId, stored, setup }) => {
   return { derive: (type, key) => derivedId('import', companyId, type, key), vacant };
 };
 
+/** The fields that new records cannot do without, and that have neither a column nor a default. */
+const neededFields = (rows, { type, stored, columns, defaults }) => {
+  const storedIds = new Set(stored.map(({ id }) => id));
+  if (rows.length && rows.every(({ recordId }) => storedIds.has(recordId))) return [];
+  const given = { ...columns, ...defaults };
+  given.name ??= given.firstName ?? given.lastName;
+  given.ownerRepId ??= given.territoryId;
+  const hasReps =
+    type === 'user' && rows.some(({ cells }) => (cells.role ?? defaults.role) === 'rep');
+  const required = [...DEFINITIONS[type].required, 'ownerRepId', hasReps && 'territoryId'];
+  return IMPORT_FIELDS[type].filter(field => required.includes(field) && !given[field]);
+};
+
 const plan = (task, { body, ...table }) => {
   const { type, options, setup } = task;
   Object.keys({ ...options.columns, ...options.defaults }).forEach(field =>
@@ -64,6 +77,7 @@ const plan = (task, { body, ...table }) => {
       ...layout,
       examples: samples.map(([first = '']) => first.slice(0, 100)),
       columns,
+      needed: neededFields(rows, context),
       rows: body.length,
     },
     problems: notes.problems,

@@ -1,1 +1,7 @@
-export const SPREADSHEET_PAGES = {};
+import { lazyPage } from '../lazyPage';
+import { ROUTES } from '../routes';
+
+export const SPREADSHEET_PAGES = {
+  [ROUTES.IMPORT]: lazyPage(() => import('./ImportPage'), 'ImportPage'),
+  [ROUTES.EXPORT]: lazyPage(() => import('./ExportPage'), 'ExportPage'),
+};

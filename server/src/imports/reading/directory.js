@@ -2,7 +2,7 @@ import { LIMITS } from '@dayround/domain';
 import memoize from 'lodash/memoize.js';
 
 import { readEmail } from './cells.js';
-import { ensureCell, fold } from './text.js';
+import { ensureCell, fold, personKey } from './text.js';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
@@ -21,9 +21,7 @@ const SUITABLE = {
   productId: { test: ({ isCompetitor }) => !isCompetitor, fault: "is a competitor's product" },
 };
 
-// "Fischer, Lena" is Lena Fischer.
-const nameKey = (type, name) =>
-  `${type} ${type === 'user' ? fold(name).split(' ').sort() : fold(name)}`;
+const nameKey = (type, name) => `${type} ${type === 'user' ? personKey(name) : fold(name)}`;
 
 const keyOf = (type, text) =>
   UUID.test(text) || (type === 'user' && text.includes('@'))

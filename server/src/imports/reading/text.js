@@ -19,6 +19,9 @@ export const fold = text =>
         .trim()
     : '';
 
+/** The same for "Fischer, Lena" and "Lena Fischer". */
+export const personKey = name => fold(name).split(' ').sort().join(' ');
+
 /** The phrases of a comma-separated list. */
 export const phrases = list => list.split(',').map(phrase => phrase.trim());
 
