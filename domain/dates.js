@@ -7,11 +7,14 @@ const DAY_FORMAT = 'YYYY-MM-DD';
 
 export const toIso = time => new Date(time).toISOString();
 
-/** The calendar day on which an instant falls in a time zone. */
-export const dayIn = (time, timeZone) => {
+/** What the clocks of a time zone show at an instant, written as if it were UTC. */
+export const wallTimeIn = (time, timeZone) => {
   const ms = new Date(time).getTime();
-  return toIso(ms - moment.tz.zone(timeZone).utcOffset(ms) * MINUTE_MS).slice(0, 10);
+  return toIso(ms - moment.tz.zone(timeZone).utcOffset(ms) * MINUTE_MS);
 };
+
+/** The calendar day on which an instant falls in a time zone. */
+export const dayIn = (time, timeZone) => wallTimeIn(time, timeZone).slice(0, 10);
 
 /** The last instant of a calendar day in a time zone. */
 export const endOfDay = (day, timeZone) => moment.tz(day, timeZone).endOf('day').toISOString();

@@ -12,6 +12,7 @@ const PROBLEMS = {
   alreadySubmitted: [409, 'This visit was already submitted, so the submitted report stands.'],
   alreadyDecided: [409, 'Someone decided this first, and their decision stands.'],
   wrongState: [409, 'This record has moved on, so the change no longer applies.'],
+  editedSince: [409, 'This was edited after you saw it. Look at it again.'],
   gone: [409, 'This record was deleted before the change arrived.'],
   tooLarge: [413, 'The request is too large.'],
   invalid: [422, 'The change is not valid.'],

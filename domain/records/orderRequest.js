@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual.js';
+
 import { dayIn } from '../dates.js';
 import { LIMITS } from '../limits.js';
 import { ensure, ensureValid } from '../problems.js';
@@ -53,6 +55,18 @@ const opening = ({ viewer, fields, at }) => {
   };
 };
 
+const SUBSTANCE = ['kind', 'type', 'physicianId', 'pharmacyId', 'lines'];
+
+// Here `note` is the decider's, and other fields say what the decision was made on.
+const decide = edit => {
+  const { stored, fields } = edit;
+  ensure(stored, 'ownWork');
+  const decided = moveStatus(stored, fields, MOVES, edit);
+  const isAsSeen = field => fields[field] === undefined || isEqual(fields[field], stored[field]);
+  ensure(SUBSTANCE.every(isAsSeen), 'editedSince');
+  return decided;
+};
+
 export const orderRequest = defineRecord({
   fields: {
     kind: oneOf(['order', 'request']),
@@ -94,13 +108,9 @@ export const orderRequest = defineRecord({
   }),
   allows: anyRole,
 
-  // With a decision, `note` is the decider's and goes into the history.
   write: edit => {
     const { world, viewer, stored, merged, fields } = edit;
-    if (MOVES[fields.status]?.isDecision) {
-      ensure(stored, 'ownWork');
-      return moveStatus(stored, fields, MOVES, edit);
-    }
+    if (MOVES[fields.status]?.isDecision) return decide(edit);
     if (stored) {
       ensureAuthor(viewer, stored.repId);
       ensure(stored.status === 'open', 'alreadyDecided');

@@ -1,3 +1,5 @@
+import pick from 'lodash/pick.js';
+
 import { MINUTE_MS, dayIn } from '../dates.js';
 import { pointAt } from '../geography.js';
 import { ensure, ensureValid } from '../problems.js';
@@ -21,6 +23,8 @@ export const BEFORE_CHECK_IN = {
   products: [],
   feedback: [],
 };
+
+const REPORT_FIELDS = ['products', 'feedback', 'nextSteps', 'flagNote'];
 
 // A phone may hold a visit without its physician, who was handed over; the kept pin then serves.
 const measure = (visit, world) => {
@@ -47,7 +51,9 @@ export const checkIn = (visit, { world, viewer, fields }) => {
   return measure(arrived, world);
 };
 
-export const submit = (visit, { world, fields, at }) => {
+export const submit = (merged, { world, fields, at }) => {
+  // What is submitted is what was on the screen, even if another device has drafted since.
+  const visit = { ...merged, ...pick(fields, REPORT_FIELDS) };
   ensureNoErrors(reportErrors(visit, productId => world.get('product', productId).name));
   const claimedAt = fields.submittedAt ?? at;
   const submitted = measure(visit, world);

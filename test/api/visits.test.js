@@ -113,6 +113,18 @@ describe('a Submitted visit', () => {
     expect(await submit(fields)).toMatchObject({ status: 422, error: { message } });
   });
 
+  test('holds the report that was submitted, not a later draft from another device', async () => {
+    const { rep, physician, submit } = await withPhysician();
+    const { record } = await submit({ state: 'pending', feedback: [] });
+    const earlier = {
+      type: 'visit',
+      recordId: record.id,
+      at: toIso(Date.now() - MINUTE_MS),
+      fields: submittedVisitFields(physician),
+    };
+    expect(await rep.push([earlier])).toMatchObject([{ record: { feedback: [{ rating: 4 }] } }]);
+  });
+
   test('answers an edit or a deletion with 409 and the server copy', async () => {
     const { rep, submit } = await withPhysician();
     const { record } = await submit();
