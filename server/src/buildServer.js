@@ -1,4 +1,4 @@
-import { LIMITS } from '@dayround/domain';
+import { LIMITS, MINUTE_MS } from '@dayround/domain';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
@@ -8,8 +8,11 @@ import { authRoutes } from './auth/routes.js';
 import { exportsRoutes } from './exports/routes.js';
 import { figuresRoutes } from './figures/routes.js';
 import { guardRoutes, requireAppVersion } from './http/access.js';
-import { answerErrors } from './http/errors.js';
+import { answerError } from './http/errors.js';
 import { healthRoutes } from './http/health.js';
+import { readJsonBodies } from './http/jsonBodies.js';
+import { limitRate } from './http/rateLimit.js';
+import { createRequestLog } from './http/requestLog.js';
 import { createValidatorCompiler } from './http/validation.js';
 import { importsRoutes } from './imports/routes.js';
 import { liveRoutes } from './live/routes.js';
@@ -35,18 +38,40 @@ const TOPICS = [
   exportsRoutes,
 ];
 
+// Long enough for a 20 MB import on a slow link.
+const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
+
 /** The whole HTTP API over the given services. Other options go to Fastify. */
-export const buildServer = ({ store, mail, clock, minAppVersion, ...fastifyOptions }) => {
-  const app = Fastify({ bodyLimit: LIMITS.bodyBytes, ...fastifyOptions });
-  const services = createServices({ store, mail, clock, log: app.log });
+export const buildServer = ({
+  store,
+  mail,
+  clock,
+  publicUrl,
+  minAppVersion,
+  requestsPerMinute,
+  ...fastifyOptions
+}) => {
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+    logController: createRequestLog(),
+    ...fastifyOptions,
+  });
+  const services = createServices({ store, mail, clock, publicUrl, log: app.log });
   app.decorate('services', services);
 
   app.setValidatorCompiler(createValidatorCompiler());
-  answerErrors(app);
+  readJsonBodies(app);
+  app.setErrorHandler(answerError);
   app.register(helmet);
-  app.register(compress, { encodings: ['gzip'] });
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   if (minAppVersion) requireAppVersion(app, minAppVersion);
-  guardRoutes(app, services);
+  guardRoutes(app, services, limitRate(app, requestsPerMinute));
 
   TOPICS.forEach(routes => app.register(routes, { services }));
   return app;

@@ -1,12 +1,51 @@
+import once from 'lodash/once.js';
+
 import { buildServer } from './buildServer.js';
+import { createLog } from './log.js';
 import { createSmtpMail } from './mail/smtpMail.js';
+import { keepPruning } from './pruning.js';
 import { readSettings } from './settings.js';
 import { openPostgresStore } from './store/postgresStore.js';
 
-const settings = readSettings();
-const store = await openPostgresStore(settings.DATABASE_URL);
-const mail = createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM);
-const app = buildServer({ store, mail, minAppVersion: settings.MIN_APP_VERSION, logger: true });
+const GRACE_MS = 20000;
+const IDLE_CHECK_MS = 100;
 
-['SIGINT', 'SIGTERM'].forEach(signal => process.once(signal, () => app.close().then(store.close)));
-await app.listen({ host: settings.HOST, port: settings.PORT });
+const log = createLog();
+
+const abort = (words, err) => {
+  log.fatal({ err }, words);
+  process.exit(1);
+};
+
+const shutDown = async app => {
+  log.info('Finishing the requests under way');
+  setTimeout(() => abort('Some work did not finish in time'), GRACE_MS).unref();
+  // Node closes only the connections that are idle now, and would wait for the rest to time out.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
+  await app.close();
+  await app.services.store.close();
+};
+
+const start = async () => {
+  const settings = readSettings();
+  const app = buildServer({
+    mail: createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+    store: await openPostgresStore(settings.DATABASE_URL, log),
+    publicUrl: settings.PUBLIC_URL,
+    minAppVersion: settings.MIN_APP_VERSION,
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+    trustProxy: settings.TRUSTED_PROXIES,
+    loggerInstance: log,
+  });
+  keepPruning(app);
+  const stop = once(() => shutDown(app));
+  ['SIGINT', 'SIGTERM'].forEach(signal => process.on(signal, stop));
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+  // Set last, so that the address is logged at any level.
+  app.log.level = settings.LOG_LEVEL;
+};
+
+// Node itself would print the whole error, with whatever data it quotes.
+process.on('uncaughtException', error => abort('The server crashed', error));
+
+await start().catch(error => abort(`The server cannot start. ${error.message || error.code}`));

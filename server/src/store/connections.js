@@ -12,10 +12,29 @@ const PARSERS = {
 
 const RELISTEN_MS = 1000;
 
+// A connection can die without a word, as in a failover. These notice, and the pool replaces it.
+const PATIENCE = {
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30000,
+  connectionTimeoutMillis: 10000,
+  query_timeout: 120000,
+};
+
+// SQLSTATE classes for connections, resources and shutdowns. pg's own errors have only words.
+const OUTAGE_CODE = /^(08|53|55|57)...$/;
+const OUTAGE_WORDS = /^(Connection terminated|Client .* not queryable|timeout|Query read timeout)/;
+
+/** Whether a failure means that the database is out of reach for now. */
+export const isOutage = ({ code, syscall, message }) =>
+  Boolean(syscall) ||
+  code === 'ECONNREFUSED' ||
+  OUTAGE_CODE.test(code) ||
+  OUTAGE_WORDS.test(message);
+
 export const createPool = (connectionString, log) => {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: 10000,
+    ...PATIENCE,
     // A process that hangs mid-write must not hold its company's clock for ever.
     idle_in_transaction_session_timeout: 60000,
     types: { getTypeParser: (oid, format) => PARSERS[oid] ?? getTypeParser(oid, format) },
@@ -53,7 +72,7 @@ export const listenTo = async (connectionString, channel, onPayload) => {
   let client;
   let retry;
   const connect = async () => {
-    const attempt = new pg.Client({ connectionString, keepAlive: true });
+    const attempt = new pg.Client({ connectionString, ...PATIENCE });
     client = attempt;
     attempt.on('notification', ({ payload }) => onPayload(payload));
     attempt.on('error', () => attempt.end());

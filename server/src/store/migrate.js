@@ -1,13 +1,15 @@
 import { fileURLToPath } from 'node:url';
 
+import { DAY_MS } from '@dayround/domain';
 import Postgrator from 'postgrator';
 
 import { inTransaction } from './connections.js';
 
-/** Brings the schema up to date. Processes that start together take turns. */
+/** Brings the schema up to date, however long that takes. Processes that start together take turns. */
 export const migrate = pool =>
   inTransaction(pool, async client => {
-    await client.query("SELECT pg_advisory_xact_lock(hashtext('dayround migrations'))");
+    const execQuery = text => client.query({ text, query_timeout: DAY_MS });
+    await execQuery("SELECT pg_advisory_xact_lock(hashtext('dayround migrations'))");
     await new Postgrator({
       driver: 'pg',
       database: client.database,
@@ -15,6 +17,6 @@ export const migrate = pool =>
         new URL('../../migrations/*.sql', import.meta.url)
       ).replaceAll('\\', '/'),
       newline: 'LF',
-      execQuery: sql => client.query(sql),
+      execQuery,
     }).migrate();
   });
