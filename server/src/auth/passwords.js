@@ -7,7 +7,12 @@ export const hashPassword = password => hash(password.normalize());
 
 const decoyHash = once(() => hashPassword('no such account'));
 
-/** Takes as long without an account as with one, so that timing reveals no addresses. */
-export const isPasswordOf = async (account, password) =>
-  (await verify(account?.passwordHash ?? (await decoyHash()), password.normalize())) &&
-  Boolean(account);
+/** Undefined until the user has chosen a password. */
+export const passwordHashOf = async (store, { companyId, id }) =>
+  (await store.find('account', { companyId, id }))[0]?.passwordHash;
+
+/** Takes as long without a hash as with one, so that timing reveals no addresses. */
+export const matchesHash = async (passwordHash, password) => {
+  const decoy = await decoyHash();
+  return (await verify(passwordHash ?? decoy, password.normalize())) && Boolean(passwordHash);
+};

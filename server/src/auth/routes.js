@@ -1,20 +1,14 @@
-import { LIMITS, fields } from '@dayround/domain';
+import { fields } from '@dayround/domain';
 
+import { publicRoute, signInBody, typedPassword } from './routeOptions.js';
 import { endSession, refreshSession, signIn } from './sessions.js';
 
-const { shape, text } = fields;
-
-const credentials = shape({ email: text(320), password: text(LIMITS.passwordLength) });
-const withRefreshToken = shape({ refreshToken: text() });
-
-const publicRoute = (summary, body) => ({
-  config: { access: 'public' },
-  schema: { summary, body },
-});
+const withPassword = signInBody({ password: typedPassword });
+const withRefreshToken = fields.shape({ refreshToken: fields.text() });
 
 export const authRoutes = async (app, { services }) => {
-  app.post('/auth/login', publicRoute('Sign in', credentials), ({ body }) =>
-    signIn(services, body)
+  app.post('/auth/login', publicRoute('Sign in', withPassword), ({ body, ip }) =>
+    signIn(services, { ...body, ip })
   );
 
   app.post('/auth/refresh', publicRoute('Get a new token', withRefreshToken), ({ body }) =>

@@ -1,14 +1,9 @@
-import {
-  createViewer,
-  ensure,
-  newId,
-  normaliseEmail,
-  toIso,
-  withoutFieldTimes,
-} from '@dayround/domain';
+import { createViewer, ensure, newId, toIso, withoutFieldTimes } from '@dayround/domain';
 
-import { isPasswordOf } from './passwords.js';
+import { matchesHash, passwordHashOf } from './passwords.js';
+import { throttledGuess } from './throttle.js';
 import { expiryOf, findToken, issueToken } from './tokens.js';
+import { userWithEmail } from './users.js';
 
 /**
  * Who holds a token: `{ viewer, session, setup, clock }`, where `setup` is a world of their
@@ -39,15 +34,18 @@ export const startSession = async ({ store, clock }, user) => {
   };
 };
 
-export const signIn = async (services, { email, password }) => {
+export const signIn = async (services, { email, password, deviceId, ip }) => {
   const { store } = services;
-  const [user] = await store.find('user', { email: normaliseEmail(email) });
-  const [account] = user
-    ? await store.find('account', { companyId: user.companyId, id: user.id })
-    : [];
-  ensure(await isPasswordOf(account, password), 'wrongPassword');
+  const user = await userWithEmail(store, email);
+  const hash = await passwordHashOf(store, user);
+  const guess = { secret: 'password', email: user.email, ip, deviceId };
+  ensure(await throttledGuess(services, guess, () => matchesHash(hash, password)), 'wrongPassword');
   ensure(user.active, 'deactivated');
-  return startSession(services, user);
+
+  const session = await startSession(services, user);
+  // A password that was changed during the check must not leave this sign-in behind.
+  ensure((await passwordHashOf(store, user)) === hash, 'wrongPassword');
+  return session;
 };
 
 /** The refresh token is prolonged, not replaced: a reply lost on poor signal must cost nothing. */
@@ -70,5 +68,12 @@ export const endSession = async ({ store }, refreshToken) => {
   const session = await findToken(store, 'refresh', refreshToken);
   if (!session) return;
   const { companyId, userId, sessionId } = session;
+  await store.remove('token', { companyId, userId, sessionId });
+};
+
+/** Revokes every sign-in of a user, apart from the one with `keptSessionId`. */
+export const endSessionsOf = async (store, { companyId, id: userId }, keptSessionId) => {
+  const sessions = await store.find('token', { companyId, userId, kind: 'refresh' });
+  const sessionId = sessions.map(row => row.sessionId).filter(id => id !== keptSessionId);
   await store.remove('token', { companyId, userId, sessionId });
 };

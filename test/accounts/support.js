@@ -1,0 +1,61 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+
+import { PASSWORD, emailOf } from '../../dev/sample/company.js';
+
+const COMMAND = createRequire(import.meta.url).resolve(
+  '@dayround/server/src/accounts/createCompanyCommand.js'
+);
+
+export const NEW_PASSWORD = 'a longer secret';
+
+export const codeIn = ({ text }) => /^\w{4}-\w{4}-\w{4}$/m.exec(text)[0];
+
+/** Retries an expectation about work that the server does after it has answered. */
+export const eventually = async (expectation, triesLeft = 1500) => {
+  try {
+    return await expectation();
+  } catch (error) {
+    if (!triesLeft) throw error;
+    await setTimeout(10);
+    return eventually(expectation, triesLeft - 1);
+  }
+};
+
+/** Someone who is not signed in, calling a test backend from a network address. */
+export const visitorAt = ({ app, mailbox }, remoteAddress = '192.0.2.1') => {
+  const post = (url, body, headers) =>
+    app.inject({ method: 'POST', url, body, headers, remoteAddress });
+  const bearer = token => ({ authorization: `Bearer ${token}` });
+  const askForCode = email => post('/auth/code', { email });
+  return {
+    post,
+    askForCode,
+    signIn: (account, password = PASSWORD, deviceId = undefined) =>
+      post('/auth/login', { email: emailOf(account), password, deviceId }),
+    refresh: ({ refreshToken }) => post('/auth/refresh', { refreshToken }),
+    pull: ({ token }) => app.inject({ url: '/sync', headers: bearer(token), remoteAddress }),
+    changePassword: ({ token }, currentPassword, password = NEW_PASSWORD) =>
+      post('/auth/password', { currentPassword, password }, bearer(token)),
+    enterCode: (email, code, password = NEW_PASSWORD) =>
+      post('/auth/code/login', { email, code, password }),
+    /** Asks for a code, and resolves to the one that arrives. */
+    getCode: async email => {
+      const place = mailbox.length;
+      await askForCode(email);
+      return eventually(() => codeIn(mailbox[place]));
+    },
+  };
+};
+
+/** Runs the server's create-company command, and resolves to its `exitCode` and `output`. */
+export const runCreateCompany = (env, flags) =>
+  new Promise(resolve => {
+    const args = Object.entries(flags).flatMap(([flag, value]) => [`--${flag}`, value]);
+    const options = { cwd: dirname(COMMAND), env: { MAIL_FROM: emailOf('noreply'), ...env } };
+    execFile(process.execPath, [COMMAND, ...args], options, (error, stdout, stderr) =>
+      resolve({ exitCode: error?.code ?? 0, output: stdout + stderr })
+    );
+  });
