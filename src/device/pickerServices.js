@@ -1,1 +1,3 @@
-export const pickerServices = {};
+import { DayPicker } from './DayPicker';
+
+export const pickerServices = { DayPicker };

@@ -1,1 +1,82 @@
-export {};
+import { DEFINITIONS, isCarriedBy } from '@dayround/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import findKey from 'lodash/findKey';
+import keyBy from 'lodash/keyBy';
+
+import { selectViewer } from './company';
+import { selectAll, selectRecord, selectTable, selectWhere } from './records';
+import { selectOutbox } from './sync';
+import { selectFirstCarriedDay, selectRepsUnder } from './team';
+
+export const selectFailedInvitees = createSelector([state => selectAll(state, 'user')], users =>
+  users.filter(({ active, invitation }) => active && invitation === 'failed')
+);
+
+/** The active representatives, each with their territory, for a Select. */
+export const selectRepOptions = createSelector(
+  [state => selectRepsUnder(state, null), state => selectTable(state, 'territory')],
+  (reps, territories) =>
+    reps.map(({ id, name, territoryId }) => ({
+      id,
+      name,
+      detail: territories.get(territoryId)?.name,
+    }))
+);
+
+const hasAgedOff = (state, cycleId) =>
+  selectRecord(state, 'cycle', cycleId)?.end < selectFirstCarriedDay(state);
+
+/** `(state, cycleId)`: whether an admin's phone holds everybody's records of that cycle. */
+export const selectCarriesWholeCycle = (state, cycleId) =>
+  !selectViewer(state).mustPickTeam && !hasAgedOff(state, cycleId);
+
+const selectSent = createSelector([state => state.database.sent], sent =>
+  Array.from(sent.values())
+);
+
+/** When the server last acknowledged a change from this phone. */
+export const selectLastSentAt = state => selectSent(state).at(-1)?.at ?? 0;
+
+const slotOf = ({ repId, productId }) => `${repId} ${productId}`;
+
+const withChanges = (targets, changes, cycleId) => {
+  const bySlot = keyBy(targets, slotOf);
+  changes
+    .filter(({ type }) => type === 'target')
+    .forEach(({ recordId: id, fields, remove, syncState }) => {
+      if (remove) delete bySlot[findKey(bySlot, target => target.id === id)];
+      else if (fields.cycleId === cycleId) {
+        const before = bySlot[slotOf(fields)] ?? { id, ...DEFINITIONS.target.blank };
+        bySlot[slotOf(fields)] = { ...before, ...fields, syncState };
+      }
+    });
+  return Object.values(bySlot);
+};
+
+/**
+ * `(state, cycleId, reading)`: everybody's targets in a cycle. Those that the phone does not carry
+ * come from a `reading` of the server, `{ targets, lastSentAt }`, with later changes laid over it.
+ */
+export const selectCycleTargets = createSelector(
+  [
+    (_, cycleId) => cycleId,
+    (_, __, reading) => reading,
+    (state, cycleId) => selectWhere(state, 'target', 'cycleId', cycleId),
+    hasAgedOff,
+    selectViewer,
+    selectSent,
+    selectOutbox,
+  ],
+  (cycleId, reading, onPhone, isAgedOff, viewer, sent, outbox) => {
+    const { targets = [], lastSentAt = 0 } = reading ?? {};
+    const laterChanges = [
+      ...sent.filter(({ at }) => at > lastSentAt).map(({ change }) => change),
+      ...outbox.map(change => ({ ...change, syncState: 'local' })),
+    ];
+    const isCarried = target => !isAgedOff && isCarriedBy(viewer, 'target', target);
+    return [
+      ...onPhone.filter(isCarried),
+      ...withChanges(targets, laterChanges, cycleId).filter(target => !isCarried(target)),
+    ];
+  }
+);

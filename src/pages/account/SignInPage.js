@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useForm, useSession } from '../../hooks';
-import { authStrings, fill, generalStrings } from '../../localization';
-import { Button, Notice, PasswordField, Row, TextField, Type } from '../../widgets';
+import { authStrings, generalStrings } from '../../localization';
+import { Button, Notice, PasswordField } from '../../widgets';
 import { ROUTES } from '../routes';
+import { EmailField } from './EmailField';
 import { GateFrame } from './GateFrame';
+import { ServerField } from './ServerField';
 
 export const SignInPage = () => {
   const navigation = useNavigation();
   const { account, notice, signIn } = useSession();
-  const [isServerShown, setIsServerShown] = useState(!account.serverUrl);
   const [failure, setFailure] = useState(notice);
 
   const form = useForm({
@@ -44,40 +45,13 @@ export const SignInPage = () => {
       }
     >
       {Boolean(failure) && <Notice tone="danger" message={failure} />}
-      <TextField
-        label={authStrings.email}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="email"
-        {...form.field('email')}
-      />
+      <EmailField {...form.field('email')} />
       <PasswordField
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
         {...form.field('password')}
       />
-      {isServerShown || form.errors.serverUrl ? (
-        <TextField
-          label={authStrings.server}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onFocus={() => setIsServerShown(true)}
-          {...form.field('serverUrl')}
-        />
-      ) : (
-        <Row>
-          <Type variant="secondary" fills lines={1}>
-            {fill(authStrings.serverLine, { address: serverUrl })}
-          </Type>
-          <Button
-            label={authStrings.changeServer}
-            kind="plain"
-            onPress={() => setIsServerShown(true)}
-          />
-        </Row>
-      )}
+      <ServerField {...form.field('serverUrl')} />
       <Button
         label={authStrings.useCode}
         kind="plain"

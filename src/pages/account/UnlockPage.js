@@ -6,16 +6,21 @@ import { Button, PasswordField } from '../../widgets';
 import { GateFrame } from './GateFrame';
 
 export const UnlockPage = () => {
-  const { biometrics } = useServices();
+  const { appState, biometrics } = useServices();
   const { account, unlockWithDevice, unlockWithPassword, signOut } = useSession();
   const [hasDeviceLock, setHasDeviceLock] = useState(false);
+  const [wasSeen, setWasSeen] = useState(() => appState.isActive());
 
   useEffect(() => {
-    biometrics.isAvailable().then(isAvailable => {
-      setHasDeviceLock(isAvailable);
-      if (isAvailable) unlockWithDevice();
-    });
-  }, [biometrics, unlockWithDevice]);
+    biometrics.isAvailable().then(setHasDeviceLock);
+  }, [biometrics]);
+
+  // iOS mounts the app for a background sync too, when there is nobody to ask. The prompt itself
+  // makes the app inactive, so it is shown only the first time that the app is in front.
+  useEffect(() => appState.subscribe(isActive => isActive && setWasSeen(true)), [appState]);
+  useEffect(() => {
+    if (hasDeviceLock && wasSeen) unlockWithDevice();
+  }, [hasDeviceLock, wasSeen, unlockWithDevice]);
 
   const form = useForm({
     initialValues: { password: '' },

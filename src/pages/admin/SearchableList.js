@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useMemo, useState } from 'react';
+
+import { usePullToSync } from '../../hooks';
+import { adminStrings, generalStrings } from '../../localization';
+import { createSearch } from '../../utilities';
+import {
+  EmptyState,
+  IconAction,
+  ListRow,
+  PageFrame,
+  Row,
+  RowList,
+  SearchField,
+  Tag,
+  UnsyncedMark,
+  optionsProp,
+} from '../../widgets';
+import { ROUTES } from '../routes';
+
+const searchRows = createSearch(({ name, detail, tag }) => [name, detail, tag?.label]);
+
+/**
+ * A page of `rows`, each a record with a `name`, a `detail` and perhaps a `tag`. `filter` stands
+ * above the search, and an `importType` offers a spreadsheet in place of typing.
+ */
+export const SearchableList = ({ rows, filter, importType, notice, empty, actions, onOpen }) => {
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const found = useMemo(() => searchRows(rows, query), [rows, query]);
+
+  const toolbar = (
+    <>
+      {filter}
+      <Row gap={4}>
+        <SearchField value={query} fills onChange={setQuery} />
+        {Boolean(importType) && (
+          <IconAction
+            icon="file-up"
+            label={adminStrings.importFile}
+            onPress={() => navigation.navigate(ROUTES.IMPORT, { type: importType })}
+          />
+        )}
+      </Row>
+    </>
+  );
+  const renderRow = (row, index) => (
+    <ListRow
+      index={index}
+      title={row.name}
+      subtitle={row.detail}
+      hasChevron
+      onPress={() => onOpen(row)}
+    >
+      <UnsyncedMark record={row} />
+      {row.tag && <Tag {...row.tag} />}
+    </ListRow>
+  );
+
+  return (
+    <PageFrame scrolls={false} toolbar={toolbar} actions={actions}>
+      <RowList
+        items={found}
+        renderRow={renderRow}
+        header={notice}
+        empty={rows.length ? <EmptyState icon="search" title={generalStrings.noMatches} /> : empty}
+        refreshControl={usePullToSync()}
+      />
+    </PageFrame>
+  );
+};
+
+SearchableList.propTypes = {
+  rows: optionsProp.isRequired,
+  filter: PropTypes.node,
+  importType: PropTypes.string,
+  notice: PropTypes.node,
+  empty: PropTypes.node,
+  actions: PropTypes.node.isRequired,
+  onOpen: PropTypes.func.isRequired,
+};

@@ -1,0 +1,4 @@
+import PropTypes from 'prop-types';
+
+/** What `useForm` returns. */
+export const formProp = PropTypes.shape({ field: PropTypes.func.isRequired });

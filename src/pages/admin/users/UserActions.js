@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useSelected } from '../../../hooks';
+import { adminStrings, fill } from '../../../localization';
+import { selectMe } from '../../../selectors';
+import { Button, Card, Row, Type, recordProp } from '../../../widgets';
+import { ConfirmButton } from '../ConfirmButton';
+import { DeleteButton } from '../DeleteButton';
+import { ADMIN_ROUTES } from '../routes';
+import { useUpdate } from '../useUpdate';
+import { useLastSyncLine } from './useLastSyncLine';
+
+/** What an admin does when someone moves on. */
+export const UserActions = ({ record: user, ...deleteProps }) => {
+  const navigation = useNavigation();
+  const isMe = useSelected(selectMe).id === user.id;
+  const lastSync = useLastSyncLine(user);
+  const deactivate = useUpdate('user', user.id, { active: false });
+  if (isMe) return null;
+
+  return (
+    <Card title={adminStrings.movingOn}>
+      <Type variant="secondary">{lastSync}</Type>
+      <Row>
+        {user.role === 'rep' && (
+          <Button
+            label={adminStrings.handOver}
+            fills
+            onPress={() => navigation.navigate(ADMIN_ROUTES.HANDOVER, { repId: user.id })}
+          />
+        )}
+        {user.active && (
+          <ConfirmButton
+            label={adminStrings.deactivate}
+            fills
+            title={fill(adminStrings.deactivateTitle, user)}
+            message={`${lastSync}\n\n${adminStrings.deactivateMessage}`}
+            onConfirm={deactivate}
+          />
+        )}
+      </Row>
+      {(user.active || user.invitation !== 'accepted') && (
+        <DeleteButton record={user} preface={lastSync} {...deleteProps} />
+      )}
+    </Card>
+  );
+};
+
+UserActions.propTypes = { record: recordProp.isRequired };

@@ -1,0 +1,29 @@
+import { adminStrings, fill } from '../../../localization';
+import { Button, Notice, recordProp } from '../../../widgets';
+import { useUpdate } from '../useUpdate';
+import { ResendButton } from './ResendButton';
+
+export const INVITATION_TONES = { pending: 'warning', sent: 'info', failed: 'danger' };
+
+/** Says why a user cannot sign in, if so, and offers the remedy. */
+export const UserStatus = ({ record: user }) => {
+  const reactivate = useUpdate('user', user.id, { active: true });
+  if (!user.active) {
+    return (
+      <Notice tone="warning" message={fill(adminStrings.deactivatedNotice, user)}>
+        <Button label={adminStrings.reactivate} kind="plain" tone="warning" onPress={reactivate} />
+      </Notice>
+    );
+  }
+
+  const tone = INVITATION_TONES[user.invitation];
+  return (
+    Boolean(tone) && (
+      <Notice tone={tone} message={fill(adminStrings.invitationNotices[user.invitation], user)}>
+        <ResendButton users={[user]} tone={tone} />
+      </Notice>
+    )
+  );
+};
+
+UserStatus.propTypes = { record: recordProp.isRequired };
