@@ -1,7 +1,17 @@
+import pick from 'lodash/pick';
+
 import { RecordActions } from './RecordActions';
 
-// Not an update: the decider's note must travel even where it repeats the order's own.
-const decide = (orderId, status, note = '') =>
-  RecordActions.saveAll([{ type: 'orderRequest', id: orderId, fields: { status, note } }]);
+// An approval carries these, so that it is refused if the author changed them meanwhile.
+const TERMS = ['kind', 'type', 'physicianId', 'pharmacyId', 'lines'];
+
+const decide = (order, status, note = '') =>
+  RecordActions.saveAll([
+    {
+      type: 'orderRequest',
+      id: order.id,
+      fields: { ...(status === 'approved' && pick(order, TERMS)), status, note },
+    },
+  ]);
 
 export const OrderActions = { decide };

@@ -1,39 +1,86 @@
+import { checkInPointOf } from '@dayround/domain';
+import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 
-import { useNameOf } from '../../hooks';
-import { visitStrings } from '../../localization';
-import { formatDateTime, joinParts } from '../../utilities';
-import { Tag, UnsyncedMark, recordProp } from '../../widgets';
-import { FlagEvidence } from './FlagEvidence';
-import { FoldingRow } from './FoldingRow';
-import { describeLength } from './wording';
+import { COLORS, SMALL_GAP } from '../../globalStyles';
+import { useNameOf, useSelected } from '../../hooks';
+import { fill, flagStrings } from '../../localization';
+import { selectFlagCause, selectRecord } from '../../selectors';
+import { formatDay } from '../../utilities';
+import { Button, Column, Notice, Type, recordProp } from '../../widgets';
+import { ROUTES } from '../routes';
+import { ReviewNotice } from '../visit/ReviewNotice';
+import { VisitMap } from '../visit/VisitMap';
+import { MovePinButton } from './MovePinButton';
+import { ReviewButtons } from './ReviewButtons';
+import { explainCause, explainReason } from './wording';
 
-/** A flagged visit in the queue. Other props go to FoldingRow. */
-export const FlaggedVisit = ({ visit, isPaused, onDecided, ...rowProps }) => {
+// They all lie on one spot, so more would only slow the map.
+const MOST_DOTS = 12;
+
+const dotOf = visit => ({
+  id: visit.id,
+  name: fill(flagStrings.otherCheckIn, { day: formatDay(visit.day) }),
+  color: COLORS.secondary,
+  ...checkInPointOf(visit),
+});
+
+/** Everything that bears on a flagged visit, and then the decision or the buttons to make it. */
+export const FlaggedVisit = ({ visit, isPaused }) => {
+  const { navigate } = useNavigation();
   const userNameOf = useNameOf('user');
+  const physician = useSelected(selectRecord, 'physician', visit.physicianId);
+  const cause = useSelected(selectFlagCause, visit);
+  const reportLink = (
+    <Button
+      label={flagStrings.openVisit}
+      kind="plain"
+      fills={visit.flagReview === 'open'}
+      onPress={() => navigate(ROUTES.VISIT, { visitId: visit.id })}
+    />
+  );
+
   return (
-    <FoldingRow
-      title={visit.physicianName}
-      subtitle={joinParts(
-        userNameOf(visit.repId),
-        formatDateTime(visit.checkInAt),
-        describeLength(visit)
-      )}
-      tags={
-        <>
-          <UnsyncedMark record={visit} />
-          <Tag label={visitStrings.flags[visit.flag]} tone="danger" />
-        </>
-      }
-      {...rowProps}
-    >
-      <FlagEvidence visit={visit} isPaused={isPaused} onDecided={onDecided} />
-    </FoldingRow>
+    <>
+      <VisitMap
+        visit={visit}
+        physician={physician}
+        extraPins={cause?.evidence.slice(0, MOST_DOTS).map(dotOf)}
+        height={160}
+      />
+      <Column gap={SMALL_GAP} isPadded>
+        {visit.flagReasons.map(reason => (
+          <Type key={reason}>{explainReason(reason, visit)}</Type>
+        ))}
+        {Boolean(visit.flagNote) && (
+          <Type variant="secondary">
+            {fill(flagStrings.quoted, { name: userNameOf(visit.repId), text: visit.flagNote })}
+          </Type>
+        )}
+        {cause && (
+          <Notice
+            tone={cause.kind === 'sharedSpot' ? 'warning' : 'info'}
+            message={explainCause(cause)}
+          >
+            {cause.kind === 'wrongPin' && <MovePinButton physician={physician} cause={cause} />}
+          </Notice>
+        )}
+        {visit.flagReview === 'open' ? (
+          <ReviewButtons visit={visit} disabled={isPaused}>
+            {reportLink}
+          </ReviewButtons>
+        ) : (
+          <>
+            <ReviewNotice visit={visit} />
+            {reportLink}
+          </>
+        )}
+      </Column>
+    </>
   );
 };
 
 FlaggedVisit.propTypes = {
   visit: recordProp.isRequired,
   isPaused: PropTypes.bool.isRequired,
-  onDecided: PropTypes.func.isRequired,
 };

@@ -1,62 +1,36 @@
-import { useEffect, useState } from 'react';
-
-import { useHeader, useParams, usePullToSync, useSelected, useToast } from '../../hooks';
+import { useHeader, useParams, usePullToSync } from '../../hooks';
 import { fill, flagStrings } from '../../localization';
-import { selectFlaggedVisits, selectPinMoves, selectRecord } from '../../selectors';
-import { EmptyState, PageFrame, RowList, SegmentBar } from '../../widgets';
+import { Card, EmptyState, PageFrame, RowList, SegmentBar } from '../../widgets';
 import { FlaggedVisit } from './FlaggedVisit';
 import { MovedPin } from './MovedPin';
+import { QueueRow, isPinMove } from './QueueRow';
+import { useEntries, useFlagQueue } from './useFlagQueue';
 
 const REVIEWS = ['open', 'accepted', 'rejected'];
 
-// A decision opens the next entry under the same thumb, which a double tap must not decide unseen.
-const PAUSE_MS = 500;
-
-/** The queue of flagged visits and moved pins, with one entry unfolded at a time. */
+/** One flagged visit or moved pin in full, above the rest of the queue. */
 export const FlaggedVisitsPage = () => {
-  const toast = useToast();
-  const asked = useSelected(selectRecord, 'visit', useParams().visitId);
-  const [review, setReview] = useState(asked?.flagReview ?? 'open');
-  const [pickedId, setPickedId] = useState(asked?.id);
-  const [isPaused, setIsPaused] = useState(false);
-  const moves = useSelected(selectPinMoves, review);
-  const entries = [...moves, ...useSelected(selectFlaggedVisits, review)];
-  const openCount =
-    useSelected(selectPinMoves, 'open').length + useSelected(selectFlaggedVisits, 'open').length;
+  const { review, changeReview, shown, others, show, isPaused } = useFlagQueue(useParams().visitId);
+  const count = useEntries('open').length;
+  const refreshControl = usePullToSync();
   useHeader(flagStrings.title);
 
-  useEffect(() => {
-    if (!isPaused) return undefined;
-    const timer = setTimeout(() => setIsPaused(false), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [isPaused]);
-
-  const unfolded = entries.find(({ id }) => id === pickedId) ?? entries[0];
-  const renderRow = (entry, index) => {
-    const rowProps = {
-      index,
-      isPaused,
-      isUnfolded: entry === unfolded,
-      onUnfold: () => setPickedId(entry.id),
-      onDecided: message => {
-        setPickedId(entries[index + 1]?.id);
-        setIsPaused(true);
-        toast({ message });
-      },
-    };
-    return index < moves.length ? (
-      <MovedPin move={entry} {...rowProps} />
-    ) : (
-      <FlaggedVisit visit={entry} {...rowProps} />
-    );
-  };
   const options = REVIEWS.map(id => ({
     id,
-    name:
-      id === 'open' && openCount
-        ? fill(flagStrings.openCount, { count: openCount })
-        : flagStrings.reviews[id],
+    name: id === 'open' && count ? fill(flagStrings.openCount, { count }) : flagStrings.reviews[id],
   }));
+  const header = shown ? (
+    <Card isFlush>
+      <QueueRow entry={shown} />
+      {isPinMove(shown) ? (
+        <MovedPin move={shown} isPaused={isPaused} />
+      ) : (
+        <FlaggedVisit visit={shown} isPaused={isPaused} />
+      )}
+    </Card>
+  ) : (
+    <EmptyState icon="flag" title={flagStrings.empty[review]} message={flagStrings.emptyHint} />
+  );
 
   return (
     <PageFrame
@@ -66,22 +40,19 @@ export const FlaggedVisitsPage = () => {
           label={flagStrings.review}
           options={options}
           value={review}
-          onChange={setReview}
+          onChange={changeReview}
         />
       }
     >
       <RowList
-        key={review}
-        items={entries}
-        renderRow={renderRow}
-        refreshControl={usePullToSync()}
-        empty={
-          <EmptyState
-            icon="flag"
-            title={flagStrings.empty[review]}
-            message={flagStrings.emptyHint}
-          />
-        }
+        // A new key brings the list back to its top, where the card is.
+        key={shown?.id}
+        header={header}
+        items={others}
+        renderRow={(entry, index) => (
+          <QueueRow entry={entry} index={index} hasChevron onPress={() => show(entry.id)} />
+        )}
+        refreshControl={refreshControl}
       />
     </PageFrame>
   );

@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { TeamActions } from '../../actions';
-import { useAttempt } from '../../hooks';
+import { useAttempt, useToast } from '../../hooks';
 import { counted, fill, flagStrings } from '../../localization';
 import { Button, ConfirmSheet, recordProp } from '../../widgets';
 
 /** Acts on a `wrongPin` cause, after saying how many visits that accepts. */
-export const MovePinButton = ({ physician, cause, onDecided }) => {
+export const MovePinButton = ({ physician, cause }) => {
   const dispatch = useDispatch();
+  const toast = useToast();
   const [isAsking, setIsAsking] = useState(false);
   const [correctPin] = useAttempt(() => {
     dispatch(TeamActions.correctPin(physician.id, cause, flagStrings.pinCorrectedNote));
-    onDecided(flagStrings.pinMoved);
+    toast({ message: flagStrings.pinMoved });
   });
 
   const count = cause.explained.length;
@@ -41,5 +42,4 @@ export const MovePinButton = ({ physician, cause, onDecided }) => {
 MovePinButton.propTypes = {
   physician: recordProp.isRequired,
   cause: PropTypes.shape({ explained: PropTypes.arrayOf(recordProp) }).isRequired,
-  onDecided: PropTypes.func.isRequired,
 };

@@ -5,13 +5,12 @@ import { COLORS, SMALL_GAP } from '../../globalStyles';
 import { useNameOf, useSelected } from '../../hooks';
 import { counted, fill, flagStrings } from '../../localization';
 import { selectRecord } from '../../selectors';
-import { formatDateTime, formatDistance, joinParts } from '../../utilities';
-import { Column, Notice, PinMap, Tag, Type, recordProp } from '../../widgets';
-import { FoldingRow } from './FoldingRow';
+import { formatDistance } from '../../utilities';
+import { Column, Notice, PinMap, Type, recordProp } from '../../widgets';
 import { PinMoveButtons } from './PinMoveButtons';
 
-/** One of `findLongPinMoves` in the queue. Other props go to FoldingRow. */
-export const MovedPin = ({ move, isPaused, onDecided, ...rowProps }) => {
+/** One of `findLongPinMoves` on a map, and then the decision or the buttons to make it. */
+export const MovedPin = ({ move, isPaused }) => {
   const { from, to, review } = move;
   const userNameOf = useNameOf('user');
   const physician = useSelected(selectRecord, 'physician', move.physicianId);
@@ -19,12 +18,7 @@ export const MovedPin = ({ move, isPaused, onDecided, ...rowProps }) => {
   const distance = formatDistance(Math.ceil(move.distanceM));
 
   return (
-    <FoldingRow
-      title={physician.name}
-      subtitle={joinParts(name, formatDateTime(move.endedAt))}
-      tags={<Tag label={flagStrings.pinMoved} tone="warning" />}
-      {...rowProps}
-    >
+    <>
       <PinMap
         label={flagStrings.moveMap}
         pins={[
@@ -38,24 +32,18 @@ export const MovedPin = ({ move, isPaused, onDecided, ...rowProps }) => {
       <Column gap={SMALL_GAP} isPadded>
         <Type>{counted(flagStrings.movedBy, move.steps, { name, distance })}</Type>
         {review === 'open' ? (
-          <PinMoveButtons
-            move={move}
-            physician={physician}
-            disabled={isPaused}
-            onDecided={onDecided}
-          />
+          <PinMoveButtons move={move} physician={physician} disabled={isPaused} />
         ) : (
           <Notice
             message={fill(flagStrings.moveOutcomes[review], { name: userNameOf(move.decidedBy) })}
           />
         )}
       </Column>
-    </FoldingRow>
+    </>
   );
 };
 
 MovedPin.propTypes = {
   move: recordProp.isRequired,
   isPaused: PropTypes.bool.isRequired,
-  onDecided: PropTypes.func.isRequired,
 };

@@ -5,21 +5,22 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { TeamActions } from '../../actions';
-import { useAttempt, useSelected } from '../../hooks';
+import { useAttempt, useSelected, useToast } from '../../hooks';
 import { counted, fill, flagStrings } from '../../localization';
 import { selectVisitsTo } from '../../selectors';
 import { Button, ConfirmSheet, Notice, Row, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 
 /** Keeps or undoes a representative's move of a pin, saying first what relies on it. */
-export const PinMoveButtons = ({ move, physician, disabled, onDecided }) => {
+export const PinMoveButtons = ({ move, physician, disabled }) => {
   const dispatch = useDispatch();
+  const toast = useToast();
   const { navigate } = useNavigation();
   const relying = visitsRelyingOn(move, useSelected(selectVisitsTo, physician.id));
   const [isAsking, setIsAsking] = useState(false);
   const [decide] = useAttempt((action, message) => {
     dispatch(action(move));
-    onDecided(message);
+    toast({ message });
   });
 
   return (
@@ -61,5 +62,4 @@ PinMoveButtons.propTypes = {
   move: recordProp.isRequired,
   physician: recordProp.isRequired,
   disabled: PropTypes.bool.isRequired,
-  onDecided: PropTypes.func.isRequired,
 };

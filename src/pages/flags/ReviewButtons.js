@@ -3,19 +3,20 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { VisitActions } from '../../actions';
-import { useAttempt, useNameOf } from '../../hooks';
+import { useAttempt, useNameOf, useToast } from '../../hooks';
 import { fill, flagStrings } from '../../localization';
 import { Button, Column, NoteSheet, Row, recordProp } from '../../widgets';
 
 /** Accept takes one tap, and Reject asks for a note. Children join the line of links above them. */
-export const ReviewButtons = ({ visit, disabled, onDecided, children }) => {
+export const ReviewButtons = ({ visit, disabled, children }) => {
   const dispatch = useDispatch();
+  const toast = useToast();
   const userNameOf = useNameOf('user');
   const [noted, setNoted] = useState(null);
 
   const decide = (review, note) => {
     dispatch(VisitActions.review(visit.id, review, note || null));
-    onDecided(fill(flagStrings.decided[review], { name: visit.physicianName }));
+    toast({ message: fill(flagStrings.decided[review], { name: visit.physicianName }) });
   };
   const [accept] = useAttempt(() => decide('accepted'));
 
@@ -56,6 +57,5 @@ export const ReviewButtons = ({ visit, disabled, onDecided, children }) => {
 ReviewButtons.propTypes = {
   visit: recordProp.isRequired,
   disabled: PropTypes.bool.isRequired,
-  onDecided: PropTypes.func.isRequired,
   children: PropTypes.node,
 };

@@ -3,11 +3,11 @@ import { visitLengthMs } from '@dayround/domain';
 import { fill, flagStrings } from '../../localization';
 import { formatDistance, formatMinutes } from '../../utilities';
 
-/** How long a visit took, to the second where that is why it is flagged. */
-export const describeLength = visit => {
-  if (!visit.flagReasons.includes('tooShort')) return formatMinutes(visit.durationMin);
+const describeLength = visit => {
   const seconds = Math.floor(visitLengthMs(visit) / 1000) % 60;
-  return fill(flagStrings.minutesAndSeconds, { minutes: visit.durationMin, seconds });
+  return seconds
+    ? fill(flagStrings.minutesAndSeconds, { minutes: visit.durationMin, seconds })
+    : formatMinutes(visit.durationMin);
 };
 
 /** One of a visit's reasons as a sentence, with the figures behind it. */
