@@ -17,6 +17,10 @@ export const paceOf = ({ cycle, today, company }) => {
   );
 };
 
+/** How many whole visits or units an actual lacks of the part of its target that `pace` expects. */
+export const behindPace = ({ part, whole }, pace) =>
+  pace.whole ? Math.max(0, Math.floor((whole * pace.part) / pace.whole) - part) : 0;
+
 /** Returns a function from a day to the first day of its week. Weeks run from the cycle's start. */
 export const weekStartsIn = ({ start }) => {
   const startOfWeek = memoize(week => addDays(start, 7 * week));

@@ -6,7 +6,8 @@ import { AUDIENCE } from '../rules/access.js';
 import { cycleBefore, isInCycle } from '../rules/cycles.js';
 import { teamOf } from '../rules/teams.js';
 
-const scopeOf = (viewer, repId) => {
+/** The `people` and `territoryIds` under a `head`: the person that `repId` names, or the viewer. */
+export const scopeOf = (viewer, repId) => {
   if (!repId) return { ...viewer, head: viewer.user };
   const head = viewer.people.find(({ id }) => id === repId);
   ensure(head, 'notYours', { field: 'repId', message: 'This person is not in your team.' });

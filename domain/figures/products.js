@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import sum from 'lodash/sum.js';
 import uniqBy from 'lodash/uniqBy.js';
 
 import { weekStartsIn } from './calendar.js';
@@ -28,6 +29,14 @@ const shareOf = ({ ownRx, categoryRx, physicians }) => ({
   physicians,
 });
 
+/** Lists `{ [start]: counts }` in order, where `counts` says how often 1 to 5 were given. */
+export const listWeeks = countsByStart =>
+  sortBy(Object.entries(countsByStart), 0).map(([start, counts]) => ({
+    start,
+    counts,
+    rating: fraction(sum(counts.map((count, index) => count * (index + 1))), sum(counts)),
+  }));
+
 const figuresOf = sums => {
   const [share, previousShare] = [sums.share, sums.previousShare].map(shareOf);
   return {
@@ -40,9 +49,7 @@ const figuresOf = sums => {
     share,
     previousShare,
     shareChange: share.whole && previousShare.whole ? share.ratio - previousShare.ratio : null,
-    weeks: Object.keys(sums.weeks)
-      .sort()
-      .map(start => ({ start, counts: sums.weeks[start] })),
+    weeks: listWeeks(sums.weeks),
   };
 };
 

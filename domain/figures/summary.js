@@ -1,24 +1,21 @@
 import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
-import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import unzip from 'lodash/unzip.js';
 
 import { paceOf } from './calendar.js';
 import { reachOf } from './coverage.js';
 import { VISIT_OUTCOMES, isCounted, orderOutcome, visitOutcome } from './outcomes.js';
-import { startProductSums } from './products.js';
+import { listWeeks, startProductSums } from './products.js';
 import { startStandings } from './standings.js';
 
 const weeksOf = products => {
-  const weeks = sortBy(
-    products.flatMap(product => product.weeks),
+  const byStart = groupBy(
+    products.flatMap(({ weeks }) => weeks),
     'start'
   );
-  return Object.entries(groupBy(weeks, 'start')).map(([start, parts]) => ({
-    start,
-    counts: unzip(parts.map(({ counts }) => counts)).map(sum),
-  }));
+  return listWeeks(mapValues(byStart, parts => unzip(parts.map(({ counts }) => counts)).map(sum)));
 };
 
 /** A tally of every figure on the dashboard. docs/figures.md defines them. */

@@ -7,10 +7,10 @@ const PEOPLE_PER_BATCH = 20;
 const VISIT_FIELDS = ['id', 'physicianId', 'repId', 'day', 'state', 'flag', 'flagReview'];
 
 /** Physicians who were the frame's on its last day may since have been moved, or deleted. */
-const findDeparted = async (find, { endedAt, territoryIds }, fields) => {
+const findDeparted = async (find, { endedAt, personIds, territoryIds }, fields) => {
   const since = { updatedAt: { gt: endedAt } };
   const [changed, deleted] = await Promise.all([
-    find('physician', since, fields),
+    find('physician', { ...since, 'history.from': [...personIds, ...territoryIds] }, fields),
     find('deletedRecord', { ...since, type: 'physician' }, ['record']),
   ]);
   return [

@@ -20,7 +20,8 @@ const FIELDS_TO_EXPLAIN = {
   orders: {},
 };
 
-const sourceFor = ({ store, clock }, { viewer, setup }, { cycleId, repId, productId }) => {
+/** Where to read a query's records, and its `frame`. Refuses what the caller may not see. */
+export const sourceFor = ({ store, clock }, { viewer, setup }, { cycleId, repId, productId }) => {
   ensure(!productId || setup.get('product', productId), 'notFound', {
     field: 'productId',
     message: 'There is no such product.',

@@ -1,0 +1,91 @@
+import { useMemo, useState } from 'react';
+
+import { useHeader, useParams, usePullToSync, useSelected } from '../../hooks';
+import { dashboardStrings, generalStrings } from '../../localization';
+import { selectMe, selectRecord, selectViewer } from '../../selectors';
+import { joinParts } from '../../utilities';
+import { Button, EmptyState, GoneState, PageFrame, RowList, Waiting } from '../../widgets';
+import { ExplanationRow } from './ExplanationRow';
+import { OutcomePicker, countOn } from './OutcomePicker';
+import { ReadState } from './ReadState';
+import { useExplanation } from './useFigures';
+import { classNameOf, lineNameOf, scopeNameOf, weekNameOf } from './wording';
+import { WorkingCard } from './WorkingCard';
+
+const pagingOf = ({ hasNextPage, isFetching, isError, fetchNextPage }) =>
+  hasNextPage && {
+    onEndReached: () => !isFetching && !isError && fetchNextPage(),
+    ListFooterComponent: isFetching ? (
+      <Waiting />
+    ) : (
+      <Button
+        label={isError ? generalStrings.tryAgain : dashboardStrings.showMore}
+        kind="plain"
+        onPress={fetchNextPage}
+      />
+    ),
+  };
+
+const Explanation = () => {
+  const params = useParams();
+  const { figure, cycleId, repId, productId, line, week } = params;
+  const [show, setShow] = useState(params.show ?? 'counted');
+  const { explanation, read } = useExplanation(
+    useMemo(() => ({ ...params, show }), [params, show])
+  );
+  const me = useSelected(selectMe);
+  const person = useSelected(selectRecord, 'user', repId);
+  useHeader(
+    dashboardStrings.figures[figure],
+    joinParts(
+      params.class && classNameOf(params.class),
+      useSelected(selectRecord, 'product', productId)?.name,
+      line !== undefined && lineNameOf(line),
+      week && weekNameOf(week),
+      useSelected(selectRecord, 'cycle', cycleId).name,
+      person && scopeNameOf(person)
+    )
+  );
+
+  const hasRows = Boolean(explanation) && !read?.isPlaceholderData;
+  const header = (
+    <>
+      {explanation && (
+        <WorkingCard
+          figure={figure}
+          total={explanation.total}
+          countedRows={countOn('counted', explanation.counts)}
+        />
+      )}
+      <OutcomePicker figure={figure} counts={explanation?.counts} show={show} onChange={setShow} />
+      {read && <ReadState read={read} />}
+    </>
+  );
+
+  return (
+    <PageFrame scrolls={false}>
+      <RowList
+        items={hasRows ? explanation.rows : []}
+        renderRow={(row, index) => (
+          <ExplanationRow row={row} index={index} namesRep={(person ?? me).role !== 'rep'} />
+        )}
+        header={header}
+        empty={hasRows ? <EmptyState icon="list-checks" title={dashboardStrings.noRows} /> : null}
+        refreshControl={usePullToSync()}
+        {...(hasRows && read && pagingOf(read))}
+      />
+    </PageFrame>
+  );
+};
+
+/** What one figure counted, and what it left out and why. */
+export const ExplanationPage = () => {
+  const { cycleId, repId } = useParams();
+  const cycle = useSelected(selectRecord, 'cycle', cycleId);
+  const { people } = useSelected(selectViewer);
+  return cycle && (!repId || people.some(({ id }) => id === repId)) ? (
+    <Explanation />
+  ) : (
+    <GoneState />
+  );
+};
