@@ -1,7 +1,8 @@
 import { startMailSink } from '../../dev/backend/mailSink.js';
 import { STORES, startBackend } from '../support/backend.js';
 import { afterTest } from '../support/cleanup.js';
-import { codeIn, runCreateCompany, visitorAt } from './support.js';
+import { codeIn, visitorAt } from '../support/accounts.js';
+import { runCreateCompany } from '../support/createCompanyCommand.js';
 
 const FLAGS = {
   name: 'Lusa Pharma',

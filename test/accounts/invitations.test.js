@@ -5,7 +5,7 @@ import times from 'lodash/times.js';
 
 import { emailOf, sampleId } from '../../dev/sample/company.js';
 import { STORES, startBackend } from '../support/backend.js';
-import { codeIn, eventually, visitorAt } from './support.js';
+import { codeIn, eventually, visitorAt } from '../support/accounts.js';
 
 const person = account => ({ name: `Ana ${account}`, email: emailOf(account), role: 'manager' });
 

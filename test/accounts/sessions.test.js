@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@dayround/domain';
 
 import { PASSWORD, emailOf, sampleId } from '../../dev/sample/company.js';
 import { startBackend } from '../support/backend.js';
-import { NEW_PASSWORD, visitorAt } from './support.js';
+import { NEW_PASSWORD, visitorAt } from '../support/accounts.js';
 
 let backend;
 let visitor;

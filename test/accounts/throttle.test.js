@@ -6,7 +6,7 @@ import times from 'lodash/times.js';
 import { PASSWORD, emailOf } from '../../dev/sample/company.js';
 import { STORES, startBackend } from '../support/backend.js';
 import { afterTest } from '../support/cleanup.js';
-import { NEW_PASSWORD, visitorAt } from './support.js';
+import { NEW_PASSWORD, visitorAt } from '../support/accounts.js';
 
 const OFFICE = '192.0.2.1';
 const ELSEWHERE = '198.51.100.7';

@@ -1,13 +1,6 @@
-import { execFile } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { dirname } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { PASSWORD, emailOf } from '../../dev/sample/company.js';
-
-const COMMAND = createRequire(import.meta.url).resolve(
-  '@dayround/server/src/accounts/createCompanyCommand.js'
-);
 
 export const NEW_PASSWORD = 'a longer secret';
 
@@ -49,13 +42,3 @@ export const visitorAt = ({ app, mailbox }, remoteAddress = '192.0.2.1') => {
     },
   };
 };
-
-/** Runs the server's create-company command, and resolves to its `exitCode` and `output`. */
-export const runCreateCompany = (env, flags) =>
-  new Promise(resolve => {
-    const args = Object.entries(flags).flatMap(([flag, value]) => [`--${flag}`, value]);
-    const options = { cwd: dirname(COMMAND), env: { MAIL_FROM: emailOf('noreply'), ...env } };
-    execFile(process.execPath, [COMMAND, ...args], options, (error, stdout, stderr) =>
-      resolve({ exitCode: error?.code ?? 0, output: stdout + stderr })
-    );
-  });
