@@ -7,14 +7,17 @@ import { name as appName, version as appVersion } from '../app.json';
 import { App } from './App';
 import { createSession } from './authentication';
 import * as device from './device';
+import { syncInBackground } from './sync';
 import { openWorkspace } from './Workspace';
+
+const crashReporter = device.startCrashReporter(APP_SENTRY_DSN);
 
 const services = {
   appVersion,
   serverUrl: APP_SERVER_URL ?? '',
   allowsPlainHttp: __DEV__,
   clock: Date,
-  crashReporter: device.startCrashReporter(APP_SENTRY_DSN),
+  crashReporter,
   openStorage: device.openStorage,
   secrets: device.secrets,
   biometrics: device.biometrics,
@@ -23,12 +26,16 @@ const services = {
   location: device.location,
   MapView: device.GoogleMap,
   openLink: url => Linking.openURL(url),
-  ...device.liveServices,
+  ...device.startLiveServices(crashReporter),
   ...device.fileServices,
   ...device.pickerServices,
 };
 
 const session = createSession(services, openWorkspace);
+
+device.scheduleBackgroundTask(() => syncInBackground(session), crashReporter);
+// Launched in the background on a locked phone, the session may have found its storage shut.
+device.appState.subscribe(isActive => isActive && session.start());
 
 const Dayround = () => <App services={services} session={session} />;
 

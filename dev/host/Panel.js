@@ -3,7 +3,9 @@ import axios from 'axios';
 import PropTypes from 'prop-types';
 import { useCallback, useEffect, useState } from 'react';
 
+import { syncInBackground } from '../../src/sync';
 import { PASSWORD, PEOPLE, emailOf } from '../sample/company.js';
+import { AlertTray } from './AlertTray.js';
 import { GPS_MODES } from './device.js';
 
 const POLL_MS = 2000;
@@ -24,7 +26,7 @@ const checkbox = (label, setting, onChange) => (
 );
 
 /** Works the stand-in phone from outside, as the world would a real one. */
-export const Panel = ({ session, controls: { connection, foreground, clock, gps } }) => {
+export const Panel = ({ session, controls: { connection, foreground, clock, gps, alerts } }) => {
   const [server, setServer] = useState({ aheadMs: 0 });
 
   // Every tab follows the dev server's clock.
@@ -72,7 +74,12 @@ export const Panel = ({ session, controls: { connection, foreground, clock, gps 
           foreground.turn(!isBackground)
         )}
         {checkbox('Biometrics refuse', 'refusesBiometrics')}
+        {checkbox('Camera and photos denied', 'deniesPhotos')}
+        <button type="button" onClick={() => syncInBackground(session)}>
+          Run the background task
+        </button>
       </fieldset>
+      <AlertTray alerts={alerts} />
       <fieldset>
         <legend>GPS</legend>
         <select
@@ -113,5 +120,6 @@ Panel.propTypes = {
     foreground: switchProp,
     clock: PropTypes.shape({ aheadMs: PropTypes.number, advance: PropTypes.func }),
     gps: PropTypes.shape({ mode: PropTypes.string }),
+    alerts: PropTypes.objectOf(PropTypes.func),
   }).isRequired,
 };

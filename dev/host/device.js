@@ -5,6 +5,7 @@ import axios from 'axios';
 import { version as appVersion } from '../../app.json';
 import { selectCompany, selectStopsOn } from '../../src/selectors';
 import { TERRITORIES } from '../sample/company.js';
+import { createAlerts } from '../standIns/alerts.js';
 import { createClock } from '../standIns/clock.js';
 import { fileServices } from '../standIns/fileServices.js';
 import { GridMap } from '../standIns/GridMap.js';
@@ -61,6 +62,7 @@ export const createBrowserDevice = getState => {
     connection: createSwitch(),
     foreground: createSwitch(),
     clock: createClock(),
+    alerts: createAlerts(),
     gps: { mode: Object.keys(GPS_MODES)[0] },
   };
   const { connection, foreground, clock, gps } = controls;
@@ -70,6 +72,7 @@ export const createBrowserDevice = getState => {
     window.addEventListener(event, () => connection.turn(navigator.onLine))
   );
 
+  const openStorage = name => createAsyncStorage(`${sessionStorage.phoneId}-${name}`);
   const services = {
     appVersion,
     serverUrl: `${window.location.origin}/api`,
@@ -81,7 +84,7 @@ export const createBrowserDevice = getState => {
       report: (error, area) =>
         (error.name === 'ApiError' ? console.info : console.error)(`Reported (${area}):`, error),
     },
-    openStorage: name => createAsyncStorage(`${sessionStorage.phoneId}-${name}`),
+    openStorage,
     secrets: {
       getItem: async key => sessionStorage.getItem(key),
       setItem: async (key, value) => sessionStorage.setItem(key, value),
@@ -95,7 +98,7 @@ export const createBrowserDevice = getState => {
     location: { read: async () => GPS_MODES[gps.mode](nextStopOf(getState(), clock.now())) },
     MapView: GridMap,
     openLink: async url => window.open(url, '_blank', 'noopener'),
-    ...createLiveServices(controls),
+    ...createLiveServices(controls, openStorage),
     ...fileServices,
     ...pickerServices,
   };

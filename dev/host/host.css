@@ -40,6 +40,8 @@ textarea {
 #panel {
   display: none;
   width: 260px;
+  max-height: 100vh;
+  overflow: auto;
   font:
     14px/1.4 system-ui,
     sans-serif;
@@ -52,6 +54,12 @@ textarea {
   margin: 0 0 12px;
   border: 1px solid #8e9bad;
   border-radius: 4px;
+}
+#panel .alert {
+  width: 100%;
+  max-height: 90px;
+  overflow: hidden;
+  text-align: start;
 }
 #panel pre {
   margin: 0;

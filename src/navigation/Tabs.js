@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, FONTS } from '../globalStyles';
 import { useSelected } from '../hooks';
-import { navStrings } from '../localization';
+import { fill, messageStrings, navStrings } from '../localization';
 import {
   AdminPage,
   DashboardPage,
@@ -15,12 +15,14 @@ import {
   TeamPage,
   TodayPage,
 } from '../pages';
-import { selectMe } from '../selectors';
+import { selectMe, selectUnreadCount } from '../selectors';
 import { Icon } from '../widgets';
 import { renderInBoundary } from './PageBoundary';
 import { renderTopBar } from './TopBar';
+import { useAlerts } from './useAlerts';
 
 const BAR_HEIGHT = 58;
+const LARGEST_BADGE = 99;
 
 const Tab = createBottomTabNavigator();
 
@@ -48,9 +50,20 @@ const TABS_OF_ROLE = {
   admin: [...MANAGER_TABS, tab(ROUTES.ADMIN, 'settings', AdminPage)],
 };
 
+const badgeFor = count =>
+  count > 0 && {
+    tabBarBadge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count,
+    tabBarAccessibilityLabel: fill(messageStrings.tabWithUnread, {
+      tab: navStrings.messages,
+      count,
+    }),
+  };
+
 export const Tabs = () => {
   const { role } = useSelected(selectMe);
+  const badges = { [ROUTES.MESSAGES]: badgeFor(useSelected(selectUnreadCount)) };
   const insets = useSafeAreaInsets();
+  useAlerts();
   return (
     <Tab.Navigator
       screenLayout={renderInBoundary}
@@ -58,6 +71,9 @@ export const Tabs = () => {
         header: renderTopBar,
         tabBarInactiveTintColor: COLORS.secondary,
         tabBarHideOnKeyboard: true,
+        // The bar's height is fixed, and larger labels would be cut off.
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: localStyles.badge,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: localStyles.label,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
@@ -66,13 +82,19 @@ export const Tabs = () => {
       {TABS_OF_ROLE[role]
         .filter(({ page }) => page)
         .map(({ name, page, options }) => (
-          <Tab.Screen key={name} name={name} component={page} options={options} />
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={page}
+            options={{ ...options, ...badges[name] }}
+          />
         ))}
     </Tab.Navigator>
   );
 };
 
 const localStyles = StyleSheet.create({
+  badge: { color: COLORS.onFill, fontFamily: FONTS.bold, fontSize: 11 },
   // The margin takes back the item's padding, so that six labels fit a small phone.
   label: {
     fontFamily: FONTS.regular,

@@ -1,3 +1,6 @@
-export const MessagesPage = null;
+import { ROUTES } from '../routes';
+import { ThreadPage } from './ThreadPage';
 
-export const MESSAGE_PAGES = {};
+export { MessagesPage } from './MessagesPage';
+
+export const MESSAGE_PAGES = { [ROUTES.THREAD]: ThreadPage };

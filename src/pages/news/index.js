@@ -1,3 +1,10 @@
-export const NewsPage = null;
+import { lazyPage } from '../lazyPage';
+import { PostFormPage } from './PostFormPage';
+import { NEWS_ROUTES } from './routes';
 
-export const NEWS_PAGES = {};
+export { NewsPage } from './NewsPage';
+
+export const NEWS_PAGES = {
+  [NEWS_ROUTES.POST_FORM]: PostFormPage,
+  [NEWS_ROUTES.PHOTO]: lazyPage(() => import('./PhotoPage'), 'PhotoPage'),
+};

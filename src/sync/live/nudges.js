@@ -1,8 +1,7 @@
-import { addListener } from '@reduxjs/toolkit';
-
 import { SyncActions } from '../../actions';
 import { selectCarriedTeamId, selectCursor, selectIsSyncing } from '../../selectors';
 import { retryDelayMs } from '../schedule';
+import { listen } from './listen';
 
 const TOKEN_REFUSED = 4401;
 // Sorts after every stamp, so it always calls for a sync.
@@ -62,16 +61,17 @@ export const followNudges = ({ store, api, sync, services }) => {
     });
   };
 
-  const on = (actionCreator, effect) => store.dispatch(addListener({ actionCreator, effect }));
   const stoppers = [
-    on(SyncActions.finished, ({ payload: failure }) => {
-      if (failure) return;
-      if (greeted) greet();
-      else if (!socket && !retry) connect();
-      catchUp();
+    listen(store, {
+      [SyncActions.finished]: failure => {
+        if (failure) return;
+        if (greeted) greet();
+        else if (!socket && !retry) connect();
+        catchUp();
+      },
+      // A new network or a spell asleep can kill a socket silently. The next sync opens another.
+      [SyncActions.connectionChanged]: hangUp,
     }),
-    // Either can leave a socket dead without closing it. The sync that follows opens another.
-    on(SyncActions.connectionChanged, hangUp),
     services.appState.subscribe(isActive => isActive && hangUp()),
     hangUp,
   ];

@@ -1,0 +1,33 @@
+import uniqBy from 'lodash/uniqBy';
+import { useMemo, useState } from 'react';
+
+import { useSelected } from '../../hooks';
+import { useOlderRecords } from '../../hooks/useOlderRecords';
+import { comesAfter, selectMessagesIn, selectRefusedMessagesIn } from '../../selectors';
+
+const MESSAGES_PER_STEP = 100;
+
+/**
+ * A thread's latest `messages`, newest first. `showMore()` reaches further back: through what the
+ * phone carries, and then through the `older` ones on the server.
+ */
+export const useMessages = threadId => {
+  const carried = useSelected(selectMessagesIn, threadId);
+  const refused = useSelected(selectRefusedMessagesIn, threadId);
+  const isOnServer = useSelected(state => state.database.thread.has(threadId));
+  const older = useOlderRecords(`/threads/${threadId}/messages`);
+  const [shownCount, setShownCount] = useState(MESSAGES_PER_STEP);
+  const showsAllCarried = shownCount >= carried.length;
+
+  const messages = useMemo(() => {
+    const earlier = showsAllCarried ? [...older.records] : [];
+    earlier.sort((first, second) => (comesAfter(first, second) ? 1 : -1));
+    return uniqBy([...earlier, ...carried.slice(-shownCount), ...refused].reverse(), 'id');
+  }, [carried, older.records, refused, shownCount, showsAllCarried]);
+
+  const showMore = () => {
+    setShownCount(showsAllCarried ? Infinity : shownCount + MESSAGES_PER_STEP);
+    if (showsAllCarried && isOnServer && !older.hasFailed) older.loadMore();
+  };
+  return { messages, older, showMore };
+};
