@@ -1,4 +1,3 @@
-import isPlainObject from 'lodash/isPlainObject.js';
 import memoize from 'lodash/memoize.js';
 import orderBy from 'lodash/orderBy.js';
 import pick from 'lodash/pick.js';
@@ -11,20 +10,23 @@ const COMPARISONS = {
 };
 
 const fits = (value, wanted) => {
+  if (typeof wanted !== 'object' || !wanted) return value === wanted;
   if (Array.isArray(wanted)) return wanted.includes(value);
-  if (!isPlainObject(wanted)) return value === wanted;
   return (
     value !== null && Object.keys(wanted).every(name => COMPARISONS[name](value, wanted[name]))
   );
 };
 
-const matches = (row, where) =>
-  Object.entries(where).every(([path, wanted]) => {
+const matching = where => {
+  const tests = Object.entries(where).map(([path, wanted]) => {
     const [field, itemField] = path.split('.');
-    return itemField
-      ? row[field].some(item => fits(item[itemField], wanted))
-      : fits(row[field] ?? null, wanted);
+    return row =>
+      itemField
+        ? row[field].some(item => fits(item[itemField], wanted))
+        : fits(row[field] ?? null, wanted);
   });
+  return row => tests.every(passes => passes(row));
+};
 
 const keyOf = ({ companyId, id }) => `${companyId} ${id}`;
 
@@ -33,15 +35,19 @@ export const createMemoryStore = () => {
   const tableOf = memoize(() => new Map());
   const locks = new Map();
   const listeners = new Set();
-  const select = (type, where) => [...tableOf(type).values()].filter(row => matches(row, where));
+  const select = (type, where) => [...tableOf(type).values()].filter(matching(where));
   const announce = message => listeners.forEach(listener => listener(message));
   const put = (type, key, row) => (row ? tableOf(type).set(key, row) : tableOf(type).delete(key));
 
   const operations = (write, notify) => ({
-    find: async (type, where, { newestFirstBy, limit, fields } = {}) =>
-      (newestFirstBy ? orderBy(select(type, where), newestFirstBy, 'desc') : select(type, where))
-        .slice(0, limit || Infinity)
-        .map(row => (fields ? pick(row, fields) : { ...row })),
+    find: async (type, where, { newestFirstBy, limit, fields, eachOf = [{}] } = {}) => {
+      const rows = newestFirstBy
+        ? orderBy(select(type, where), newestFirstBy, 'desc')
+        : select(type, where);
+      return eachOf
+        .flatMap(asked => rows.filter(matching(asked)).slice(0, limit || Infinity))
+        .map(row => (fields ? pick(row, fields) : { ...row }));
+    },
     save: async (type, rows) => rows.forEach(row => write(type, keyOf(row), { ...row })),
     update: async (type, where, values) =>
       select(type, where).map(row => write(type, keyOf(row), { ...row, ...values })).length,

@@ -63,7 +63,7 @@ export const submit = (merged, { world, fields, at }) => {
   const { physicianId, day } = visit;
   return flagVisit(
     submitted,
-    world.find('visit', { physicianId, day, state: 'submitted' }).length > 0
+    world.some('visit', { physicianId, day, state: 'submitted' }).length > 0
   );
 };
 

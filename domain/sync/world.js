@@ -11,8 +11,8 @@ const valuesAt = (record, path) => {
   return record[list].map(item => item[field]);
 };
 
-export const matches = (record, where) =>
-  Object.keys(where).every(path => valuesAt(record, path).includes(where[path]));
+const matches = (record, where, paths) =>
+  paths.every(path => record[path] === where[path] || valuesAt(record, path).includes(where[path]));
 
 const ensured = (map, key, create) => map.get(key) ?? map.set(key, create()).get(key);
 
@@ -23,7 +23,8 @@ const indexesOfTable = new WeakMap();
 
 /** Searches a Map of records through an index on the first key of `where`, built on first use. */
 const findIn = (table, where) => {
-  const [path] = Object.keys(where);
+  const paths = Object.keys(where);
+  const [path] = paths;
   const index = ensured(
     ensured(indexesOfTable, table, () => new Map()),
     path,
@@ -33,9 +34,12 @@ const findIn = (table, where) => {
       return built;
     }
   );
-  return Array.from(index.get(where[path]) ?? [], id => table.get(id)).filter(
-    record => record && matches(record, where)
-  );
+  const found = [];
+  index.get(where[path])?.forEach(id => {
+    const record = table.get(id);
+    if (record && matches(record, where, paths)) found.push(record);
+  });
+  return found;
 };
 
 /** A world over `{ [type]: Map(id → record) }`. The Maps must not change afterwards. */

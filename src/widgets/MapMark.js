@@ -29,6 +29,6 @@ const localStyles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  labelled: { minWidth: 30, minHeight: 30 },
+  labelled: { minWidth: 30, minHeight: 30, paddingHorizontal: 5 },
   label: { color: COLORS.onFill },
 });

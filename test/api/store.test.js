@@ -36,6 +36,15 @@ describe.each(Object.entries(STORES))('the %s store', (_, openStore) => {
     expect(
       await store.find('cycle', {}, { newestFirstBy: 'start', limit: 1, fields: ['name'] })
     ).toEqual([{ name: 'Cycle 13' }]);
+    const eachOf = [
+      { role: 'manager', managerId: null },
+      { role: 'admin', managerId: null },
+      { role: 'rep', managerId: null },
+    ];
+    expect(await store.find('user', {}, { eachOf, limit: 1, fields: ['role'] })).toEqual([
+      { role: 'manager' },
+      { role: 'admin' },
+    ]);
     expect(await names('product', { companyId: newId() })).toEqual([]);
   });
 

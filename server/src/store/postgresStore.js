@@ -1,13 +1,6 @@
 import { createPool, inTransaction, listenTo } from './connections.js';
 import { migrate } from './migrate.js';
-import {
-  deleteRows,
-  lockRow,
-  selectFeed,
-  selectRows,
-  updateRows,
-  upsertRows,
-} from './statements.js';
+import { deleteRows, lockRow, saveRows, selectFeed, selectRows, updateRows } from './statements.js';
 import { readTables } from './tables.js';
 
 const CHANNEL = 'dayround';
@@ -15,15 +8,17 @@ const CHANNEL = 'dayround';
 const operationsOn = (connection, tableOf) => ({
   /**
    * Rows matching `where`, whose values are each a value, a list of values, or a range such as
-   * `{ gte, lt }`. Options: `newestFirstBy` a field, `limit`, and the `fields` wanted.
+   * `{ gte, lt }`. Options: `newestFirstBy` a field, `limit`, the `fields` wanted, and
+   * `eachOf`, further conditions of one shape, for each of which the search is made.
    */
   find: async (type, where, options) =>
     (await connection.query(selectRows(tableOf(type), where, options))).rows,
 
-  /** Inserts or replaces whole rows of one company. */
-  save: async (type, rows) => {
+  /** Inserts or replaces whole rows of one company. It is quicker when told that they `areNew`. */
+  save: async (type, rows, options) => {
     if (!rows.length) return;
-    for (const statement of upsertRows(tableOf(type), rows)) await connection.query(statement);
+    for (const statement of saveRows(tableOf(type), rows, options))
+      await connection.query(statement);
   },
 
   /** Sets plain values on the rows that match, and resolves to how many there were. */

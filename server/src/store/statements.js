@@ -1,4 +1,5 @@
 import isPlainObject from 'lodash/isPlainObject.js';
+import mapValues from 'lodash/mapValues.js';
 
 // SQL for the store's general operations. Names come from the schema, and values are always bound.
 
@@ -52,14 +53,25 @@ const listAsJson = list => `(
   FROM (SELECT ${asFields(list.columns)} FROM ${ofParent(list)} ORDER BY position) entry
 ) AS "${list.field}"`;
 
-export const selectRows = (table, where, { newestFirstBy, limit, fields } = {}) =>
+const sqlTypeAt = (table, path) => {
+  const [field, itemField] = path.split('.');
+  const { columns } = itemField ? table.lists.find(list => list.field === field) : table;
+  return columns.find(column => column.field === (itemField ?? field)).sqlType;
+};
+
+export const selectRows = (table, where, { newestFirstBy, limit, fields, eachOf } = {}) =>
   statement(bind => {
     const wanted = ({ field }) => !fields || fields.includes(field);
-    return `
+    const asked = mapValues(eachOf?.[0], (value, path) => (value === null ? null : path));
+    const select = `
       SELECT ${[...asFields(table.columns.filter(wanted)), ...table.lists.filter(wanted).map(listAsJson)]}
-      FROM ${table.name} main WHERE ${conditions(table, where, bind)}
+      FROM ${table.name} main
+      WHERE ${conditions(table, where, bind)} AND ${conditions(table, asked, path => `asked."${path}"`)}
       ${newestFirstBy ? `ORDER BY main.${columnFor(table, newestFirstBy)} DESC` : ''}
-      ${limit ? `LIMIT ${bind(limit)}` : ''}`;
+      LIMIT ${bind(limit || null)}`;
+    if (!eachOf) return select;
+    const columns = Object.keys(asked).map(path => `"${path}" ${sqlTypeAt(table, path)}`);
+    return `SELECT found.* FROM json_to_recordset(${bind(JSON.stringify(eachOf))}) AS asked (${columns}), LATERAL (${select}) found`;
   });
 
 export const deleteRows = (table, where) =>
@@ -86,39 +98,33 @@ const insert = (table, rows, onConflict) => ({
   text: `
     INSERT INTO ${table.name} AS main (${names(table.columns)})
     SELECT * FROM json_to_recordset($1) AS given (${typedFields(table.columns)})
-    ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE SET ${onConflict}`,
+    ${onConflict ? `ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE SET ${onConflict}` : ''}`,
   values: [rowsAsJson(table, rows)],
 });
 
-const replaceList = (list, rows) => [
-  {
-    text: `DELETE FROM ${list.name} WHERE company_id = $1 AND ${list.parentColumn} = ANY($2)`,
-    values: [rows[0].companyId, rows.map(({ id }) => id)],
-  },
-  {
+const emptyList = rows => list => ({
+  text: `DELETE FROM ${list.name} WHERE company_id = $1 AND ${list.parentColumn} = ANY($2)`,
+  values: [rows[0].companyId, rows.map(({ id }) => id)],
+});
+
+const fillList = rows => list => {
+  const items = rows.flatMap(row =>
+    row[list.field].map((item, position) => ({ ...item, parentId: row.id, position }))
+  );
+  return {
     text: `
       INSERT INTO ${list.name} (company_id, ${list.parentColumn}, position, ${names(list.columns)})
       SELECT $1, * FROM json_to_recordset($2)
         AS given ("parentId" uuid, position integer, ${typedFields(list.columns)})`,
-    values: [
-      rows[0].companyId,
-      JSON.stringify(
-        rows.flatMap(row =>
-          row[list.field].map((item, position) => ({ ...item, parentId: row.id, position }))
-        )
-      ),
-    ],
-  },
-];
+    values: [rows[0].companyId, JSON.stringify(items)],
+  };
+};
 
 /** The statements that store one company's rows, however many there are. */
-export const upsertRows = (table, rows) => [
-  insert(
-    table,
-    rows,
-    names(table.columns).map(name => `${name} = excluded.${name}`)
-  ),
-  ...table.lists.flatMap(list => replaceList(list, rows)),
+export const saveRows = (table, rows, { areNew } = {}) => [
+  insert(table, rows, !areNew && names(table.columns).map(name => `${name} = excluded.${name}`)),
+  ...(areNew ? [] : table.lists.map(emptyList(rows))),
+  ...table.lists.map(fillList(rows)),
 ];
 
 /** Locks and returns a row, inserting `initial` if there is none yet. */

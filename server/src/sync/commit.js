@@ -33,14 +33,15 @@ const feedEntriesFor = ({ type, id, record }, { before, after }) => {
   return [left?.id !== current?.id && left, current].filter(Boolean);
 };
 
-const storeWrites = async (transaction, companyId, writes) => {
+const storeWrites = async (transaction, companyId, writes, isNew) => {
   for (const [type, ofType] of Object.entries(groupBy(writes, 'type'))) {
     const [saved, removed] = partition(ofType, 'record');
     if (removed.length)
       await transaction.remove(type, { companyId, id: removed.map(({ id }) => id) });
     await transaction.save(
       type,
-      saved.map(({ record }) => record)
+      saved.map(({ record }) => record),
+      { areNew: saved.every(isNew) }
     );
   }
 };
@@ -53,7 +54,8 @@ const storeWrites = async (transaction, companyId, writes) => {
 export const commit = async (transaction, { clock, firstStamp, before, after }) => {
   const { companyId } = clock;
   const writes = after.writes();
-  await storeWrites(transaction, companyId, writes);
+  const isNew = ({ type, id }) => before.isKnownAbsent(type, id);
+  await storeWrites(transaction, companyId, writes, isNew);
 
   const entries = writes
     .filter(({ type }) => DEFINITIONS[type])

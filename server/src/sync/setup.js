@@ -1,4 +1,4 @@
-import { SETUP_TYPES, worldOf } from '@dayround/domain';
+import { SETUP_TYPES, createViewer, worldOf } from '@dayround/domain';
 import { LRUCache } from 'lru-cache';
 
 const COMPANIES_CACHED = 200;
@@ -25,4 +25,16 @@ export const createSetupCache = () => {
     cache.set(companyId, { setupStamp, world });
     return world;
   };
+};
+
+const viewersOf = new WeakMap();
+
+/** A user's viewer, kept for as long as the set-up and their choice of team stay the same. */
+export const viewerOf = (setup, userId, teamId) => {
+  const viewers = viewersOf.get(setup) ?? viewersOf.set(setup, new Map()).get(setup);
+  const kept = viewers.get(userId);
+  if (kept && kept.teamId === teamId) return kept.viewer;
+  const viewer = createViewer(setup, userId, teamId);
+  viewers.set(userId, { teamId, viewer });
+  return viewer;
 };

@@ -1,16 +1,12 @@
 import { SETUP_TYPES, draftOver } from '@dayround/domain';
-import mapValues from 'lodash/mapValues.js';
-import uniq from 'lodash/uniq.js';
-
-const anyOf = wheres =>
-  mapValues(wheres[0], (value, field) =>
-    value === null ? null : uniq(wheres.map(where => where[field]))
-  );
+import attempt from 'lodash/attempt.js';
+import isError from 'lodash/isError.js';
 
 /**
  * Lets the rules, which are synchronous, read a database. They run against what is loaded while
  * the questions that could not be answered are noted. Those of one shape are then asked in a single
- * statement, and the rules run again. So a batch costs the same statements whatever its length.
+ * statement, and if anything turns up the rules run again. So a batch costs the same statements
+ * whatever its length.
  */
 export const createWorkingSet = (store, companyId, setup) => {
   const loaded = draftOver(setup);
@@ -29,22 +25,16 @@ export const createWorkingSet = (store, companyId, setup) => {
   };
 
   const answer = async ({ reach, type, open }) => {
-    const wheres = open.splice(0);
-    if (reach === 'anywhere') {
-      const found = await store.find(type, anyOf(wheres));
-      found
-        .filter(record => record.companyId !== companyId)
-        .forEach(record => elsewhere.put(type, record));
-      return;
-    }
-    for (const where of reach === 'first' ? wheres : [anyOf(wheres)]) {
-      const found = await store.find(
-        type,
-        { ...where, companyId },
-        { limit: reach === 'first' && 1 }
-      );
-      found.forEach(record => loaded.put(type, record));
-    }
+    const isAnywhere = reach === 'anywhere';
+    const found = await store.find(type, isAnywhere ? {} : { companyId }, {
+      eachOf: open.splice(0),
+      limit: reach === 'first' && 1,
+    });
+    found.forEach(record => {
+      if (record.companyId !== companyId) elsewhere.put(type, record);
+      else if (!isAnywhere) loaded.put(type, record);
+    });
+    return found.length;
   };
 
   const search = reach => (type, where) => {
@@ -58,6 +48,8 @@ export const createWorkingSet = (store, companyId, setup) => {
       if (!record && id) note('all', type, { id });
       return record;
     },
+    isKnownAbsent: (type, id) =>
+      !loaded.get(type, id) && Boolean(shapes.get(`all ${type} id`)?.asked.has(id)),
     all: loaded.all,
     find: search('all'),
     some: search('first'),
@@ -67,18 +59,14 @@ export const createWorkingSet = (store, companyId, setup) => {
     ],
   };
 
-  const openShapes = () => [...shapes.values()].filter(({ open }) => open.length);
-
   /** Resolves to `read(world)` from a run in which everything it asked for was loaded. */
   const settle = async read => {
-    try {
-      const result = read(world);
-      if (!openShapes().length) return result;
-    } catch (error) {
-      if (!openShapes().length) throw error;
-    }
-    for (const shape of openShapes()) await answer(shape);
-    return settle(read);
+    const outcome = attempt(read, world);
+    let foundCount = 0;
+    for (const shape of shapes.values()) foundCount += shape.open.length && (await answer(shape));
+    if (foundCount) return settle(read);
+    if (isError(outcome)) throw outcome;
+    return outcome;
   };
 
   return { world, settle };
