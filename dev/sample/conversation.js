@@ -48,9 +48,13 @@ export const addConversation = async (services, { today, timeZone }) => {
   }
   for (const [index, [thread, account, days, text]] of MESSAGES.entries()) {
     const threadId = derivedId('thread', ...Object.values(thread));
-    await actAs(services, account, [
+    const [, { receivedAt }] = await actAs(services, account, [
       { type: 'thread', id: threadId, fields: { ...thread } },
       { type: 'message', fields: { threadId, text }, at: daysAgo(days, 9 + index * 0.7) },
+    ]);
+    const id = derivedId('threadRead', threadId, sampleId(account));
+    await actAs(services, account, [
+      { type: 'threadRead', id, fields: { threadId, readUpTo: receivedAt } },
     ]);
   }
 };

@@ -18,6 +18,7 @@ export * from './Meter';
 export * from './NoteSheet';
 export * from './Notice';
 export * from './NumberField';
+export * from './OlderRecordsState';
 export * from './OptionSheet';
 export * from './PageFrame';
 export * from './PasswordField';

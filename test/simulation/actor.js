@@ -2,13 +2,13 @@ import { Problem } from '@dayround/domain';
 import filter from 'lodash/filter.js';
 
 import { FAULTS } from '../../dev/backend/link.js';
-import { selectIsSaveFailing, selectMe, selectOutbox } from '../../src/selectors';
+import { selectIsSaveFailing, selectMe, selectOutbox, selectRefusals } from '../../src/selectors';
 import { CLOCK_ERRORS_MS } from './histories.js';
 import { WORK_OF_ROLE } from './work.js';
 
 /**
  * One phone in one history. `made` holds every change that it queued, by id, as
- * `{ change, step, isSaved, isTimeUnknown }`.
+ * `{ change, step, isSaved, isTimeUnknown, refusal }`.
  */
 export const createActor = (phone, backend) => {
   const { id: userId, role } = phone.select(selectMe);
@@ -104,7 +104,13 @@ export const createActor = (phone, backend) => {
     phone,
     userId,
     made,
-    perform: (name, details) => (EVENTS[name] ? EVENTS[name](details) : work(name, details)),
+    perform: async (name, details) => {
+      const result = await (EVENTS[name] ? EVENTS[name](details) : work(name, details));
+      phone
+        .select(selectRefusals)
+        .forEach(refusal => Object.assign(made.get(refusal.id), { refusal }));
+      return result;
+    },
     mendDisk: () => breakDisk(false),
   };
 };

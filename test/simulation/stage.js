@@ -33,7 +33,7 @@ export const setStage = async () => {
       (...args) =>
         current[operation](...args)
   );
-  const backend = await startBackend({ openStore: () => store, requestsPerMinute: Infinity });
+  const backend = await startBackend({ openStore: () => store });
 
   for (const account of ['rep', 'rep', 'rep2']) {
     const { id } = await backend.as(account).create('physician', physicianFields());
