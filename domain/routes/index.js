@@ -1,1 +1,3 @@
-export {};
+export * from './dayRoute.js';
+export { drivingMinutes, pathLengthM } from './driving.js';
+export { MOST_STOPS, optimiseRoute } from './optimiseRoute.js';

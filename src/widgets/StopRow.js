@@ -7,8 +7,11 @@ import { recordProp } from './propTypes';
 import { markOfStop } from './StopsMap';
 import { VisitTags } from './VisitTags';
 
-/** A ListRow for one of a day's stops: where it is until the check-in, and then when it was. */
-export const StopRow = ({ stop, nextId, ...rowProps }) => {
+/**
+ * A ListRow for one of a day's stops: where it is until the check-in, and then when it was.
+ * Children take the place of its tags.
+ */
+export const StopRow = ({ stop, nextId, isMissed = false, children, ...rowProps }) => {
   const { visit, physician } = stop;
   const duration = visit.state === 'submitted' && formatMinutes(visit.durationMin);
   return (
@@ -20,9 +23,14 @@ export const StopRow = ({ stop, nextId, ...rowProps }) => {
       }
       {...rowProps}
     >
-      <VisitTags visit={visit} />
+      {children || <VisitTags visit={visit} isMissed={isMissed} />}
     </ListRow>
   );
 };
 
-StopRow.propTypes = { stop: recordProp.isRequired, nextId: PropTypes.string };
+StopRow.propTypes = {
+  stop: recordProp.isRequired,
+  nextId: PropTypes.string,
+  isMissed: PropTypes.bool,
+  children: PropTypes.node,
+};

@@ -1,1 +1,6 @@
-export const PLAN_PAGES = {};
+import { lazyPage } from '../lazyPage';
+import { ROUTES } from '../routes';
+
+export const PLAN_PAGES = {
+  [ROUTES.CYCLE_PLAN]: lazyPage(() => import('./CyclePlanPage'), 'CyclePlanPage'),
+};

@@ -1,13 +1,17 @@
+import { routeOfDay } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useHeader, usePullToSync, useSelected, useToday } from '../../hooks';
 import { fill, navStrings, todayStrings } from '../../localization';
-import { selectMe, selectStopsOn } from '../../selectors';
+import { selectMe, selectStartOn, selectStopsOn } from '../../selectors';
 import { formatDay, joinParts } from '../../utilities';
 import { Card, EmptyState, Notice, PageFrame, Section, StopRow, StopsMap } from '../../widgets';
+import { formatEstimate } from '../route/wording';
 import { ROUTES } from '../routes';
+import { Outcomes } from '../team/Outcomes';
 import { NextVisit } from './NextVisit';
 import { OverdueVisits } from './OverdueVisits';
+import { PlanDecisions } from './PlanDecisions';
 import { Shortcuts } from './Shortcuts';
 import { UnplannedVisitButton } from './UnplannedVisitButton';
 
@@ -15,6 +19,7 @@ export const TodayPage = () => {
   const navigation = useNavigation();
   const today = useToday();
   const stops = useSelected(selectStopsOn, useSelected(selectMe).id, today);
+  const { distanceM } = routeOfDay(stops, { start: useSelected(selectStartOn, today) });
 
   const inState = state => stops.filter(({ visit }) => visit.state === state);
   const [next] = [...inState('pending'), ...inState('new')];
@@ -44,7 +49,12 @@ export const TodayPage = () => {
         </Card>
       )}
       <Shortcuts />
-      <Section title={todayStrings.visits} action={<UnplannedVisitButton />}>
+      <PlanDecisions />
+      <Section
+        title={todayStrings.visits}
+        detail={formatEstimate(distanceM)}
+        action={<UnplannedVisitButton />}
+      >
         <Card isFlush>
           {stops.map((stop, index) => (
             <StopRow
@@ -64,6 +74,7 @@ export const TodayPage = () => {
           )}
         </Card>
       </Section>
+      <Outcomes />
       <OverdueVisits />
     </PageFrame>
   );

@@ -1,48 +1,69 @@
-import { NOT_MET_REASONS, addDays, eachDay, weekdayOf } from '@dayround/domain';
+import { NOT_MET_REASONS, addDays } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
-import { VisitActions } from '../../actions';
-import { useAttempt, useSelected, useToast, useToday } from '../../hooks';
-import { fill, visitStrings } from '../../localization';
-import { selectCompany } from '../../selectors';
-import { formatDay } from '../../utilities';
+import { PlanActions, VisitActions } from '../../actions';
+import { useAttempt, useToast, useToday } from '../../hooks';
+import { counted, fill, planStrings, visitStrings } from '../../localization';
+import { selectNewDays } from '../../selectors';
+import { formatDay, formatDistance, joinParts } from '../../utilities';
 import { Button, Field, Notice, SegmentBar, Select, Sheet, recordProp } from '../../widgets';
 
-const DAYS_OFFERED = 11;
 const REASONS = NOT_MET_REASONS.map(id => ({ id, name: visitStrings.notMetReasons[id] }));
 
-/** Moves a visit to another day. With `isNotMet` it also records the attempt and its reason. */
+const optionOf = ({ day, load, addedM, isClose, isCrowded }, rank) => ({
+  id: day,
+  name: formatDay(day),
+  warns: isClose || isCrowded,
+  detail: joinParts(
+    rank === 0 && planStrings.bestDay,
+    counted(planStrings.visits, load),
+    fill(planStrings.addsDistance, { distance: formatDistance(addedM) }),
+    isClose && planStrings.closeToAnother
+  ),
+});
+
+/** Moves a visit, to its best new day at first. With `isNotMet` it also records the attempt. */
 export const MoveVisitSheet = ({ visit, isNotMet = false, onClose }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const store = useStore();
   const toast = useToast();
-  const today = useToday();
-  const { workingDays } = useSelected(selectCompany);
-  const days = eachDay(addDays(today, isNotMet ? 1 : 0), addDays(today, DAYS_OFFERED))
-    .filter(id => id !== visit.day && workingDays.includes(weekdayOf(id)))
-    .map(id => ({ id, name: formatDay(id) }));
-  const [day, setDay] = useState(days[0].id);
+  const from = addDays(useToday(), isNotMet ? 1 : 0);
+  // Worked out once, so that a sync cannot change the choices under the user's thumb.
+  const [ranked] = useState(() =>
+    selectNewDays(store.getState(), visit, { from, mayLeavePlan: isNotMet }).map(optionOf)
+  );
+  const [day, setDay] = useState(ranked[0]?.id);
   const [reason, setReason] = useState(REASONS[0].id);
+  const chosen = ranked.find(({ id }) => id === day);
 
   const [move, isMoving] = useAttempt(async () => {
-    await dispatch(
-      isNotMet ? VisitActions.recordNotMet(visit, reason, day) : VisitActions.move(visit, day)
-    );
+    if (isNotMet) await dispatch(VisitActions.recordNotMet(visit, reason, day));
+    dispatch(PlanActions.moveVisit(visit.id, day));
     onClose();
     navigation.goBack();
-    toast({ message: fill(visitStrings.moved, { day: formatDay(day) }) });
+    toast({ message: fill(visitStrings.moved, { day: chosen.name }) });
   });
 
+  const title = isNotMet ? visitStrings.notMet : visitStrings.moveTitle;
+  if (!chosen) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <Notice tone="warning" message={planStrings.noOtherDay} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
-      title={isNotMet ? visitStrings.notMet : visitStrings.moveTitle}
+      title={title}
       onClose={onClose}
       actions={
         <Button
-          label={fill(visitStrings.moveTo, { day: formatDay(day) })}
+          label={fill(visitStrings.moveTo, { day: chosen.name })}
           kind="filled"
           fills
           isBusy={isMoving}
@@ -60,7 +81,13 @@ export const MoveVisitSheet = ({ visit, isNotMet = false, onClose }) => {
           />
         </Field>
       )}
-      <Select label={visitStrings.newDay} options={days} value={day} onChange={setDay} />
+      <Select
+        label={visitStrings.newDay}
+        options={sortBy(ranked, 'id')}
+        value={day}
+        onChange={setDay}
+      />
+      <Notice tone={chosen.warns ? 'warning' : 'info'} message={chosen.detail} />
       {visit.products.length > 0 && <Notice tone="warning" message={visitStrings.notMetClears} />}
     </Sheet>
   );

@@ -1,0 +1,148 @@
+// The planner's working copy of a cycle. It runs hot on a phone's interpreter, hence the plain loops.
+//   day:   { date, route: [visit], load, least, most }, where `load` also counts unrouted visits
+//   visit: { node, day, isMovable, gap, siblings: [the same physician's other visits] }
+// Nodes index the distance table, and node 0 is where every day starts. During a trial, a changed
+// day has its earlier route as `keptRoute`, and a removed visit its earlier day as `keptDay`.
+
+/** What one more visit adds to a day's strain: above 0 past its `most`, below 0 under its `least`. */
+const strainOfAdding = ({ load, least, most }) => {
+  if (load >= most) return load - most + 1;
+  return load < least ? load - least : 0;
+};
+
+/** Whether a visit would keep its gap from its siblings on `day`. */
+export const keepsGap = ({ siblings, gap }, { date }) => {
+  for (let index = 0; index < siblings.length; index += 1) {
+    const { day } = siblings[index];
+    if (day !== null && day.date - date < gap && date - day.date < gap) return false;
+  }
+  return true;
+};
+
+/** Gives each of `days` the route at the same index of `routes`. */
+export const assignRoutes = (days, routes) => {
+  for (const [index, day] of days.entries()) {
+    day.load += routes[index].length - day.route.length;
+    day.route = routes[index];
+    for (const visit of day.route) visit.day = day;
+  }
+};
+
+/** Takes visits out of days and puts them back, as a trial that is then kept or undone. */
+export class Schedule {
+  constructor(days, table) {
+    this.days = days;
+    this.table = table;
+    /** How far the days' loads are outside their limits. */
+    this.strain = 0;
+    this.touched = [];
+    this.keep();
+  }
+
+  keep() {
+    this.openDays = this.days.filter(({ load, most }) => load < most);
+    this.keptStrain = this.strain;
+    this.startTrial();
+  }
+
+  undo() {
+    const { touched, removed } = this;
+    for (let index = 0; index < touched.length; index += 1) {
+      const day = touched[index];
+      day.load += day.keptRoute.length - day.route.length;
+      day.route = day.keptRoute;
+    }
+    for (let index = 0; index < removed.length; index += 1)
+      removed[index].day = removed[index].keptDay;
+    this.strain = this.keptStrain;
+    this.startTrial();
+  }
+
+  startTrial() {
+    for (let index = 0; index < this.touched.length; index += 1)
+      this.touched[index].keptRoute = null;
+    this.touched = [];
+    this.removed = [];
+    this.addedM = 0;
+  }
+
+  /** The day, ready to be changed in this trial. */
+  touch(untouched) {
+    const day = untouched;
+    if (day.keptRoute === null) {
+      day.keptRoute = day.route;
+      day.route = day.route.slice();
+      this.touched.push(day);
+    }
+    return day;
+  }
+
+  /** Takes the movable visits out of `count` places in a row of one day's route. */
+  removeRun(from, first, count) {
+    const { table } = this;
+    const day = this.touch(from);
+    const { route } = day;
+    for (let place = first + count - 1; place >= first; place -= 1) {
+      const visit = route[place];
+      if (visit.isMovable) {
+        route.splice(place, 1);
+        const before = place > 0 ? route[place - 1].node : 0;
+        const row = table[visit.node];
+        this.addedM -= row[before];
+        if (place < route.length)
+          this.addedM -= row[route[place].node] - table[before][route[place].node];
+        day.load -= 1;
+        this.strain -= strainOfAdding(day);
+        visit.keptDay = day;
+        visit.day = null;
+        this.removed.push(visit);
+      }
+    }
+  }
+
+  /** Puts a visit where it costs least, at `strainM` for each unit of strain. False if it cannot. */
+  insert(removed, strainM) {
+    const { table, touched, openDays } = this;
+    const visit = removed;
+    const row = table[visit.node];
+    let bestCost = Infinity;
+    let bestDay = null;
+    let bestPlace = 0;
+
+    for (let index = touched.length + openDays.length - 1; index >= 0; index -= 1) {
+      const isTouched = index < touched.length;
+      const day = isTouched ? touched[index] : openDays[index - touched.length];
+      const strainCost = strainOfAdding(day) * strainM;
+      if (strainCost < bestCost && (isTouched || day.keptRoute === null) && keepsGap(visit, day)) {
+        const { route } = day;
+        const { length } = route;
+        let before = 0;
+        let toBefore = row[0] + strainCost;
+        for (let place = 0; place <= length; place += 1) {
+          let cost = toBefore;
+          if (place < length) {
+            const { node } = route[place];
+            const toNext = row[node];
+            cost += toNext - table[before][node];
+            before = node;
+            toBefore = toNext + strainCost;
+          }
+          if (cost < bestCost) {
+            bestCost = cost;
+            bestDay = day;
+            bestPlace = place;
+          }
+        }
+      }
+    }
+    if (bestDay === null) return false;
+
+    const strain = strainOfAdding(bestDay);
+    this.strain += strain;
+    this.addedM += bestCost - strain * strainM;
+    this.touch(bestDay).route.splice(bestPlace, 0, visit);
+    bestDay.load += 1;
+    visit.day = bestDay;
+    return true;
+  }
+}

@@ -1,0 +1,92 @@
+import { routeOfDay } from '@dayround/domain';
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useDispatch } from 'react-redux';
+
+import { PlanActions } from '../../actions';
+import { useAttempt, useSelected } from '../../hooks';
+import { counted, fill, navStrings, planStrings } from '../../localization';
+import { selectMe, selectStopsOn } from '../../selectors';
+import { formatDay } from '../../utilities';
+import { Button, Card, EmptyState, IconAction, Row, Section, Sheet, StopRow } from '../../widgets';
+import { formatEstimate } from '../route/wording';
+import { ROUTES } from '../routes';
+import { DayOffField } from './DayOffField';
+import { planProp } from './planProp';
+import { PlanWarnings } from './PlanWarnings';
+
+/** One day of a plan. With `onMove` it can be edited. */
+export const DaySheet = ({ plan, day, onMove, onClose }) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isMine = useSelected(selectMe).id === plan.repId;
+  const stops = useSelected(selectStopsOn, plan.repId, day);
+  const [remove] = useAttempt(id => dispatch(PlanActions.removeVisits([id])));
+
+  const move = visit => {
+    onClose();
+    onMove(visit);
+  };
+  const openRoute = () => {
+    onClose();
+    navigation.navigate(ROUTES.ROUTE, { day });
+  };
+  const editButtonsOf = ({ id, visit, physician }) => {
+    const labelled = template => fill(template, { name: physician?.name ?? visit.physicianName });
+    return (
+      <Row gap={0}>
+        <IconAction
+          icon="calendar-days"
+          label={labelled(planStrings.moveVisit)}
+          onPress={() => move(visit)}
+        />
+        <IconAction
+          icon="trash-2"
+          label={labelled(planStrings.removeVisit)}
+          onPress={() => remove(id)}
+        />
+      </Row>
+    );
+  };
+
+  return (
+    <Sheet
+      title={formatDay(day)}
+      onClose={onClose}
+      actions={
+        isMine &&
+        stops.length > 0 && (
+          <Button label={navStrings.route} icon="route" fills onPress={openRoute} />
+        )
+      }
+    >
+      {onMove && <DayOffField plan={plan} day={day} />}
+      <PlanWarnings
+        warnings={plan.warnings.filter(warning => [warning.day, warning.earlierDay].includes(day))}
+      />
+      {stops.length ? (
+        <Section
+          title={counted(planStrings.visits, stops.length)}
+          detail={formatEstimate(routeOfDay(stops, { start: plan.start }).distanceM)}
+        >
+          <Card isFlush>
+            {stops.map((stop, index) => (
+              <StopRow key={stop.id} stop={stop} index={index}>
+                {onMove && stop.visit.state === 'new' && editButtonsOf(stop)}
+              </StopRow>
+            ))}
+          </Card>
+        </Section>
+      ) : (
+        <EmptyState icon="calendar-days" title={planStrings.emptyDay} />
+      )}
+    </Sheet>
+  );
+};
+
+DaySheet.propTypes = {
+  plan: planProp.isRequired,
+  day: PropTypes.string.isRequired,
+  onMove: PropTypes.func,
+  onClose: PropTypes.func.isRequired,
+};

@@ -1,0 +1,64 @@
+import { useRef, useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+/** The `{ row, column }` under the finger, or null outside the grid. */
+export const cellUnder = (finger, grid) => {
+  'worklet';
+
+  if (!grid) return null;
+  const row = Math.floor((finger.y - grid.y) / grid.cellHeight);
+  const column = Math.floor((finger.x - grid.x) / grid.cellWidth);
+  return row >= 0 && row < grid.rows && column >= 0 && column < grid.columns
+    ? { row, column }
+    : null;
+};
+
+/**
+ * Drags physicians onto the calendar's `weeks`, and calls `onDrop(physician, day)`. The finger is
+ * followed on the UI thread; React hears only of the lift and the drop.
+ */
+export const useDragToDay = (weeks, onDrop) => {
+  const pageRef = useRef(null);
+  const gridRef = useRef(null);
+  const finger = useSharedValue({ x: 0, y: 0 });
+  const pageFrame = useSharedValue(null);
+  const grid = useSharedValue(null);
+  const [dragged, setDragged] = useState(null);
+
+  // Gestures report positions in the root view, which is also what `measure` gives as page x and y.
+  const measure = () => {
+    const [rows, columns] = [weeks.length, weeks[0].length];
+    pageRef.current.measure((left, top, width, height, x, y) => pageFrame.set({ x, y, width }));
+    gridRef.current.measure((left, top, width, height, x, y) =>
+      grid.set({ x, y, rows, columns, cellWidth: width / columns, cellHeight: height / rows })
+    );
+  };
+
+  const gestureFor = physician => {
+    const lift = () => setDragged(physician);
+    const drop = cell => {
+      setDragged(null);
+      if (cell) onDrop(physician, weeks[cell.row][cell.column]);
+    };
+    const follow = ({ absoluteX, absoluteY }) => {
+      'worklet';
+
+      finger.set({ x: absoluteX, y: absoluteY });
+    };
+    return Gesture.Pan()
+      .onBegin(() => scheduleOnRN(measure))
+      .onStart(event => {
+        follow(event);
+        scheduleOnRN(lift);
+      })
+      .onUpdate(follow)
+      .onEnd((event, isReleased) => {
+        follow(event);
+        scheduleOnRN(drop, isReleased ? cellUnder(finger.get(), grid.get()) : null);
+      });
+  };
+
+  return { pageRef, gridRef, finger, pageFrame, grid, dragged, gestureFor };
+};

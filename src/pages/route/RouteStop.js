@@ -1,0 +1,108 @@
+import PropTypes from 'prop-types';
+import { StyleSheet } from 'react-native';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
+
+import { COLORS, GAP, layoutStyles } from '../../globalStyles';
+import { useDirections } from '../../hooks';
+import { fill, routeStrings } from '../../localization';
+import { joinParts } from '../../utilities';
+import {
+  Icon,
+  IconAction,
+  ListRow,
+  MapMark,
+  Row,
+  Touchable,
+  VisitTags,
+  markOfStop,
+  pointProp,
+  recordProp,
+} from '../../widgets';
+import { formatDriving } from './wording';
+
+// What a screen reader offers in place of the drag.
+const SHIFTS = { moveUp: -1, moveDown: 1 };
+const SHIFT_ACTIONS = Object.keys(SHIFTS).map(name => ({ name, label: routeStrings[name] }));
+
+const describeLeg = point => {
+  if (!point) return routeStrings.noPin;
+  if (point.legM === null) return null;
+  return point.legM < 1 ? routeStrings.samePlace : formatDriving(point.legM);
+};
+
+/** One stop, with the leg to its `point`. Until it is visited it drags by its grip or a long press. */
+export const RouteStop = ({ stop, point, index, onOpen, onShift }) => {
+  const drag = useReorderableDrag();
+  const isDragged = useIsActive();
+  const openDirections = useDirections();
+  const { visit, physician } = stop;
+  const name = physician?.name ?? visit.physicianName;
+  const isMovable = visit.state === 'new';
+
+  return (
+    <Row
+      gap={0}
+      style={[
+        localStyles.row,
+        index % 2 === 1 && localStyles.striped,
+        isDragged && localStyles.dragged,
+      ]}
+    >
+      <Touchable
+        style={layoutStyles.fill}
+        onPress={onOpen}
+        onLongPress={isMovable ? drag : undefined}
+      >
+        <ListRow
+          index={index}
+          leading={<MapMark {...markOfStop(stop)} />}
+          title={name}
+          subtitle={joinParts(describeLeg(point), physician?.clinic)}
+        />
+      </Touchable>
+      {point && (
+        <IconAction
+          icon="navigation"
+          label={fill(routeStrings.navigateTo, { name })}
+          onPress={() => openDirections(point)}
+        />
+      )}
+      {isMovable ? (
+        <Touchable
+          aria-label={fill(routeStrings.reorder, { name })}
+          accessibilityActions={SHIFT_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => onShift(SHIFTS[nativeEvent.actionName] ?? 0)}
+          onPressIn={drag}
+          style={localStyles.grip}
+        >
+          <Icon name="grip-vertical" />
+        </Touchable>
+      ) : (
+        <Row style={localStyles.tags}>
+          <VisitTags visit={visit} />
+        </Row>
+      )}
+    </Row>
+  );
+};
+
+RouteStop.propTypes = {
+  stop: recordProp.isRequired,
+  point: pointProp,
+  index: PropTypes.number.isRequired,
+  onOpen: PropTypes.func.isRequired,
+  onShift: PropTypes.func.isRequired,
+};
+
+const localStyles = StyleSheet.create({
+  row: {
+    backgroundColor: COLORS.card,
+    borderColor: COLORS.line,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  striped: { backgroundColor: COLORS.zebra },
+  dragged: { boxShadow: `0 0 0 2px ${COLORS.accent}` },
+  grip: { alignItems: 'center', alignSelf: 'stretch' },
+  tags: { paddingRight: GAP },
+});
