@@ -8,8 +8,14 @@ import { selectAll, selectRecord, selectTable, selectWhere } from './records';
 import { selectOutbox } from './sync';
 import { selectFirstCarriedDay, selectRepsUnder } from './team';
 
-export const selectFailedInvitees = createSelector([state => selectAll(state, 'user')], users =>
-  users.filter(({ active, invitation }) => active && invitation === 'failed')
+/** `(state, cutOff)`: those whose invitation failed, or has been queued since before that time. */
+export const selectUninvited = createSelector(
+  [state => selectAll(state, 'user'), (_, cutOff) => cutOff],
+  (users, cutOff) => {
+    const isStuck = ({ invitation, syncState, updatedAt }) =>
+      invitation === 'pending' && syncState !== 'local' && updatedAt < cutOff;
+    return users.filter(user => user.active && (user.invitation === 'failed' || isStuck(user)));
+  }
 );
 
 /** The active representatives, each with their territory, for a Select. */

@@ -3,7 +3,8 @@ import times from 'lodash/times.js';
 
 import { emailOf, sampleId } from '../../dev/sample/company.js';
 import { startBackend } from '../support/backend.js';
-import { NEW_PASSWORD, eventually, visitorAt } from '../support/accounts.js';
+import { eventually } from '../support/eventually.js';
+import { NEW_PASSWORD, visitorAt } from '../support/accounts.js';
 
 const EMAIL = emailOf('rep');
 

@@ -5,7 +5,8 @@ import times from 'lodash/times.js';
 
 import { emailOf, sampleId } from '../../dev/sample/company.js';
 import { STORES, startBackend } from '../support/backend.js';
-import { codeIn, eventually, visitorAt } from '../support/accounts.js';
+import { eventually } from '../support/eventually.js';
+import { codeIn, visitorAt } from '../support/accounts.js';
 
 const person = account => ({ name: `Ana ${account}`, email: emailOf(account), role: 'manager' });
 
@@ -30,8 +31,9 @@ const startCompany = async options => {
 };
 
 test('a new user is mailed a code that lets them join within a week', async () => {
-  const { app, add, expectInvitation, mailbox, clock, join } = await startCompany();
-  app.services.publicUrl = 'https://crm.example.com';
+  const { add, expectInvitation, mailbox, clock, join } = await startCompany({
+    publicUrl: 'https://crm.example.com',
+  });
   await add('prompt', 'late');
   await expectInvitation('late', 'sent');
   expect(mailbox[0]).toEqual({

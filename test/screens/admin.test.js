@@ -1,10 +1,14 @@
-import { LIMITS } from '@dayround/domain';
+import { LIMITS, MINUTE_MS } from '@dayround/domain';
+import { createServices } from '@dayround/server';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { emailOf, sampleId } from '../../dev/sample/company.js';
+import { actAs } from '../../dev/sample/foundCompany.js';
 import { startBackend } from '../support/backend.js';
 import { openApp, tap, type } from '../support/screens.js';
+
+const ana = { name: 'Ana Sousa', email: emailOf('ana'), role: 'manager' };
 
 const openAdminTab = async prepare => {
   const backend = await startBackend();
@@ -90,13 +94,21 @@ test("the company's time zone and working days can be changed", async () => {
 
 test('an invitation that was not sent is pointed out, and can be resent', async () => {
   const { backend, sync, expectStored } = await openAdminTab();
-  const ana = { name: 'Ana Sousa', email: emailOf('ana'), role: 'manager' };
   jest.spyOn(backend.app.services.mail, 'send').mockRejectedValueOnce(new Error('Down'));
   await backend.as('admin').create('user', ana);
   await expectStored('user', ana, [{ invitation: 'failed' }]);
   await sync();
 
   await see('The invitation to Ana Sousa was not sent.');
+  await tap('Resend');
+  await expectStored('user', ana, [{ invitation: 'sent' }]);
+});
+
+test('so is one that a server stopped before sending', async () => {
+  const { expectStored } = await openAdminTab(async ({ store, clock }) => {
+    await actAs(createServices({ store, clock }), 'admin', [{ type: 'user', fields: { ...ana } }]);
+    clock.advance(12 * MINUTE_MS);
+  });
   await tap('Resend');
   await expectStored('user', ana, [{ invitation: 'sent' }]);
 });

@@ -1,21 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { PASSWORD, emailOf } from '../../dev/sample/company.js';
+import { eventually } from './eventually.js';
 
 export const NEW_PASSWORD = 'a longer secret';
 
 export const codeIn = ({ text }) => /^\w{4}-\w{4}-\w{4}$/m.exec(text)[0];
-
-/** Retries an expectation about work that the server does after it has answered. */
-export const eventually = async (expectation, triesLeft = 1500) => {
-  try {
-    return await expectation();
-  } catch (error) {
-    if (!triesLeft) throw error;
-    await setTimeout(10);
-    return eventually(expectation, triesLeft - 1);
-  }
-};
 
 /** Someone who is not signed in, calling a test backend from a network address. */
 export const visitorAt = ({ app, mailbox }, remoteAddress = '192.0.2.1') => {

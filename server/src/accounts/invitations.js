@@ -8,7 +8,9 @@ import { writeRecords } from '../sync/writeRecords.js';
 
 const DAYS_VALID = 7;
 // Every phone hears of a change to a user, so outcomes are written this many at a time.
-const OUTCOMES_PER_WRITE = 25;
+const OUTCOMES_PER_WRITE = 30;
+// Mail providers allow an account only a few connections.
+const MAILS_AT_ONCE = 3;
 
 const isDue = user => user?.active && user.invitation === 'pending';
 
@@ -34,12 +36,16 @@ export const sendInvitations = async (services, companyId, userIds) => {
   const [company] = await store.find('company', { companyId });
 
   const states = new Map(users.map(({ email }) => [email, 'failed']));
-  for (const user of users) {
+  const invite = async user => {
     const code = await issueCode(services, user, DAYS_VALID * DAY_MS);
     const letter = invitationLetter({ user, company, code, days: DAYS_VALID, serverUrl });
     const outcome = await trySend(services, letter);
-    if (outcome === 'unreachable') break;
     if (outcome === 'sent') states.set(user.email, 'sent');
+    return outcome;
+  };
+  for (const some of chunk(users, MAILS_AT_ONCE)) {
+    const outcomes = await Promise.all(some.map(invite));
+    if (outcomes.every(outcome => outcome === 'unreachable')) break;
   }
   // By address, because someone whose e-mail was corrected meanwhile is still to be invited.
   await markInvitations(

@@ -1,8 +1,9 @@
-import { createViewer, ensure, newId, toIso, withoutFieldTimes } from '@dayround/domain';
+import { ensure, newId, toIso, withoutFieldTimes } from '@dayround/domain';
 
+import { viewerOf } from '../sync/setup.js';
 import { matchesHash, passwordHashOf } from './passwords.js';
 import { throttledGuess } from './throttle.js';
-import { expiryOf, findToken, issueToken } from './tokens.js';
+import { companyIdOf, expiryOf, findToken, issueToken } from './tokens.js';
 import { userWithEmail } from './users.js';
 
 /**
@@ -10,16 +11,20 @@ import { userWithEmail } from './users.js';
  * company's set-up records. Refuses a token that is unknown, expired or from before a deactivation.
  */
 export const identify = async ({ store, clock: time, setupAt }, kind, token, carriedTeamId) => {
-  const session = await findToken(store, kind, token);
+  const companyId = companyIdOf(token);
+  ensure(companyId, 'signInNeeded');
+  const [session, [clock]] = await Promise.all([
+    findToken(store, kind, token),
+    store.find('clock', { companyId }),
+  ]);
   ensure(session, 'signInNeeded');
-  const [clock] = await store.find('clock', { companyId: session.companyId });
   const setup = await setupAt(store, clock);
 
   const user = setup.get('user', session.userId);
   ensure(user?.active, 'deactivated');
   const predatesDeactivation = user.deactivatedAt && session.signedInAt < user.deactivatedAt;
   ensure(session.expiresAt > toIso(time.now()) && !predatesDeactivation, 'signInNeeded');
-  return { viewer: createViewer(setup, user.id, carriedTeamId), session, setup, clock };
+  return { viewer: viewerOf(setup, user.id, carriedTeamId), session, setup, clock };
 };
 
 /** Signs in a user whose identity is already proven. */

@@ -1,6 +1,6 @@
 /**
  * Runs mail jobs after their request has been answered. Jobs with the same key run one at a time,
- * so an import of hundreds of people opens one SMTP connection and holds up nobody else's code.
+ * so an import of hundreds of people neither swamps the mail server nor holds up anyone's code.
  */
 export const createMailQueue = log => {
   const lastJobs = new Map();

@@ -1,29 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useHeader, usePullToSync, useSelected } from '../../hooks';
-import { adminStrings, counted, navStrings } from '../../localization';
-import { selectCompany, selectFailedInvitees } from '../../selectors';
-import { Button, Notice, PageFrame, Row, Section } from '../../widgets';
+import { adminStrings, navStrings } from '../../localization';
+import { selectCompany } from '../../selectors';
+import { Button, PageFrame, Row, Section } from '../../widgets';
 import { ROUTES } from '../routes';
 import { AdminMenu } from './AdminMenu';
 import { SetupChecklist } from './SetupChecklist';
-import { ResendButton } from './users/ResendButton';
+import { UninvitedNotice } from './users/UninvitedNotice';
 
 export const AdminPage = () => {
   const { navigate } = useNavigation();
-  const uninvited = useSelected(selectFailedInvitees);
   useHeader(navStrings.admin, useSelected(selectCompany).name);
 
   return (
     <PageFrame refreshControl={usePullToSync()}>
-      {uninvited.length > 0 && (
-        <Notice
-          tone="danger"
-          message={counted(adminStrings.invitationsFailed, uninvited.length, uninvited[0])}
-        >
-          <ResendButton users={uninvited} tone="danger" />
-        </Notice>
-      )}
+      <UninvitedNotice />
       <SetupChecklist />
       <Section title={adminStrings.settings}>
         <AdminMenu />

@@ -30,10 +30,9 @@ const useSteps = () => {
   const isElsewhere = answer => mustPickTeam && answer !== false;
 
   return {
-    territories: useSelected(selectHasAny, 'territory'),
-    products: useSelected(selectOwnProducts).length > 0,
     users: useSelected(selectRepOptions).length > 0,
     physicians: useSelected(selectHasAny, 'physician') || isElsewhere(data?.hasPhysicians),
+    products: useSelected(selectOwnProducts).length > 0,
     cycles: useSelected(selectCycles).some(({ end }) => end >= today),
     targets: useSelected(selectHasAny, 'target') || isElsewhere(data?.hasTargets),
   };
@@ -62,7 +61,7 @@ export const SetupChecklist = () => {
             key={step}
             index={index}
             leading={<Icon name="circle-dashed" />}
-            title={adminStrings.steps[step]}
+            {...adminStrings.steps[step]}
             hasChevron
             onPress={() => open(step)}
           />

@@ -9,8 +9,10 @@ export const INVITATION_TONES = { pending: 'warning', sent: 'info', failed: 'dan
 export const UserStatus = ({ record: user }) => {
   const reactivate = useUpdate('user', user.id, { active: true });
   if (!user.active) {
+    const notice =
+      user.role === 'rep' ? adminStrings.deactivatedRepNotice : adminStrings.deactivatedNotice;
     return (
-      <Notice tone="warning" message={fill(adminStrings.deactivatedNotice, user)}>
+      <Notice tone="warning" message={fill(notice, user)}>
         <Button label={adminStrings.reactivate} kind="plain" tone="warning" onPress={reactivate} />
       </Notice>
     );

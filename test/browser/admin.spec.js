@@ -1,0 +1,173 @@
+import { openPostgresStore } from '@dayround/server';
+
+import { startMailSink } from '../../dev/backend/mailSink.js';
+import { TERRITORIES } from '../../dev/sample/company.js';
+import { NEW_PASSWORD, codeIn } from '../support/accounts.js';
+import { createTestDatabase, middayZone } from '../support/backend.js';
+import { expect, serveHost, test } from '../support/browser.js';
+import { afterTest } from '../support/cleanup.js';
+import { runCreateCompany } from '../support/createCompanyCommand.js';
+import { startServerProcess } from '../support/serverProcess.js';
+
+// Where the browser's stand-in GPS is on a day without visits.
+const { lat, lng } = TERRITORIES.south;
+
+const PHYSICIANS = `Name,Class,Representative,Latitude,Longitude
+Dr Inês Brandão,A,Rui Matos,${lat},${lng}`;
+
+const importFile = async (phone, csv) => {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose a file');
+  await (
+    await chooser
+  ).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await phone.tap('Preview');
+  await phone.tap(/^Import \d/);
+  await phone.tap('Done');
+};
+
+/** The production server on an empty database, with one company made by its command. */
+const startCompany = async openHost => {
+  const databaseUrl = await createTestDatabase();
+  const sink = await startMailSink();
+  afterTest(sink.close);
+  const [server, command] = await Promise.all([
+    startServerProcess({ databaseUrl, smtpUrl: sink.url }),
+    runCreateCompany(
+      { DATABASE_URL: databaseUrl, SMTP_URL: sink.url },
+      {
+        name: 'Lusa Pharma',
+        'time-zone': middayZone(),
+        'admin-name': 'Ana Sousa',
+        'admin-email': 'ana@lusa.test',
+      }
+    ),
+  ]);
+  expect(command.exitCode).toBe(0);
+  const hostUrl = await serveHost(server.url);
+  const store = await openPostgresStore(databaseUrl);
+  afterTest(store.close);
+
+  const acceptInvitation = async email => {
+    const phone = await openHost(hostUrl);
+    const invitation = () => sink.messages.find(({ to }) => to === email);
+    await expect.poll(invitation).toBeDefined();
+    await phone.field('E-mail').fill(email);
+    await phone.tap('Forgot password, or have a code?');
+    await phone.field('Code').fill(codeIn(invitation()));
+    await phone.field('New password').fill(NEW_PASSWORD);
+    await phone.tap('Save and sign in');
+    await phone.untilSynced();
+    return phone;
+  };
+  return { store, acceptInvitation };
+};
+
+const reachFirstVisit = async ({ acceptInvitation }) => {
+  const admin = await acceptInvitation('ana@lusa.test');
+  await admin.openTab('Admin');
+  await admin.tap(/^Invite your representatives/);
+  await admin.tap('Add user');
+  await admin.field('Name').fill('Rui Matos');
+  await admin.field('E-mail').fill('Rui@Lusa.test');
+  await admin.tap('Add territory');
+  await admin.field('Name').fill('Porto');
+  await admin.tap('Save');
+  await admin.tap(/^Territory/);
+  await admin.tap('Porto');
+  await admin.tap('Save');
+  await admin.tap('Back');
+
+  await admin.tap(/^Add your products/);
+  await admin.tap('Add product');
+  await admin.field('Name').fill('Lusavix');
+  await admin.tap('Save');
+  await admin.tap('Back');
+
+  await admin.untilSynced();
+  await admin.tap(/^Import your physicians/);
+  await importFile(admin, PHYSICIANS);
+
+  const rep = await acceptInvitation('rui@lusa.test');
+  await rep.tap('Unplanned');
+  await rep.tap(/Dr Inês Brandão/);
+  await rep.tap('Lusavix', 'checkbox');
+  await rep.tap('5', 'radio');
+  await rep.field('Next steps').fill('Bring the study');
+  await rep.tap('Submit');
+  await expect(rep.button(/Dr Inês Brandão.*Submitted/)).toBeVisible();
+  await rep.untilSynced();
+  return { admin, rep };
+};
+
+test('from an empty database, an invited representative reports on an imported physician', async ({
+  openHost,
+}) => {
+  const company = await startCompany(openHost);
+  const { admin } = await reachFirstVisit(company);
+
+  const [physician] = await company.store.find('physician', { name: 'Dr Inês Brandão' });
+  expect(await company.store.find('visit', {})).toMatchObject([
+    {
+      state: 'submitted',
+      physicianId: physician.id,
+      repId: physician.ownerRepId,
+      feedback: [{ rating: 5 }],
+    },
+  ]);
+  await expect(admin.text('3 of 5 done')).toBeVisible();
+  await admin.checkAccess();
+});
+
+test('that territory is handed over, with its history, to a successor', async ({ openHost }) => {
+  const company = await startCompany(openHost);
+  const { admin, rep } = await reachFirstVisit(company);
+
+  await admin.tap(/^Users/);
+  await admin.tap('Import from a spreadsheet');
+  await importFile(admin, 'Name,E-mail,Role,Territory\nSara Leal,sara@lusa.test,rep,Braga');
+  const successor = await company.acceptInvitation('sara@lusa.test');
+  await Promise.all([rep, successor].map(phone => phone.openTab('Physicians')));
+  await expect(successor.text('No physicians yet')).toBeVisible();
+
+  await admin.tap(/^Rui Matos/);
+  await admin.tap('Hand over');
+  await admin.tap(/^Successor/);
+  await admin.tap(/^Sara Leal/);
+  await admin.checkAccess();
+  await admin.tap('Hand over');
+
+  await expect(rep.text('No physicians yet')).toBeVisible({ timeout: 40000 });
+  await successor.tap(/Dr Inês Brandão/);
+  await successor.tap(/Submitted/);
+  await expect(successor.text('Bring the study').first()).toBeVisible();
+
+  await admin.tap('Deactivate');
+  const question = admin.page.getByRole('dialog');
+  await expect(question.getByText(/^Last synced/)).toBeVisible();
+  await admin.checkAccess();
+  await question.getByRole('button', { name: 'Deactivate' }).click();
+  await expect(rep.text('This account has been deactivated')).toBeVisible({ timeout: 40000 });
+  await rep.tap('Forgot password, or have a code?');
+  await rep.checkAccess();
+});
+
+test('the lists, forms and sheets of the Admin tab pass the access checks', async ({
+  openPhone,
+}) => {
+  const admin = await openPhone('admin');
+  const check = async (taps, landmark) => {
+    for (const name of taps) await admin.button(name).first().click();
+    await expect(admin.button(landmark).first()).toBeVisible();
+    await admin.checkAccess();
+  };
+  await admin.openTab('Admin');
+  await check([/^Users/], 'Add user');
+  await check([/^Lena Fischer/], 'Deactivate');
+  await check(['Back', 'Back', /^Cycles/, 'Add cycle'], /^First day/);
+  await check([/^First day/], 'Done');
+  await check(['Done', 'Back', 'Back', /^Company/], /^Time zone/);
+  await check(['Back', /^Targets/], 'Copy previous');
+  await check(['Set targets'], /^Product/);
+  await check([/^Sync status/, 'Change password'], 'Show the password');
+});
