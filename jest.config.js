@@ -36,7 +36,7 @@ const phone = platform => ({
   setupFilesAfterEnv: ['./test/support/jestSetup.js', './test/support/jestNativeSetup.js'],
   moduleNameMapper: { '^(victory-[a-z-]+)/es$': '$1' },
   transformIgnorePatterns: [
-    `node_modules/(?!(@?react-native|@dr.pogodin|@react-navigation|react-redux|@reduxjs|immer|uuid|${ES_MODULES}))`,
+    `node_modules/(?!(@?react-native|@dr.pogodin|@react-navigation|@sentry|react-redux|@reduxjs|immer|uuid|${ES_MODULES}))`,
   ],
 });
 

@@ -2,7 +2,6 @@ import { addListener } from '@reduxjs/toolkit';
 
 import { SyncActions } from './actions';
 import { createServerReads, createSignedInApi } from './api';
-import { selectIsOffline } from './selectors';
 import { openStore } from './Store';
 import { LIVE_JOBS, createSyncRunner, keepSyncing } from './sync';
 
@@ -26,11 +25,6 @@ export const openWorkspace = async (
     SyncActions.wiped.match(action) ||
     (SyncActions.pulled.match(action) && action.payload.startsOver);
   store.dispatch(addListener({ predicate: lostAccess, effect: forget }));
-
-  const isBackOnline = (_, state, before) => selectIsOffline(before) && !selectIsOffline(state);
-  const retryReads = () =>
-    queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => Boolean(state.error) });
-  store.dispatch(addListener({ predicate: isBackOnline, effect: retryReads }));
 
   const workspace = { store, save, api, sync, queryClient, services };
   const stoppers = jobs.map(start => start(workspace));
