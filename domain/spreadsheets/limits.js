@@ -7,7 +7,7 @@ export const SPREADSHEET_LIMITS = {
   unpackedMegabytes: 150,
   rows: 100000,
   columns: 500,
-  listedProblems: 10000,
+  listedRows: 10000,
   exportedRecords: 200000,
 };
 

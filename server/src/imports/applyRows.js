@@ -29,17 +29,17 @@ const ensurePeopleFit = (world, { ownerRepId, territoryId, managerId }) => {
 
 /**
  * Runs planned rows through the records' rules. Resolves to the `draft`, and for each row its
- * `outcome` or its `problem`.
+ * `problem`, or its `outcome` and any `update`.
  */
 export const applyRows = async ({ settle, now }, job, rows) => {
   const { type, userId, defaults, plannedTerritories } = job;
   const batchOver = world => startBatch({ world, userId, isImport: true });
 
-  const applyRow = (batch, { recordId, cells }) => {
+  const applyRow = (batch, { line, recordId, cells }) => {
     const stored = batch.world.get(type, recordId);
     // Defaults are for new records: importing a list again must not undo the field's own edits.
     const fields = stored ? changesTo(stored, type, cells) : withDefaults(cells, defaults);
-    if (stored && !Object.keys(fields).length) return 'unchanged';
+    if (stored && !Object.keys(fields).length) return { outcome: 'unchanged' };
     ensurePeopleFit(batch.world, stored ? cells : fields);
 
     const change = { type, recordId, at: now, fields };
@@ -54,7 +54,8 @@ export const applyRows = async ({ settle, now }, job, rows) => {
       both.apply(change, now);
       batch.adopt(both.world.writes());
     } else batch.apply(change, now);
-    return stored ? 'updated' : 'created';
+    if (!stored) return { outcome: 'created' };
+    return { outcome: 'updated', update: { line, name: stored.name, fields: Object.keys(fields) } };
   };
 
   await settle(world => rows.forEach(({ recordId }) => world.get(type, recordId)));
@@ -62,7 +63,7 @@ export const applyRows = async ({ settle, now }, job, rows) => {
     const batch = batchOver(world);
     const results = rows.map(row => {
       try {
-        return { outcome: applyRow(batch, row) };
+        return applyRow(batch, row);
       } catch (error) {
         const { field, message } = refusalOf(error).error;
         return { problem: { line: row.line, field, message } };

@@ -1,3 +1,5 @@
+import intersection from 'lodash/intersection.js';
+
 import { fold } from './reading/text.js';
 
 // Salesforce and Veeva issue 15-character ids that differ only in letter case.
@@ -73,15 +75,16 @@ export const likeness = (first, second) => {
 
 /** Whether two that share an id have nothing else in common, as when two lists each count from 1. */
 export const areStrangers = (first, second) => {
-  if (first.name === second.name || !first.name || !first.details) return false;
+  if (first.name === second.name || !first.name || !first.details()) return false;
   const votes = ['clinic', 'phone', 'pin'].map(detail =>
-    compare(first.details, second.details, detail)
+    compare(first.details(), second.details(), detail)
   );
-  const isMoved = compare(first.details, second.details, 'territoryId') < 0;
-  const words = second.name.split(' ').filter(word => word.length > 3);
-  const sharesWord = first.name.split(' ').some(word => words.includes(word));
-  return (
-    !votes.includes(1) &&
-    (sharesWord ? isMoved && votes.includes(-1) : isMoved || votes.includes(-1))
-  );
+  if (votes.includes(1)) return false;
+  const words = first.name.split(' ').filter(word => word.length > 2);
+  const signs = [
+    intersection(words, second.name.split(' ')).length < words.length / 2,
+    compare(first.details(), second.details(), 'territoryId') < 0,
+    votes.includes(-1),
+  ];
+  return signs.filter(Boolean).length > 1;
 };

@@ -46,7 +46,7 @@ const createRehearsal = ({ store, clock: time }, { viewer, setup, clock }) => {
 };
 
 const applyChunks = async ({ chunks, write, report, total, ...job }) => {
-  const tally = { created: 0, updated: 0, unchanged: 0, newTerritories: [] };
+  const tally = { created: 0, updated: 0, unchanged: 0, newTerritories: [], updates: [] };
   const doneCount = () => tally.created + tally.updated + tally.unchanged;
 
   const runPass = async (pending, passesLeft) => {
@@ -57,7 +57,9 @@ const applyChunks = async ({ chunks, write, report, total, ...job }) => {
       await report(doneCount() + problems.length, total);
       const rows = JSON.parse(chunk);
       const { draft, results } = await write(session => applyRows(session, job, rows));
-      results.forEach(({ outcome, problem }) => {
+      results.forEach(({ outcome, update, problem }) => {
+        if (update && tally.updates.length < SPREADSHEET_LIMITS.listedRows)
+          tally.updates.push(update);
         if (problem) problems.push(problem);
         else tally[outcome] += 1;
       });
@@ -92,7 +94,7 @@ export const importFile = async (services, caller, type, upload) => {
   const refusedLines = new Set(problems.map(({ line }) => line));
   const listed = notes =>
     sortBy(notes, 'line')
-      .slice(0, SPREADSHEET_LIMITS.listedProblems)
+      .slice(0, SPREADSHEET_LIMITS.listedRows)
       .map(note => ({ ...note, column: layout.columns[note.field] ?? null }));
   const warnings = plan.warnings.filter(({ line }) => !refusedLines.has(line));
   return {

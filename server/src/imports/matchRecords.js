@@ -1,3 +1,6 @@
+import { DEFINITIONS, idForNew } from '@dayround/domain';
+import once from 'lodash/once.js';
+
 import { IDENTITIES, areStrangers, likeness } from './identities.js';
 import { fold, groupInMap } from './reading/text.js';
 import { withDefaults } from './withDefaults.js';
@@ -7,7 +10,7 @@ const pairNamesakes = (rows, records, claim) =>
   rows
     .flatMap(row =>
       records
-        .map(record => ({ row, record, score: likeness(row.details, record.details) }))
+        .map(record => ({ row, record, score: likeness(row.details(), record.details()) }))
         .filter(({ score }) => score >= 0)
     )
     .sort((first, second) => second.score - first.score)
@@ -24,7 +27,7 @@ export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }
     source,
     key: keyOf(values),
     name: fold(cells.name),
-    details: detailsOf?.(cells, values),
+    details: once(() => detailsOf?.(cells, values)),
   });
 
   const records = stored.map(record => identify(record, record, record));
@@ -46,7 +49,7 @@ export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }
     values.territoryId ??= territoryOf.get(values.ownerRepId);
     const row = identify(source, cells, values);
     const signature =
-      id || row.key || [row.name || line, ...Object.values(row.details ?? { line })].join('|');
+      id || row.key || [row.name || line, ...Object.values(row.details() ?? { line })].join('|');
     const record = byId.get(id) ?? byKey.get(row.key);
     const field = (id && 'id') || (row.key ? keyField : 'name');
 
@@ -55,7 +58,9 @@ export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }
     if (record && !byId.has(id) && areStrangers(row, record))
       return notes.refuse(line, keyField, `This id already belongs to ${record.source.name}`);
     firstLines.set(signature, line);
-    row.firstId = ids.derive(type, signature);
+    row.firstId = DEFINITIONS[type].naturalKey
+      ? idForNew(type, values)
+      : ids.derive(type, signature);
     claim(row, record);
     return row;
   });

@@ -54,14 +54,25 @@ const readOptions = sent => {
   return options;
 };
 
-const readUpload = async request => {
-  const usage = 'Send multipart/form-data with a file called file, and JSON called options';
-  ensureRequest(request.isMultipart(), usage);
+const USAGE = 'Send multipart/form-data with a file called file, and JSON called options.';
+
+const readParts = async request => {
   const parts = {};
   for await (const part of request.parts())
     parts[part.fieldname] = part.file ? await part.toBuffer() : part.value;
-  const { file, options = {}, ...others } = parts;
-  ensureRequest(Buffer.isBuffer(file) && !Object.keys(others).length, usage);
+  return parts;
+};
+
+const readUpload = async request => {
+  ensureRequest(request.isMultipart(), USAGE);
+  const {
+    file,
+    options = {},
+    ...others
+  } = await readParts(request).catch(() =>
+    ensureRequest(false, `The upload was cut short or malformed. ${USAGE}`)
+  );
+  ensureRequest(Buffer.isBuffer(file) && !Object.keys(others).length, USAGE);
   ensureFileFits(file.length);
   return { bytes: file, options: readOptions(options) };
 };

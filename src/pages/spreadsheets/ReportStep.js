@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import PropTypes from 'prop-types';
 
 import { counted, fill, importStrings } from '../../localization';
-import { formatNumber } from '../../utilities';
+import { formatNumber, joinParts } from '../../utilities';
 import { Button, Card, Column, Notice, Row, Type } from '../../widgets';
 import { NoteGroup } from './NoteGroup';
 import { jobProp } from './propTypes';
@@ -17,11 +17,16 @@ const COUNT_TONES = {
   skipped: 'danger',
 };
 
+const noteOfUpdate = ({ line, name, fields }) => ({
+  line,
+  message: joinParts(name, fields.map(field => importStrings.fields[field]).join(', ')),
+});
+
 /** What an import would do, or what it did. */
 export const ReportStep = ({ type, job }) => {
   const navigation = useNavigation();
   const { report } = job;
-  const { problems, warnings, newTerritories } = report;
+  const { problems, warnings, updates, newTerritories } = report;
   const changeCount = report.created + report.updated;
 
   const actions = report.preview ? (
@@ -72,7 +77,7 @@ export const ReportStep = ({ type, job }) => {
         <Type variant="secondary">{counted(importStrings.invites, report.created)}</Type>
       )}
       {report.skipped > 0 && <Type variant="secondary">{importStrings.fixSkipped}</Type>}
-      {problems.length === SPREADSHEET_LIMITS.listedProblems && (
+      {problems.length === SPREADSHEET_LIMITS.listedRows && (
         <Notice
           tone="warning"
           message={fill(importStrings.firstOnly, { count: formatNumber(problems.length) })}
@@ -97,6 +102,13 @@ export const ReportStep = ({ type, job }) => {
           tone="warning"
         />
       ))}
+      {updates.length > 0 && (
+        <NoteGroup
+          title={importStrings.counts.updated}
+          notes={updates.map(noteOfUpdate)}
+          tone="info"
+        />
+      )}
       {newTerritories.length > 0 && (
         <Card title={counted(importStrings.newTerritories, newTerritories.length)}>
           <Type variant="secondary">{newTerritories.join(', ')}</Type>

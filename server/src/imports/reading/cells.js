@@ -1,7 +1,7 @@
 import { DEFINITIONS, IMPORT_FIELDS, normaliseEmail } from '@dayround/domain';
 
 import { MANAGER, REPRESENTATIVE } from './headings.js';
-import { createLocationReader, readAngle, readCount } from './numbers.js';
+import { WITH_EXPONENT, createLocationReader, readAngle, readCount } from './numbers.js';
 import { ensureCell, fold, phrases } from './text.js';
 
 const oneOf = (fault, ...choices) => {
@@ -30,14 +30,15 @@ const OUT_OF_USE = 'inactive, inactivo, inactiva, inactif, inativo, inaktiv, arc
 
 const readCode = text => {
   ensureCell(
-    !/^\d([.,]\d+)?e\+\d+$/i.test(text),
+    !WITH_EXPONENT.test(text),
     text,
     'has lost digits in Excel. Format the column as text, and save it again'
   );
   return text;
 };
 
-export const readEmail = text => normaliseEmail(text.replace(/^mailto:|^[^<]*<|>$/gi, ''));
+/** An e-mail or id, alone or as in "Lena Fischer <lena@example.com>". */
+export const readAddress = text => normaliseEmail(text.replace(/^mailto:|^[^<]*<|>$/gi, ''));
 
 const READERS = {
   class: oneOf(
@@ -61,7 +62,7 @@ const READERS = {
     'competitor, competidor, concurrent, concorrente',
     'own, ours, propio, proprio'
   ),
-  email: readEmail,
+  email: readAddress,
   phone: readCode,
   externalId: readCode,
   id: text => text.toLowerCase(),

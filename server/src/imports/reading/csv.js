@@ -16,11 +16,18 @@ const DELIMITERS = ['', ',', ';', '\t', '|'];
 const DISTINCT_ENCODINGS = /^(UTF-(16|32)|windows-125[1356]|KOI8)/;
 // How a CSV file makes Excel keep a cell as text: ="0123" or '+34.
 const KEPT_AS_TEXT = /^="(.*)"$|^'(?=[-+=@\d])/;
+const GARBLED = /[a-z][³¹£¥¯¿][a-z]|Ã[¡-¿]|\ufffd/;
+const UNREADABLE =
+  "The file's format or encoding cannot be read. Save it as .xlsx or CSV UTF-8, with no password.";
+
+const unguarded = cell => (`='`.includes(cell[0]) ? cell.replace(KEPT_AS_TEXT, '$1') : cell);
 
 const decode = bytes => {
   if (isUtf8(bytes) && !bytes.includes(0)) return iconv.decode(bytes, 'utf8');
   const detected = chardet.detect(bytes.subarray(0, SAMPLE_LENGTH));
-  return iconv.decode(bytes, DISTINCT_ENCODINGS.test(detected) ? detected : 'windows-1252');
+  const text = iconv.decode(bytes, DISTINCT_ENCODINGS.test(detected) ? detected : 'windows-1252');
+  ensureValid(!GARBLED.test(text), 'file', UNREADABLE);
+  return text;
 };
 
 const delimiterOf = (text, countHeadings) => {
@@ -37,11 +44,7 @@ const delimiterOf = (text, countHeadings) => {
 /** The filled rows of a CSV file, split wherever that gives the most `countHeadings(cells)`. */
 export const readCsv = (bytes, countHeadings) => {
   const text = decode(bytes).replace(/\r+\n?/g, '\n');
-  ensureValid(
-    !/\0|^\s*(<[!?a-z]|%PDF|\[?\s*\{)/i.test(text.slice(0, 200)),
-    'file',
-    'This is not a CSV file or an .xlsx workbook. Save it as one of those, without a password.'
-  );
+  ensureValid(!/\0|^\s*(<[!?a-z]|%PDF|\[?\s*\{)/i.test(text.slice(0, 200)), 'file', UNREADABLE);
 
   const delimiter = delimiterOf(text, countHeadings);
   const spacedQuote = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
@@ -51,7 +54,7 @@ export const readCsv = (bytes, countHeadings) => {
     newline: '\n',
     chunkSize: PARSED_AT_ONCE,
     step: ({ data, errors }) => {
-      add(data.map(cell => cell.replace(KEPT_AS_TEXT, '$1')));
+      add(data.map(unguarded));
       // Everything up to the next quotation mark was taken for one cell, so no later row is sure.
       if (errors.length)
         ensureValid(

@@ -1,7 +1,7 @@
 import { LIMITS } from '@dayround/domain';
 import memoize from 'lodash/memoize.js';
 
-import { readEmail } from './cells.js';
+import { readAddress } from './cells.js';
 import { ensureCell, fold, personKey } from './text.js';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -23,10 +23,11 @@ const SUITABLE = {
 
 const nameKey = (type, name) => `${type} ${type === 'user' ? personKey(name) : fold(name)}`;
 
-const keyOf = (type, text) =>
-  UUID.test(text) || (type === 'user' && text.includes('@'))
-    ? `${type} ${readEmail(text)}`
-    : nameKey(type, text);
+const keyOf = (type, text) => {
+  const address = readAddress(text);
+  const isAddress = UUID.test(address) || (type === 'user' && address.includes('@'));
+  return isAddress ? `${type} ${address}` : nameKey(type, text);
+};
 
 /** Finds the set-up records that cells name by id, name or e-mail. An unknown territory is planned. */
 export const createDirectory = (setup, ids) => {

@@ -2,20 +2,22 @@ import { placeOfAxis } from './columns.js';
 import { ensureCell } from './text.js';
 
 const NO_NUMBER = /^(na|nan|none|nil|unknown)$/i;
-const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 
 const inAscii = text =>
   text
     .replace(EASTERN_DIGIT, digit => digit.charCodeAt(0) % 16)
-    .replace(/[−–]/g, '-')
-    .replace(/\u066b/g, '.');
+    .replace(/[−–－]/g, '-')
+    .replace(/[\u066b．]/g, '.');
 
+export const WITH_EXPONENT = /^\d([.,]\d+)?e\+\d\d?$/i;
 const WHOLE = /^([-+]?\d+)(?:[.,]0+)?$/;
 const GROUPED = /^([1-9]\d{0,2}([ .,'’])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,]0+)?$/;
 
 /** A whole number, with any thousands separator. */
 export const readCount = (text, warn) => {
   if (NO_NUMBER.test(text)) return undefined;
+  if (WITH_EXPONENT.test(text)) return Number(text.replace(',', '.'));
   const [, digits] = inAscii(text).match(GROUPED) ?? inAscii(text).match(WHOLE) ?? [];
   ensureCell(digits, text, 'is not a whole number');
   const count = Number(digits.replace(/[^-\d]/g, ''));

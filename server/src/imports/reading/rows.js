@@ -5,7 +5,7 @@ import noop from 'lodash/noop.js';
 import omitBy from 'lodash/omitBy.js';
 
 import { refusalOf } from '../../sync/runChanges.js';
-import { readEmail } from './cells.js';
+import { readAddress } from './cells.js';
 import { wordsOf } from './columns.js';
 import { COMPETITOR } from './headings.js';
 import { groupInMap, phrases, tidy } from './text.js';
@@ -97,7 +97,7 @@ export const readRows = (body, context) => {
       .map(({ cells }) => mapValues(indexes, index => cells[index]))
       .filter(({ email }) => email)
       .forEach(texts =>
-        directory.expectUser({ name: fullName(texts), email: readEmail(texts.email) })
+        directory.expectUser({ name: fullName(texts), email: readAddress(texts.email) })
       );
   }
 

@@ -13,7 +13,7 @@ export const tidy = text =>
 /** The words of a text, without case, accents or punctuation: "Dr. Peña" is "dr pena". */
 export const fold = text =>
   text
-    ? deburr(text)
+    ? deburr(text.normalize('NFKC'))
         .toLowerCase()
         .replace(/[^\p{L}\p{M}\p{N}+%]+/gu, ' ')
         .trim()
