@@ -1,70 +1,76 @@
 import { feedTally } from '@dayround/domain';
 import chunk from 'lodash/chunk.js';
+import times from 'lodash/times.js';
 
-// A batch is counted and let go before the next is read, so memory follows the batch's size.
-const PEOPLE_PER_BATCH = 20;
+// A batch is counted and let go, so a company's visits are never in memory at once.
+const IDS_PER_BATCH = 10;
+// Each lane takes one database connection, and sync needs the rest.
+const LANES = 3;
 
-const VISIT_FIELDS = ['id', 'physicianId', 'repId', 'day', 'state', 'flag', 'flagReview'];
+const FIELDS = {
+  physician: ['id', 'class', 'archived', 'ownerRepId', 'territoryId'],
+  visit: ['id', 'physicianId', 'repId', 'day', 'state', 'flag', 'flagReview'],
+  orderRequest: ['id', 'repId', 'day', 'kind', 'status', 'lines', 'customerName'],
+  target: ['repId', 'cycleId', 'productId', 'visitTarget', 'unitTarget'],
+  marketShareEntry: ['physicianId', 'cycleId', 'productId', 'ownRx', 'categoryRx'],
+  deletedRecord: ['record'],
+};
 
-/** Physicians who were the frame's on its last day may since have been moved, or deleted. */
+const inBatches = (ids, work) => {
+  const batches = chunk(ids, IDS_PER_BATCH);
+  return Promise.all(
+    times(LANES, async () => {
+      while (batches.length) await work(batches.pop());
+    })
+  );
+};
+
+/** The physicians who were the frame's on its last day, and have since been moved or deleted. */
 const findDeparted = async (find, { endedAt, personIds, territoryIds }, fields) => {
   const since = { updatedAt: { gt: endedAt } };
-  const [changed, deleted] = await Promise.all([
-    find('physician', { ...since, 'history.from': [...personIds, ...territoryIds] }, fields),
-    find('deletedRecord', { ...since, type: 'physician' }, ['record']),
-  ]);
+  const formerly = { 'history.from': [...personIds, ...territoryIds] };
+  const moved = await find('physician', { ...since, ...formerly }, fields);
+  const deleted = await find('deletedRecord', { ...since, type: 'physician' });
   return [
-    ...changed.filter(({ territoryId }) => !territoryIds.includes(territoryId)),
+    ...moved.filter(({ territoryId }) => !territoryIds.includes(territoryId)),
     ...deleted.map(({ record }) => record),
   ];
 };
 
 /**
- * Hands a tally the stored records that its frame may concern, with the fields that figures use.
- * `extraFields` names, by type, the names and lists that this tally also reads.
+ * Hands a tally the stored records that its frame may concern, with only the fields that figures
+ * use. `extraFields` names, by type, the names and lists that this tally also reads.
  */
 export const feedFromStore = async ({ store, setup, frame }, tally, extraFields) => {
   const { company, cycle, previousCycleId, endedAt, personIds, territoryIds } = frame;
   const day = { gte: cycle.start, lte: cycle.end };
+  const comparedCycleIds = [cycle.id, previousCycleId].filter(Boolean);
   const outsiderIds = setup.all('user').flatMap(({ id }) => (personIds.has(id) ? [] : id));
 
-  const find = (type, where, fields) =>
-    store.find(type, { companyId: company.id, ...where }, { fields });
-  const feed = async (type, where, fields) =>
-    tally.take[type] && feedTally(tally, { [type]: await find(type, where, fields) });
+  const find = (type, where, extras = []) =>
+    store.find(type, { companyId: company.id, ...where }, { fields: [...FIELDS[type], ...extras] });
+  const feed = async (type, where, extras) =>
+    tally.take[type] && feedTally(tally, { [type]: await find(type, where, extras) });
 
-  const feedPhysicians = physicians => {
+  const feedPhysicians = async physicians => {
+    if (!physicians.length) return;
     feedTally(tally, { physician: physicians });
     const physicianId = physicians.map(({ id }) => id);
-    const cycleId = [cycle.id, previousCycleId].filter(Boolean);
-    return Promise.all([
-      feed('marketShareEntry', { physicianId, cycleId }, [
-        ...['physicianId', 'cycleId', 'productId', 'ownRx', 'categoryRx'],
-      ]),
-      outsiderIds.length && feed('visit', { physicianId, day, repId: outsiderIds }, VISIT_FIELDS),
-    ]);
+    await feed('marketShareEntry', { physicianId, cycleId: comparedCycleIds });
+    if (outsiderIds.length) await feed('visit', { physicianId, day, repId: outsiderIds });
   };
 
   if (tally.take.physician) {
-    const fields = [
-      ...['id', 'class', 'archived', 'ownerRepId', 'territoryId'],
-      ...(endedAt ? ['history', 'createdAt'] : []),
-      ...(extraFields.physician ?? []),
-    ];
-    if (endedAt) await feedPhysicians(await findDeparted(find, frame, fields));
-    for (const territoryId of chunk(territoryIds, PEOPLE_PER_BATCH))
-      await feedPhysicians(await find('physician', { territoryId }, fields));
+    const extras = [...(endedAt ? ['history', 'createdAt'] : []), ...(extraFields.physician ?? [])];
+    if (endedAt) await feedPhysicians(await findDeparted(find, frame, extras));
+    await inBatches(territoryIds, async territoryId =>
+      feedPhysicians(await find('physician', { territoryId }, extras))
+    );
   }
 
-  for (const repId of chunk([...personIds], PEOPLE_PER_BATCH)) {
-    await Promise.all([
-      feed('visit', { repId, day }, [...VISIT_FIELDS, ...(extraFields.visit ?? [])]),
-      feed('orderRequest', { repId, day }, [
-        ...['id', 'repId', 'day', 'kind', 'status', 'lines', 'customerName'],
-      ]),
-      feed('target', { repId, cycleId: cycle.id }, [
-        ...['repId', 'cycleId', 'productId', 'visitTarget', 'unitTarget'],
-      ]),
-    ]);
-  }
+  await inBatches([...personIds], async repId => {
+    await feed('visit', { repId, day }, extraFields.visit);
+    await feed('orderRequest', { repId, day });
+    await feed('target', { repId, cycleId: cycle.id });
+  });
 };
