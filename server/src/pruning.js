@@ -4,6 +4,8 @@ import { SYNC_MEMORY_MS } from './sync/cursor.js';
 
 const pruneSignIns = async ({ store, clock }) => {
   const expiresAt = { lt: toIso(clock.now()) };
+  await store.remove('signInCode', { expiresAt });
+  await store.remove('throttle', { expiresAt });
   await store.remove('token', { kind: 'access', expiresAt });
   // An expired refresh token opens nothing, but still lets a deactivated phone be told to wipe.
   await store.remove('token', { expiresAt: { lt: toIso(clock.now() - SYNC_MEMORY_MS) } });

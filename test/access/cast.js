@@ -16,14 +16,18 @@ export const OWNER = ['rep'];
 export const ADMIN = ['admin'];
 export const IN_TERRITORY = ['rep', 'partner'];
 export const ABOVE = ['manager', 'director', 'admin'];
+export const TERRITORY = [...IN_TERRITORY, ...ABOVE];
+export const PERSONAL = [...OWNER, ...ABOVE];
+export const PAIR = ['rep', 'otherrep'];
 export const TEAM = ['rep', 'partner', 'rep2', 'manager'];
-export const OTHER_TEAM = ['otherrep', 'othermanager'];
+const OTHER_TEAM = ['otherrep', 'othermanager'];
 export const COLLEAGUES = [...TEAM, ...OTHER_TEAM, 'director', 'admin'];
-export const RIVALS = ['rivalrep', 'rivalmanager', 'rivaladmin'];
+const RIVALS = ['rivalrep', 'rivalmanager', 'rivaladmin'];
 export const EVERYONE = [...COLLEAGUES, ...RIVALS];
 export const NOBODY = [];
 
-/** Words that appear only in the territory's records, and only in the private thread. */
+// Each appears in one place only, so a reply that holds it has shown that place.
+export const TARGET_SECRET = 73519246;
 export const TERRITORY_SECRET = 'Zabriskie';
 export const THREAD_SECRET = 'Quillfeather';
 
@@ -73,7 +77,7 @@ const workOn = today => ({
     ['territory', 'unusedTerritory', { name: 'Islands' }],
     ['cycle', 'unusedCycle', { name: 'Later', start: '2900-01-01', end: '2900-01-31' }],
     ['cycle', 'nextCycle', { requiredFreq: { A: 0, B: 0, C: 0 } }],
-    ['target', 'target', { ...TARGET, visitTarget: 7351 }],
+    ['target', 'target', { ...TARGET, visitTarget: TARGET_SECRET }],
     ['handover', 'handover', { fromRepId: id('newrep'), toRepId: id('rep') }],
   ],
   rep: [
@@ -93,7 +97,11 @@ const workOn = today => ({
     ['orderRequest', 'openOrder', ORDER],
     ['orderRequest', 'approvedOrder', ORDER],
     ['marketShareEntry', 'share', SHARE],
-    ['competitorNews', 'news', { competitorName: 'Orsolo', category: 'price', text: 'Down 5%' }],
+    [
+      'competitorNews',
+      'news',
+      { competitorName: 'Orsolo', category: 'price', text: 'Down 5%', photos: [id('photo')] },
+    ],
     ['thread', 'pairThread', { firstUserId: id('rep'), secondUserId: id('otherrep') }],
     ['thread', 'teamThread', { managerId: id('manager') }],
     ['message', 'pairMessage', { threadId: id('pairThread'), text: THREAD_SECRET }],

@@ -7,23 +7,9 @@ import omit from 'lodash/omit.js';
 import { COMPANY, emailOf } from '../../dev/sample/company.js';
 import { STORES } from '../support/backend.js';
 import { northOfClinic, submittedVisitFields } from '../support/records.js';
-import { EVERYONE, TERRITORY_SECRET, THREAD_SECRET, id, startWithCast } from './cast.js';
-import { NEW, RECORD_TABLE, REMOVE } from './recordTable.js';
-
-const rowsOf = part =>
-  Object.entries(RECORD_TABLE).flatMap(([type, rules]) =>
-    Object.entries(rules[part]).map(([name, rule]) => ({ type, name, rule }))
-  );
-
-const SIGHTS = rowsOf('seen').map(({ type, name, rule }) => ({ type, name, who: rule }));
-
-const ACTIONS = rowsOf('actions').map(({ type, name, rule: [who, record, fields] }) => ({
-  label: `${type}: ${name}`,
-  type,
-  who,
-  record,
-  fields,
-}));
+import { EVERYONE, id, startWithCast } from './cast.js';
+import { leaksTo } from './leaks.js';
+import { ACTIONS, NEW, RECORD_TABLE, SIGHTS, changeFor } from './recordTable.js';
 
 const storedRows = async (store, types) =>
   Promise.all(types.map(async type => [type, await store.find(type, { companyId: COMPANY.id })]));
@@ -44,20 +30,6 @@ const checkpoint = async ({ store }) => {
   };
 };
 
-const changeFor = ({ type, record, fields }, extraFields) => ({
-  type,
-  recordId: record === NEW ? newId() : id(record),
-  ...(fields === REMOVE ? { remove: true } : { fields: { ...extraFields, ...fields } }),
-});
-
-const leaksTo = (account, reply) => {
-  const hidden = SIGHTS.filter(({ who }) => !who.includes(account)).map(({ name }) => name);
-  const words = { doctor: TERRITORY_SECRET, pairMessage: THREAD_SECRET };
-  return hidden.filter(name =>
-    [id(name), words[name]].some(secret => secret && JSON.stringify(reply).includes(secret))
-  );
-};
-
 test('the table says who sees, creates, edits and removes every record type', () => {
   expect(Object.keys(RECORD_TABLE).sort()).toEqual([...RECORD_TYPES].sort());
   Object.values(RECORD_TABLE).forEach(({ seen, actions }) => {
@@ -76,7 +48,7 @@ describe.each(Object.entries(STORES))('on the %s store', (_, openStore) => {
       expect({
         account,
         received: SIGHTS.filter(isReceived),
-        leaks: leaksTo(account, page),
+        leaks: leaksTo(account, JSON.stringify(page)),
         seesHerAddress: JSON.stringify(page).includes(`"${emailOf('rep')}"`),
       }).toEqual({
         account,
@@ -104,7 +76,7 @@ describe.each(Object.entries(STORES))('on the %s store', (_, openStore) => {
         account,
         changed: differenceWith(before, after, isEqual),
         created: forbidden.filter(wasCreated).map(({ label }) => label),
-        leaks: leaksTo(account, aboutOurs),
+        leaks: leaksTo(account, JSON.stringify(aboutOurs)),
       }).toEqual({ account, changed: [], created: [], leaks: [] });
     }
   });

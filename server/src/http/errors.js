@@ -14,5 +14,7 @@ const problemFor = error => {
 export const answerError = (error, request, reply) => {
   const problem = problemFor(error);
   if (problem.status >= 500) request.log.error({ err: error, req: request }, 'A request failed');
+  // Node leaves the socket of a WebSocket request to us, and no timeout would ever close it.
+  if (request.raw.upgrade) reply.raw.once('finish', () => request.socket.destroy());
   return reply.code(problem.status).send({ error: problem.toJSON() });
 };
