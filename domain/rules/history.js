@@ -5,12 +5,13 @@ import { pinOf } from '../geography.js';
 const valueOf = (record, field) => (field === 'pin' ? pinOf(record) : record[field]);
 
 /** Adds a `{ field, from, to, by, at }` entry for each of `fields` that differs from `stored`. */
-export const withHistory = (record, stored, fields, { viewer, at }) => {
+export const withHistory = (record, stored, fields, { viewer, at, now }) => {
   if (!stored) return record;
   const entries = fields
     .map(field => ({ field, from: valueOf(stored, field), to: valueOf(record, field) }))
     .filter(({ from, to }) => !isEqual(from, to))
-    .map(entry => ({ ...entry, by: viewer.user.id, at }));
+    // A territory gives access, which ends when the server hears of a move, not when it was made.
+    .map(entry => ({ ...entry, by: viewer.user.id, at: entry.field === 'territoryId' ? now : at }));
   return entries.length ? { ...record, history: [...record.history, ...entries] } : record;
 };
 

@@ -223,6 +223,13 @@ describe('work done offline is kept', () => {
     ]);
   });
 
+  test('when the handover was itself made offline, before the physician existed', async () => {
+    const { as, submit } = await withPhysician();
+    const fields = { fromRepId: sampleId('rep'), toRepId: sampleId('otherrep') };
+    await as('admin').push([{ type: 'handover', fields, at: toIso(Date.now() - 10 * DAY_MS) }]);
+    expect((await submit()).status).toBe(200);
+  });
+
   test('but not long after the handover, and no new visit can be planned', async () => {
     const { as, clock, plan, submit } = await withPhysician();
     await handOver(as);
