@@ -23,7 +23,8 @@ export const photoFiles = {
   /** Resolves to the file's bytes, or to null if it has gone. */
   read: async id => {
     if (!(await exists(pathOf(id)))) return null;
-    const text = global.atob(await readFile(pathOf(id), 'base64'));
+    // The library's 'ascii' gives one character for each byte, whatever its value.
+    const text = await readFile(pathOf(id), 'ascii');
     return Uint8Array.from(text, character => character.charCodeAt(0)).buffer;
   },
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, FONTS } from '../globalStyles';
 import { useSelected } from '../hooks';
-import { fill, messageStrings, navStrings } from '../localization';
+import { navStrings } from '../localization';
 import {
   AdminPage,
   DashboardPage,
@@ -50,14 +50,7 @@ const TABS_OF_ROLE = {
   admin: [...MANAGER_TABS, tab(ROUTES.ADMIN, 'settings', AdminPage)],
 };
 
-const badgeFor = count =>
-  count > 0 && {
-    tabBarBadge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count,
-    tabBarAccessibilityLabel: fill(messageStrings.tabWithUnread, {
-      tab: navStrings.messages,
-      count,
-    }),
-  };
+const badgeFor = count => (count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count || undefined);
 
 export const Tabs = () => {
   const { role } = useSelected(selectMe);
@@ -79,16 +72,14 @@ export const Tabs = () => {
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TABS_OF_ROLE[role]
-        .filter(({ page }) => page)
-        .map(({ name, page, options }) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={page}
-            options={{ ...options, ...badges[name] }}
-          />
-        ))}
+      {TABS_OF_ROLE[role].map(({ name, page, options }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={page}
+          options={{ ...options, tabBarBadge: badges[name] }}
+        />
+      ))}
     </Tab.Navigator>
   );
 };

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useRef } from 'react';
 
-import { useServices } from '../hooks';
-import { useIsWatching } from '../hooks/useIsWatching';
+import { useIsWatching, useServices } from '../hooks';
 import { ROUTES } from '../pages';
 
 const ROUTE_OF_SUBJECT = {

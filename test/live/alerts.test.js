@@ -4,7 +4,8 @@ import { sampleId } from '../../dev/sample/company.js';
 import { MessageActions, RecordActions } from '../../src/actions';
 import { startBackend } from '../support/backend.js';
 import { northOfClinic, physicianFields, submittedVisitFields } from '../support/records.js';
-import { TEAM, livePhone, to, write } from './support.js';
+import { livePhone } from './livePhone.js';
+import { TEAM, to, write } from './records.js';
 
 const alertsAfterSync = async phone => {
   await phone.sync();

@@ -14,7 +14,7 @@ import {
 } from '../../src/selectors';
 import { STORES, startBackend } from '../support/backend.js';
 import { signedInPhone } from '../support/phone.js';
-import { AWKWARD_TEXT, TEAM, strangerTo, to, write } from './support.js';
+import { AWKWARD_TEXT, TEAM, strangerTo, to, write } from './records.js';
 
 const PAIR_ID = threadIdFor(sampleId('rep'), to('rep2'));
 

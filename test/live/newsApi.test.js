@@ -5,7 +5,8 @@ import sharp from 'sharp';
 import { COMPANY } from '../../dev/sample/company.js';
 import { prunePhotos } from '../../server/src/news/photos.js';
 import { STORES, startBackend } from '../support/backend.js';
-import { picture, postFields, strangerTo } from './support.js';
+import { picture } from './photos.js';
+import { postFields, strangerTo } from './records.js';
 
 const postWithPhoto = async options => {
   const backend = await startBackend(options);

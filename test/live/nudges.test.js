@@ -17,7 +17,8 @@ import { injectSocket } from '../support/liveServices.js';
 import { signedInPhone } from '../support/phone.js';
 import { physicianFields } from '../support/records.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { livePhone, routesCalledBy, to, untilIdle, write } from './support.js';
+import { livePhone, routesCalledBy, untilIdle } from './livePhone.js';
+import { to, write } from './records.js';
 
 // Shorter than the 30 s between polls, so only a nudge can have brought the change.
 const soon = expectation => eventually(expectation, 15000);

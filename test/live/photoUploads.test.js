@@ -9,7 +9,9 @@ import { syncInBackground } from '../../src/sync';
 import { startBackend } from '../support/backend.js';
 import { eventually } from '../support/eventually.js';
 import { physicianFields, submittedVisitFields } from '../support/records.js';
-import { livePhone, pickedUri, postFields, routesCalledBy, untilIdle } from './support.js';
+import { livePhone, routesCalledBy, untilIdle } from './livePhone.js';
+import { pickedUri } from './photos.js';
+import { postFields } from './records.js';
 
 const start = async () => {
   const backend = await startBackend();

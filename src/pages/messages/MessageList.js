@@ -3,12 +3,10 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { GAP, GUTTER, SMALL_GAP, layoutStyles } from '../../globalStyles';
-import { useNameOf, useSelected } from '../../hooks';
-import { useDayLabel } from '../../hooks/useDayLabel';
+import { useDayLabel, useNameOf, useSelected } from '../../hooks';
 import { messageStrings } from '../../localization';
 import { selectMe } from '../../selectors';
-import { EmptyState, Type } from '../../widgets';
-import { OlderRecordsState } from '../../widgets/OlderRecordsState';
+import { EmptyState, OlderRecordsState, Type } from '../../widgets';
 import { MessageBubble } from './MessageBubble';
 import { useMessages } from './useMessages';
 import { useReading } from './useReading';

@@ -2,8 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../globalStyles';
-import { useSelected } from '../../hooks';
-import { useDayLabel } from '../../hooks/useDayLabel';
+import { useDayLabel, useSelected } from '../../hooks';
 import { fill, messageStrings } from '../../localization';
 import { selectMessageDraft, selectMessagePreview, selectThreadTitle } from '../../selectors';
 import { formatNumber, formatTime } from '../../utilities';

@@ -1,8 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { useMemo, useState } from 'react';
 
-import { useSelected } from '../../hooks';
-import { useOlderRecords } from '../../hooks/useOlderRecords';
+import { useOlderRecords, useSelected } from '../../hooks';
 import { comesAfter, selectMessagesIn, selectRefusedMessagesIn } from '../../selectors';
 
 const MESSAGES_PER_STEP = 100;

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { MessageActions } from '../../actions';
-import { useSelected } from '../../hooks';
-import { useIsWatching } from '../../hooks/useIsWatching';
+import { useIsWatching, useSelected } from '../../hooks';
 import { selectUnreadIn } from '../../selectors';
 
 /** While the user can see a thread, marks its messages read and keeps its alerts away. */

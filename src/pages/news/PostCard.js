@@ -4,8 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
 import { COLORS, SMALL_GAP } from '../../globalStyles';
-import { useAttempt, useNameOf, useSelected, useServices } from '../../hooks';
-import { useDayLabel } from '../../hooks/useDayLabel';
+import { useAttempt, useDayLabel, useNameOf, useSelected, useServices } from '../../hooks';
 import { fill, newsStrings } from '../../localization';
 import { selectMe, selectPhotoRefusal, selectRecord } from '../../selectors';
 import { formatTime, joinParts } from '../../utilities';

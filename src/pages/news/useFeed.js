@@ -2,8 +2,7 @@ import filter from 'lodash/filter';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 
-import { useSelected } from '../../hooks';
-import { useOlderRecords } from '../../hooks/useOlderRecords';
+import { useOlderRecords, useSelected } from '../../hooks';
 import { selectNews, selectRemovedPostIds } from '../../selectors';
 
 /** The `posts` that match `filters`: those on the phone, then the `older` ones read so far. */
