@@ -1,7 +1,5 @@
 import { DEFINITIONS, isCarriedBy } from '@dayround/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import findKey from 'lodash/findKey';
-import keyBy from 'lodash/keyBy';
 
 import { selectViewer } from './company';
 import { selectAll, selectRecord, selectTable, selectWhere } from './records';
@@ -46,17 +44,21 @@ export const selectLastSentAt = state => selectSent(state).at(-1)?.at ?? 0;
 const slotOf = ({ repId, productId }) => `${repId} ${productId}`;
 
 const withChanges = (targets, changes, cycleId) => {
-  const bySlot = keyBy(targets, slotOf);
+  const byId = new Map(targets.map(target => [target.id, target]));
+  // The server lands a change on the target that it already has, whatever id the change gives.
+  const storedIds = new Map(targets.map(target => [slotOf(target), target.id]));
   changes
     .filter(({ type }) => type === 'target')
-    .forEach(({ recordId: id, fields, remove, syncState }) => {
-      if (remove) delete bySlot[findKey(bySlot, target => target.id === id)];
-      else if (fields.cycleId === cycleId) {
-        const before = bySlot[slotOf(fields)] ?? { id, ...DEFINITIONS.target.blank };
-        bySlot[slotOf(fields)] = { ...before, ...fields, syncState };
+    .forEach(({ recordId, fields, remove, syncState }) => {
+      if (remove) {
+        storedIds.delete(slotOf(byId.get(recordId) ?? {}));
+        byId.delete(recordId);
+      } else if (fields.cycleId === cycleId) {
+        const id = storedIds.get(slotOf(fields)) ?? recordId;
+        byId.set(id, { ...DEFINITIONS.target.blank, ...byId.get(id), ...fields, id, syncState });
       }
     });
-  return Object.values(bySlot);
+  return Array.from(byId.values());
 };
 
 /**

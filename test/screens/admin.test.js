@@ -104,7 +104,7 @@ test('an invitation that was not sent is pointed out, and can be resent', async 
   await expectStored('user', ana, [{ invitation: 'sent' }]);
 });
 
-test('so is one that a server stopped before sending', async () => {
+test('an invitation left queued by a server that stopped can be resent', async () => {
   const { expectStored } = await openAdminTab(async ({ store, clock }) => {
     await actAs(createServices({ store, clock }), 'admin', [{ type: 'user', fields: { ...ana } }]);
     clock.advance(12 * MINUTE_MS);

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { RecordActions } from '../../actions';
-import { useForm, useSelected, useToast, useToday } from '../../hooks';
+import { useForm, useToast, useToday } from '../../hooks';
 import { adminStrings, fill } from '../../localization';
 import { selectAll } from '../../selectors';
 import { editedValues, foldText, trimValues } from '../../utilities';
@@ -36,8 +36,9 @@ export const useSetupForm = ({ type, blank }, record) => {
   });
 
   // As they stood on opening, or a record would be its own namesake while the page slides away.
-  const [others] = useState(useSelected(selectAll, type));
-  const typedName = foldText(form.values.name);
-  const namesake = others.find(({ id, name }) => id !== record?.id && foldText(name) === typedName);
-  return { ...form, namesake };
+  const [othersByName] = useState(() => {
+    const others = selectAll(getState(), type).filter(({ id }) => id !== record?.id);
+    return new Map(others.map(other => [foldText(other.name), other]));
+  });
+  return { ...form, namesake: othersByName.get(foldText(form.values.name)) };
 };
