@@ -17,6 +17,14 @@ const abort = (words, err) => {
   process.exit(1);
 };
 
+// The field can sync without mail, so its absence does not stop the server.
+const mailFor = ({ SMTP_URL, MAIL_FROM }) => {
+  if (SMTP_URL) return createSmtpMail(SMTP_URL, MAIL_FROM);
+  const words = 'SMTP_URL is not set, so no invitation or code can be mailed';
+  log.warn(words);
+  return { send: () => Promise.reject(Object.assign(new Error(words), { code: 'NO_SMTP_URL' })) };
+};
+
 const shutDown = async app => {
   log.info('Finishing the requests under way');
   setTimeout(() => abort('Some work did not finish in time'), GRACE_MS).unref();
@@ -27,9 +35,9 @@ const shutDown = async app => {
 };
 
 const start = async () => {
-  const settings = readSettings();
+  const settings = readSettings({ needsMail: false });
   const app = buildServer({
-    mail: createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+    mail: mailFor(settings),
     store: await openPostgresStore(settings.DATABASE_URL, log),
     publicUrl: settings.PUBLIC_URL,
     minAppVersion: settings.MIN_APP_VERSION,

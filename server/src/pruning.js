@@ -1,5 +1,6 @@
 import { DAY_MS, toIso } from '@dayround/domain';
 
+import { prunePhotos } from './news/photos.js';
 import { SYNC_MEMORY_MS } from './sync/cursor.js';
 
 const pruneSignIns = async ({ store, clock }) => {
@@ -24,6 +25,7 @@ export const prune = async services => {
   await pruneSignIns(services);
   for (const companyClock of await services.store.find('clock', {})) {
     await pruneSyncHistory(services, companyClock);
+    await prunePhotos(services, companyClock.companyId);
   }
 };
 

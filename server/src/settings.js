@@ -36,10 +36,15 @@ const describe = ({ instancePath, params: { missingProperty } }) => {
 };
 
 /** The server's settings, from the environment or `.env`. Throws, naming each that is wrong. */
-export const readSettings = () => {
-  const required = ['DATABASE_URL', 'SMTP_URL', 'MAIL_FROM'];
+export const readSettings = ({ needsMail = true } = {}) => {
+  const schema = {
+    type: 'object',
+    properties: SETTINGS,
+    required: ['DATABASE_URL', ...(needsMail ? ['SMTP_URL'] : [])],
+    dependencies: { SMTP_URL: ['MAIL_FROM'] },
+  };
   try {
-    return envSchema({ schema: { type: 'object', properties: SETTINGS, required }, dotenv: true });
+    return envSchema({ schema, dotenv: true });
   } catch (error) {
     throw error.errors ? new Error(error.errors.map(describe).join('; ')) : error;
   }

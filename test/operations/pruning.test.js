@@ -1,6 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@dayround/domain';
+import { DAY_MS, MINUTE_MS, newId } from '@dayround/domain';
 import { prune } from '@dayround/server';
 import map from 'lodash/map.js';
+import sharp from 'sharp';
 
 import { FAULTS } from '../../dev/backend/link.js';
 import { PASSWORD, emailOf, sampleId } from '../../dev/sample/company.js';
@@ -57,6 +58,31 @@ test('each kind of row goes once it is of no more use, and not before', async ()
   const [{ stamp }] = await store.find('clock', {});
   expect(map(await store.find('issuedStamp', {}), 'id')).toEqual([stamp]);
   expect((await as('rep').pull()).records.physician).toMatchObject([{ name: 'Dr Kept' }]);
+});
+
+test('a photo goes once its post no longer shows it', async () => {
+  const { backend, pruneAfter } = await start();
+  const rep = backend.as('rep');
+  const photos = [newId(), newId()];
+  const post = await rep.create('competitorNews', {
+    competitorName: 'Orsolo',
+    category: 'other',
+    text: 'Stand',
+    photos,
+  });
+  const payload = await sharp({ create: { width: 1, height: 1, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+  const headers = { 'content-type': 'image/png' };
+  for (const id of photos)
+    await rep.call('PUT', `/news/${post.id}/photos/${id}`, { payload, headers });
+  await rep.change('competitorNews', post.id, { photos: [photos[0]] });
+  expect(await backend.store.find('photo', {})).toHaveLength(2);
+
+  await pruneAfter(0);
+
+  expect(await backend.store.find('photo', {})).toHaveLength(1);
+  expect((await rep.call('GET', `/news/${post.id}/photos/${photos[0]}`)).statusCode).toBe(200);
 });
 
 test('a phone that returns after its removals were pruned starts over, and keeps its work', async () => {

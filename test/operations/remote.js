@@ -1,8 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { PASSWORD, emailOf } from '../../dev/sample/company.js';
 import { RecordActions } from '../../src/actions';
 import { STORES, startBackend } from '../support/backend.js';
+import { eventually } from '../support/eventually.js';
 import { signedInPhone } from '../support/phone.js';
 import { physicianFields } from '../support/records.js';
 
@@ -41,11 +40,5 @@ export const signInTo = async (server, account) => {
   return { ...session, headers: { authorization: `Bearer ${session.token}` } };
 };
 
-/** Waits for a condition, for a minute at most. */
-export const until = async condition => {
-  const deadline = Date.now() + 60000;
-  while (!(await condition())) {
-    if (Date.now() > deadline) throw new Error(`Still waiting for ${condition}`);
-    await sleep(20);
-  }
-};
+export const until = condition =>
+  eventually(async () => expect(await condition()).toBeTruthy(), 60000);

@@ -1,6 +1,7 @@
-import { newId, toIso } from '@dayround/domain';
+import { DAY_MS, newId, toIso } from '@dayround/domain';
 
 import { runSql } from '../../dev/backend/database.js';
+import { emailOf } from '../../dev/sample/company.js';
 import { createTestDatabase } from '../support/backend.js';
 import { physicianFields } from '../support/records.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -15,6 +16,21 @@ test('processes that start together on an empty database all come up, with no ac
 
   for (const { url } of servers) expect((await fetch(`${url}/health`)).status).toBe(200);
   expect((await runSql(databaseUrl, 'SELECT FROM users')).rowCount).toBe(0);
+});
+
+test('with only a database, it warns that it cannot mail, prunes, and serves', async () => {
+  const { backend, databaseUrl } = await startDatabase();
+  backend.clock.advance(-DAY_MS);
+  await backend.as('rep').pull();
+  const settings = { SMTP_URL: undefined, MAIL_FROM: undefined, LOG_LEVEL: 'warn' };
+  const server = await startServerProcess({ databaseUrl, settings });
+
+  await until(async () => !(await backend.store.find('token', { kind: 'access' })).length);
+  expect((await post(server, '/auth/code', { email: emailOf('rep') })).status).toBe(202);
+  await until(() => server.output().includes('NO_SMTP_URL'));
+  expect(await server.stop()).toBe(0);
+  expect(server.output()).toContain('SMTP_URL is not set');
+  expect(server.output()).not.toContain('Answered');
 });
 
 test('missing and malformed settings are all named, and their values are not', async () => {
