@@ -52,7 +52,7 @@ test('offline, a submitted visit changes the figures, which lead back to it', as
     phone.dispatch(RecordActions.create('visit', submittedVisitFields(amal, { feedback })));
   });
   await expectButton('Class A: 8%, 0 of 4 at frequency');
-  await expectButton(/0 rated 4, 1 rated 5, average 5.0$/);
+  await expectButton(/5.0 on average, .* 0 rated 4, 1 rated 5$/);
 
   await tap('Coverage: 25%, 1 of 4 active physicians');
   await tap('Left out 3', 'radio');
@@ -87,9 +87,9 @@ test('a manager narrows the figures to a representative and a product', async ()
   await backend.as('rep').create('visit', submittedVisitFields(amal));
   await openDashboard(backend, 'manager');
 
-  await expectButton('Corvanta, Market share: 15%, 2 physicians, Down 5.0 points on Cycle 11');
-  await expectButton('Corvanta, visit target: 100%, 1 of 1, Target met');
-  await expectButton(/^Corvanta, unit target: 0%, 0 of 200, 1[1-5]0 behind$/);
+  await expectButton('Market share, Corvanta: 15%, 2 physicians, Down 5.0 points on Cycle 11');
+  await expectButton('Corvanta target, Visits: 100%, 1 of 1, Target met');
+  await expectButton(/^Corvanta target, Units: 0%, 0 of 200, 1[1-5]0 behind$/);
   await expectButton('Omar Said: 0%, 0 of 1 active physicians');
 
   await tap(/^Whole team/);
@@ -97,7 +97,7 @@ test('a manager narrows the figures to a representative and a product', async ()
   await tap(/^All products/);
   await tap('Lipexa');
   await expectButton('Coverage: 100%, 1 of 1 active physicians');
-  await expectButton('Lipexa, unit target: –, 0, No target');
+  await expectButton('Lipexa target, Units: –, 0, No target');
   expect(screen.queryByText('Corvanta')).toBeNull();
 });
 

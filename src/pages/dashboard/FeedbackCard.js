@@ -14,10 +14,10 @@ const AVERAGE_WIDTH = 32;
 const describeWeek = ({ start, counts, rating }) =>
   spoken(
     weekNameOf(start),
+    fill(dashboardStrings.average, { rating: formatDecimal(rating.ratio) }),
     ...counts.map((count, index) =>
       fill(dashboardStrings.timesRated, { count: formatNumber(count), rating: index + 1 })
-    ),
-    fill(dashboardStrings.average, { rating: formatDecimal(rating.ratio) })
+    )
   );
 
 const Legend = () => (

@@ -5,10 +5,10 @@ import { formatPercent } from '../../utilities';
 import { Meter, Row, Touchable, Type, styleProp, toneProp } from '../../widgets';
 import { spoken } from './wording';
 
-/** A tappable percentage with its bar. A screen reader hears `label` in place of the `name`. */
+/** A tappable percentage with its bar. A screen reader first hears the `heading` above it. */
 export const MeterRow = ({
   name,
-  label = name,
+  heading,
   ratio,
   mark,
   tone,
@@ -19,7 +19,12 @@ export const MeterRow = ({
   onPress,
 }) => (
   <Touchable
-    aria-label={spoken(label, formatPercent(ratio), detail, remark)}
+    aria-label={spoken(
+      heading ? `${heading}, ${name}` : name,
+      formatPercent(ratio),
+      detail,
+      remark
+    )}
     onPress={onPress}
     style={[localStyles.row, style]}
   >
@@ -41,7 +46,7 @@ export const MeterRow = ({
 
 MeterRow.propTypes = {
   name: PropTypes.string.isRequired,
-  label: PropTypes.string,
+  heading: PropTypes.string,
   ratio: PropTypes.number,
   mark: PropTypes.number,
   tone: toneProp,

@@ -25,12 +25,12 @@ export const ReachCard = ({ figures: { coverage, classes }, productId, onExplain
           onPress={() => onExplain({ figure: 'coverage' })}
           style={{ width: size, gap: SMALL_GAP }}
         >
-          <View style={[localStyles.centred, { height: size }]}>
+          <View style={[localStyles.centred, localStyles.ring, { height: size }]}>
             <View aria-hidden style={[StyleSheet.absoluteFill, localStyles.chart]}>
               <CoverageRing ratio={coverage.ratio ?? 0} size={size} />
             </View>
-            <Type variant="figure">{percent}</Type>
             <Type variant="secondary">{dashboardStrings.figures.coverage}</Type>
+            <Type variant="figure">{percent}</Type>
           </View>
           <Type variant="secondary" isCentred>
             {working}
@@ -61,6 +61,7 @@ ReachCard.propTypes = cardPropTypes;
 
 const localStyles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
+  ring: { flexDirection: 'column-reverse' },
   chart: { pointerEvents: 'none' },
   classes: { minWidth: 140 },
 });

@@ -26,7 +26,7 @@ export const ShareCard = ({ figures: { products, previousCycleId }, onExplain })
         <MeterRow
           key={productId}
           name={name}
-          label={`${name}, ${dashboardStrings.figures.share}`}
+          heading={dashboardStrings.figures.share}
           ratio={share.ratio}
           detail={
             share.physicians

@@ -38,7 +38,7 @@ export const TargetsCard = ({ figures, onExplain }) => {
       <MeterRow
         key={figure}
         name={dashboardStrings.columns[unit]}
-        label={`${name}, ${dashboardStrings.targetNames[unit]}`}
+        heading={fill(dashboardStrings.targetFor, { name })}
         ratio={target.ratio}
         mark={isUnderWay && target.whole ? pace.ratio : undefined}
         tone={tone}

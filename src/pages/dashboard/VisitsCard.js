@@ -20,11 +20,11 @@ export const VisitsCard = ({ figures: { visits, hasEnded }, productId, onExplain
           onPress={() => onExplain({ figure: 'visits', show: outcome })}
           style={localStyles.tile}
         >
-          <Type variant="title" tone={visits[outcome] ? toneOfOutcome(outcome) : 'neutral'}>
-            {formatNumber(visits[outcome])}
-          </Type>
           <Type variant="secondary" isCentred>
             {dashboardStrings.outcomes[outcome]}
+          </Type>
+          <Type variant="title" tone={visits[outcome] ? toneOfOutcome(outcome) : 'neutral'}>
+            {formatNumber(visits[outcome])}
           </Type>
         </Touchable>
       ))}
@@ -42,7 +42,8 @@ const localStyles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '30%',
     alignItems: 'center',
-    justifyContent: 'flex-start',
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     paddingVertical: SMALL_GAP,
     borderRadius: RADIUS,
     backgroundColor: COLORS.zebra,

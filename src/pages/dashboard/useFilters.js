@@ -74,7 +74,7 @@ export const useFilters = (firstPicks = {}) => {
     choices,
     ({ options }, name) => options.find(({ id }) => id && id === picked[name])?.id
   );
-  filters.cycleId ??= (cycleOn(cycles, today) ?? cycleBefore(cycles, today) ?? cycles[0]).id;
+  filters.cycleId ??= (cycleOn(cycles, today) ?? cycleBefore(cycles, today) ?? cycles[0])?.id;
 
   return {
     filters,
