@@ -91,9 +91,11 @@ const DECISIONS_ON = {
       .map(({ decidedBy: by, decidedAt: at }) => ({ outcome: 'undone', by, at })),
 };
 
+const isSetback = ({ outcome }) => outcome === 'rejected' || outcome === 'undone';
+
 const selectMine = type => state => selectWhere(state, type, 'repId', state.userId);
 
-/** `(state, today)`: the latest decision on each piece of the user's work, if recent, newest first. */
+/** `(state, today)`: the latest decision on each piece of the user's work, if recent, setbacks first. */
 export const selectOutcomes = createSelector(
   [
     selectMine('visit'),
@@ -111,6 +113,6 @@ export const selectOutcomes = createSelector(
           .map(decision => ({ ...decision, id: `${record.id} ${decision.at}`, type, record }))
       )
     );
-    return orderBy(outcomes, 'at', 'desc');
+    return orderBy(outcomes, [isSetback, 'at'], ['desc', 'desc']);
   }
 );

@@ -2,21 +2,19 @@ import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
 import { useState } from 'react';
 
-import { useNameOf, useSelected, useServerRead } from '../../hooks';
-import { selectFirstCarriedDay, selectTable, selectWhere } from '../../selectors';
+import { useSelected, useServerRead } from '../../hooks';
+import { selectFirstCarriedDay, selectWhere } from '../../selectors';
 
 const useRecords = (type, physicianId, fetched) =>
   unionBy(useSelected(selectWhere, type, 'physicianId', physicianId), fetched?.[type], 'id');
 
 /**
- * A physician's `visits`, `orders` and market `shares`, newest first. The server adds the `older`
+ * A physician's `visits` and `orders`, newest first, and `shares`. The server adds the `older`
  * ones once they are asked for, and all of them if the phone does not carry the physician.
  */
 export const usePhysicianHistory = (physicianId, isCarried) => {
   const [wantsOlder, setWantsOlder] = useState(false);
   const before = useSelected(selectFirstCarriedDay);
-  const cycles = useSelected(selectTable, 'cycle');
-  const productNameOf = useNameOf('product');
 
   const isAsked = wantsOlder || !isCarried;
   const read = useServerRead(`/physicians/${physicianId}/history`, isCarried ? { before } : {}, {
@@ -31,11 +29,7 @@ export const usePhysicianHistory = (physicianId, isCarried) => {
       ['desc', 'desc']
     ),
     orders: orderBy(useRecords('orderRequest', physicianId, fetched), 'createdAt', 'desc'),
-    shares: orderBy(
-      useRecords('marketShareEntry', physicianId, fetched),
-      [({ cycleId }) => cycles.get(cycleId)?.start, ({ productId }) => productNameOf(productId)],
-      ['desc', 'asc']
-    ),
+    shares: useRecords('marketShareEntry', physicianId, fetched),
     older: { isAsked, ask: () => setWantsOlder(true), read },
   };
 };

@@ -20,6 +20,7 @@ import {
   Type,
 } from '../../widgets';
 import { ROUTES } from '../routes';
+import { useIsMissed } from '../visit/useIsMissed';
 import { progressOf } from './progress';
 import { useLastSyncs } from './useLastSyncs';
 
@@ -31,6 +32,7 @@ export const RepDayPage = () => {
   const firstDay = useSelected(selectFirstCarriedDay);
   const cycle = useSelected(selectCycleOn, day);
   const stops = useSelected(selectStopsOn, repId, day);
+  const isMissed = useIsMissed();
   useHeader(useNameOf('user')(repId), useLastSyncs()(repId)?.text);
 
   const openVisit = visitId => navigate(ROUTES.VISIT, { visitId });
@@ -76,7 +78,13 @@ export const RepDayPage = () => {
       <Card isFlush>
         <StopsMap label={teamStrings.dayMap} stops={stops} height={170} onPinPress={openVisit} />
         {stops.map((stop, index) => (
-          <StopRow key={stop.id} stop={stop} index={index} onPress={() => openVisit(stop.id)} />
+          <StopRow
+            key={stop.id}
+            stop={stop}
+            index={index}
+            isMissed={isMissed(stop.visit)}
+            onPress={() => openVisit(stop.id)}
+          />
         ))}
         {!stops.length && (
           <EmptyState icon="sun" title={teamStrings.emptyDay} message={teamStrings.emptyDayHint} />

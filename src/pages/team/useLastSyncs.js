@@ -1,7 +1,6 @@
 import { MINUTE_MS, dayIn } from '@dayround/domain';
-import { useIsFocused } from '@react-navigation/native';
 
-import { useSelected, useServerRead, useToday } from '../../hooks';
+import { useIsWatching, useSelected, useServerRead, useToday } from '../../hooks';
 import { fill, teamStrings } from '../../localization';
 import { selectCarriedTeamId, selectCompany } from '../../selectors';
 import { formatDateTime, formatTime } from '../../utilities';
@@ -16,7 +15,7 @@ export const useLastSyncs = () => {
   const { data } = useServerRead(
     '/team/last-syncs',
     { team: useSelected(selectCarriedTeamId) },
-    { enabled: useIsFocused(), refetchInterval: MINUTE_MS }
+    { enabled: useIsWatching(), refetchInterval: MINUTE_MS }
   );
 
   return repId => {

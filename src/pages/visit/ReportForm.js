@@ -9,8 +9,9 @@ import { ProductChips } from './ProductChips';
 import { ProductReport } from './ProductReport';
 import { useFlagForecast } from './useFlagForecast';
 import { useReportForm } from './useReportForm';
+import { VisitOrders } from './VisitOrders';
+import { VisitShares } from './VisitShares';
 import { VisitSummary } from './VisitSummary';
-import { VisitOrders, VisitShares } from './VisitTrade';
 
 export const ReportForm = ({ visit }) => {
   const form = useReportForm(visit);
@@ -50,7 +51,6 @@ export const ReportForm = ({ visit }) => {
         />
       ))}
       <VisitOrders visit={visit} canAdd />
-      <VisitShares physicianId={visit.physicianId} />
       <TextField
         label={visitStrings.nextSteps}
         multiline
@@ -67,6 +67,7 @@ export const ReportForm = ({ visit }) => {
           onChange={text => form.change({ flagNote: text })}
         />
       )}
+      <VisitShares physicianId={visit.physicianId} />
     </PageFrame>
   );
 };

@@ -7,8 +7,8 @@ import { selectViewer } from '../../selectors';
 import { Button, Card, Column, PageFrame, Row, Tag, Type, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 import { ReviewNotice } from './ReviewNotice';
+import { VisitOrders } from './VisitOrders';
 import { VisitSummary } from './VisitSummary';
-import { VisitOrders } from './VisitTrade';
 
 /** A visit that cannot be changed here: Submitted, missed, a colleague's, or only on the server. */
 export const VisitRecord = ({ visit, isCarried }) => {

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import orderBy from 'lodash/orderBy';
+import PropTypes from 'prop-types';
+
+import { useNameOf, useSelected } from '../../hooks';
+import { shareStrings } from '../../localization';
+import { selectTable } from '../../selectors';
+import { Button, recordProp } from '../../widgets';
+import { ShortList } from '../records/ShortList';
+import { SHARE_FORM } from './routes';
+import { ShareRow } from './ShareRow';
+
+/** A physician's market share `entries`, the latest cycle first. */
+export const ShareList = ({ physicianId, entries, canAdd }) => {
+  const { navigate } = useNavigation();
+  const cycles = useSelected(selectTable, 'cycle');
+  const productNameOf = useNameOf('product');
+  const add = () => navigate(SHARE_FORM, { physicianId });
+  return (
+    <ShortList
+      title={shareStrings.title}
+      action={
+        canAdd && <Button label={shareStrings.newEntry} icon="plus" kind="plain" onPress={add} />
+      }
+      items={orderBy(
+        entries,
+        [({ cycleId }) => cycles.get(cycleId)?.start, ({ productId }) => productNameOf(productId)],
+        ['desc', 'asc']
+      )}
+      renderRow={(entry, index) => <ShareRow key={entry.id} entry={entry} index={index} />}
+      emptyText={shareStrings.none}
+    />
+  );
+};
+
+ShareList.propTypes = {
+  physicianId: PropTypes.string.isRequired,
+  entries: PropTypes.arrayOf(recordProp).isRequired,
+  canAdd: PropTypes.bool.isRequired,
+};

@@ -1,0 +1,15 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+export const expectText = async words => expect(await screen.findByText(words)).toBeOnTheScreen();
+
+/** Waits until the backend's records of a type match `expected`. */
+export const expectStored = (backend, type, expected, where = {}) =>
+  waitFor(async () => expect(await backend.store.find(type, where)).toMatchObject(expected));
+
+/** Taps a sheet's button, where the page behind it has one of the same name. */
+export const tapInSheet = async (title, name) => {
+  const sheet = within(await screen.findByLabelText(title));
+  await act(async () => fireEvent.press(sheet.getByRole('button', { name })));
+};
+
+export const setOnline = (phone, isOnline) => act(async () => phone.connection.turn(isOnline));
