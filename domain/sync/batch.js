@@ -1,8 +1,9 @@
 import { dayIn } from '../dates.js';
-import { DEFINITIONS } from '../records/definitions.js';
 import { createViewer } from '../rules/access.js';
 import { applyChange } from './applyChange.js';
 import { draftOver } from './world.js';
+
+const SHAPES_THE_VIEWER = ['company', 'territory', 'user'];
 
 /**
  * Runs one user's changes through the rules, each seeing the ones before it. The server stores the
@@ -20,7 +21,7 @@ export const startBatch = ({ world: base, userId, isPreview = false, isImport = 
 
   const adopt = writes => {
     world.apply(writes);
-    if (writes.some(({ type }) => DEFINITIONS[type]?.isSetup)) viewer = null;
+    if (writes.some(({ type }) => SHAPES_THE_VIEWER.includes(type))) viewer = null;
   };
 
   return {
