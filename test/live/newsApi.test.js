@@ -18,7 +18,7 @@ const postWithPhoto = async options => {
 };
 
 describe.each(Object.entries(STORES))('on the %s store', (_, openStore) => {
-  test('a photo is served upright, in two sizes, without its metadata', async () => {
+  test('a photo is stored once, and served upright, in two sizes, without its metadata', async () => {
     const { as, post, url, upload } = await postWithPhoto({ openStore });
     const original = await picture(3200, 2400)
       .withMetadata({ orientation: 6 })
@@ -28,6 +28,7 @@ describe.each(Object.entries(STORES))('on the %s store', (_, openStore) => {
     expect((await sharp(original).metadata()).exif).toBeDefined();
 
     expect((await upload(as('rep'), original)).statusCode).toBe(200);
+    expect((await upload(as('rep'))).statusCode).toBe(200);
 
     const read = async size => {
       const { rawPayload } = await as('otherrep').call('GET', url, { query: { size } });

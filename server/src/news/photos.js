@@ -30,7 +30,10 @@ export const addPhoto = async (services, viewer, photo, bytes) => {
   const { store } = services;
   const companyId = viewer.company.id;
   const { postId, id } = photo;
-  ensureAuthor(viewer, (await postWith(store, companyId, photo)).authorId);
+  const post = await postWith(store, companyId, photo);
+  ensureAuthor(viewer, post.authorId);
+  // Phones keep the thumbnails they have seen, so a photo never changes once it is announced.
+  if (post.uploadedPhotos.includes(id)) return;
   await store.save('photo', [
     { companyId, id: rowIdOf(postId, id), postId, ...(await redraw(bytes)) },
   ]);
