@@ -1,12 +1,13 @@
 import clamp from 'lodash/clamp';
 import PropTypes from 'prop-types';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, TOUCH_SIZE, TYPE, layoutStyles } from '../globalStyles';
+import { layoutStyles } from '../globalStyles';
 import { fill, generalStrings } from '../localization';
 import { parseCount } from '../utilities';
 import { Field } from './Field';
 import { IconAction } from './IconAction';
+import { Input } from './Input';
 import { Row } from './Row';
 
 /** A number from 0 to `max`, changed by taps or typed over. */
@@ -21,7 +22,8 @@ export const Counter = ({ label, value, max, onChange }) => {
           disabled={value <= 0}
           onPress={() => change(value - 1)}
         />
-        <TextInput
+        <Input
+          variant="heading"
           aria-label={label}
           inputMode="numeric"
           selectTextOnFocus
@@ -47,14 +49,4 @@ Counter.propTypes = {
   onChange: PropTypes.func.isRequired,
 };
 
-const localStyles = StyleSheet.create({
-  value: {
-    ...TYPE.heading,
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    padding: 0,
-    textAlign: 'center',
-    color: COLORS.text,
-  },
-});
+const localStyles = StyleSheet.create({ value: { padding: 0, textAlign: 'center' } });

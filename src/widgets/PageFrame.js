@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import PropTypes from 'prop-types';
 import { useContext } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, GAP, GUTTER, layoutStyles } from '../globalStyles';
 import { Column } from './Column';
+import { FormScroll } from './FormScroll';
 import { Row } from './Row';
 
 /**
@@ -21,13 +22,12 @@ export const PageFrame = ({ toolbar, actions, scrolls = true, refreshControl, ch
         <Column style={[layoutStyles.column, localStyles.toolbar]}>{toolbar}</Column>
       )}
       {scrolls ? (
-        <ScrollView
+        <FormScroll
           contentContainerStyle={[layoutStyles.column, localStyles.content]}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={layoutStyles.fill}>{children}</View>
       )}

@@ -1,97 +1,91 @@
 import PropTypes from 'prop-types';
-import { useContext } from 'react';
-import {
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useContext, useLayoutEffect } from 'react';
+import { Easing, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import ModalBox from 'react-native-modalbox';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SessionContext } from '../context';
 import { COLORS, GAP, GUTTER, TOUCH_SIZE, layoutStyles } from '../globalStyles';
 import { generalStrings } from '../localization';
+import { FormScroll } from './FormScroll';
 import { IconAction } from './IconAction';
 import { Row } from './Row';
+import { SheetLayer } from './SheetLayer';
 import { ToastOutlet } from './Toast';
 import { Type } from './Type';
 
 /**
  * Slides up over the page for as long as it is mounted, with `actions` at its foot. With `scrolls`
- * off it takes the full height, for a list that scrolls by itself.
+ * off it takes the full height, for a list that scrolls by itself. On iOS the system's pickers open
+ * beneath it, so close it when opening one.
  */
 export const Sheet = ({ title, actions, scrolls = true, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const { phase } = useContext(SessionContext);
+  // KeyboardAvoidingView does not notice a keyboard that is already up.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  if (phase === 'locked') return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={phase !== 'locked'}
-      onRequestClose={onClose}
-    >
+    <SheetLayer label={title} onBack={onClose}>
       <ModalBox
         isOpen
         position="top"
         swipeToClose={false}
+        backdropPressToClose={false}
         keyboardTopOffset={0}
         animationDuration={180}
         easing={Easing.out(Easing.quad)}
         useNativeDriver={false}
         style={localStyles.box}
       >
-        <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={[{ minHeight: insets.top + TOUCH_SIZE }, scrolls && layoutStyles.fill]}
-          />
-          <View
-            style={[
-              layoutStyles.column,
-              localStyles.sheet,
-              !scrolls && layoutStyles.fill,
-              { paddingBottom: insets.bottom },
-            ]}
-          >
-            <Row style={localStyles.header}>
-              <Type variant="heading" role="heading" fills>
-                {title}
-              </Type>
-              <IconAction
-                icon="x"
-                label={generalStrings.close}
-                color={COLORS.secondary}
-                onPress={onClose}
-              />
-            </Row>
-            {scrolls ? (
-              <ScrollView
-                contentContainerStyle={localStyles.content}
-                keyboardShouldPersistTaps="handled"
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-            {Boolean(actions) && (
-              <Row gap={10} style={localStyles.content}>
-                {actions}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={layoutStyles.fill}
+        >
+          <View onAccessibilityEscape={() => onClose()} style={layoutStyles.fill}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => onClose()}
+              style={[{ minHeight: insets.top + TOUCH_SIZE }, scrolls && layoutStyles.fill]}
+            />
+            <View
+              style={[
+                layoutStyles.column,
+                localStyles.sheet,
+                !scrolls && layoutStyles.fill,
+                { paddingBottom: insets.bottom },
+              ]}
+            >
+              <Row style={localStyles.header}>
+                <Type variant="heading" role="heading" fills>
+                  {title}
+                </Type>
+                <IconAction
+                  icon="x"
+                  label={generalStrings.close}
+                  color={COLORS.secondary}
+                  onPress={onClose}
+                />
               </Row>
-            )}
+              {scrolls ? (
+                <FormScroll contentContainerStyle={localStyles.content}>{children}</FormScroll>
+              ) : (
+                children
+              )}
+              {Boolean(actions) && (
+                <Row gap={10} style={localStyles.content}>
+                  {actions}
+                </Row>
+              )}
+            </View>
+            <ToastOutlet />
           </View>
         </KeyboardAvoidingView>
-        <ToastOutlet />
       </ModalBox>
-    </Modal>
+    </SheetLayer>
   );
 };
 

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, GAP, TOUCH_SIZE, TYPE, layoutStyles } from '../globalStyles';
+import { COLORS, GAP, layoutStyles } from '../globalStyles';
 import { Field } from './Field';
 import { Icon } from './Icon';
+import { Input } from './Input';
 import { Row } from './Row';
 
 /** `isCompact` shows the label as the placeholder. Other props go to TextInput. */
@@ -28,10 +29,9 @@ export const TextField = ({
       ]}
     >
       {Boolean(icon) && <Icon name={icon} size={18} />}
-      <TextInput
+      <Input
         aria-label={label}
         placeholder={isCompact ? label : undefined}
-        placeholderTextColor={COLORS.secondary}
         value={value ?? ''}
         onChangeText={onChange}
         style={localStyles.input}
@@ -54,16 +54,7 @@ TextField.propTypes = {
 };
 
 const localStyles = StyleSheet.create({
-  input: {
-    ...TYPE.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    maxHeight: 160,
-    paddingHorizontal: GAP,
-    paddingVertical: GAP,
-    color: COLORS.text,
-  },
+  input: { maxHeight: 160, paddingHorizontal: GAP, paddingVertical: GAP },
   withIcon: { paddingLeft: GAP },
   invalid: { borderColor: COLORS.danger },
 });

@@ -4,6 +4,9 @@ import { StyleSheet, Text } from 'react-native';
 import { COLORS, TONES, TYPE, layoutStyles } from '../globalStyles';
 import { styleProp, toneProp } from './propTypes';
 
+// iOS goes up to 3.6, which leaves no page between the header and the footer.
+export const LARGEST_TEXT_SCALE = 2;
+
 /** All text. `fills` takes the free width of a Row. */
 export const Type = ({
   variant = 'body',
@@ -18,6 +21,7 @@ export const Type = ({
   <Text
     role={role}
     numberOfLines={lines}
+    maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
     style={[
       TYPE[variant],
       { color: TONES[tone]?.color ?? (variant === 'secondary' ? COLORS.secondary : COLORS.text) },
