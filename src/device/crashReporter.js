@@ -1,18 +1,30 @@
-import * as Sentry from '@sentry/react-native';
+import { captureException, init } from '@sentry/react-native';
+import omit from 'lodash/omit';
 
-/** Starts Sentry, which takes unhandled errors by itself. Without a DSN nothing is sent. */
+const PERSONAL = ['message', 'extra', 'breadcrumbs', 'request', 'user', 'contexts.device.name'];
+
+// An error's message can quote a name or what was typed. Its type, code and stack cannot.
+const withoutWords = ({ exception, ...event }) => ({
+  ...omit(event, PERSONAL),
+  exception: { values: exception?.values.map(thrown => ({ ...thrown, value: event.tags?.code })) },
+});
+
+/** Starts Sentry, which takes unhandled errors by itself. Without a DSN it is not even loaded. */
 export const startCrashReporter = dsn => {
-  Sentry.init({
+  if (!dsn) return { report: () => {} };
+
+  init({
     dsn,
-    enabled: Boolean(dsn),
     sendDefaultPii: false,
-    // Breadcrumbs would record requests, console lines and the labels of what was tapped.
+    enableAutoSessionTracking: false,
+    // Native crashes bypass beforeSend, and their breadcrumbs would list requests and taps.
     maxBreadcrumbs: 0,
+    beforeSend: withoutWords,
   });
 
   return {
     report: (error, area) => {
-      Sentry.captureException(error, { tags: { area, code: error.code, status: error.status } });
+      captureException(error, { tags: { area, code: error?.code, status: error?.status } });
     },
   };
 };

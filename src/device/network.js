@@ -1,13 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 
+// NetInfo's probe asks a Google address, and cannot be stopped reliably once it runs. Sync's own
+// retries find out whether the server can be reached.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export const network = {
   /** Calls `listener(isConnected)` on every change of network. Returns a function that stops it. */
-  subscribe: (serverUrl, listener) => {
-    // By default NetInfo probes a Google address. Configuring drops listeners, so it comes first.
-    NetInfo.configure({
-      reachabilityUrl: `${serverUrl}/health`,
-      reachabilityTest: async ({ status }) => status === 200,
-    });
-    return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
-  },
+  subscribe: (_serverUrl, listener) =>
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 };
