@@ -112,6 +112,27 @@ test('without ids, namesakes are told apart by their details', async () => {
   ]);
 });
 
+test("a chain's branches each find their own record, and a new branch replaces none", async () => {
+  const backend = await startBackend();
+  const run = rows =>
+    importAs(backend, 'pharmacy', ['Name,Area,Phone', ...rows], {
+      defaults: { territoryId: 'North' },
+    });
+  await run(range(60).map(n => `Cruz Verde,Area ${n},`));
+
+  expect(
+    await run(
+      range(60)
+        .reverse()
+        .map(n => `Cruz Verde,Area ${n},09${n}`)
+    )
+  ).toMatchObject({ created: 0, updated: 60 });
+  expect(await run(['Cruz Verde,Airport,'])).toMatchObject({ created: 1, updated: 0 });
+  expect(await backend.store.find('pharmacy', { area: 'Area 45' })).toMatchObject([
+    { phone: '0945' },
+  ]);
+});
+
 test('a second list that also counts from 1 does not overwrite the first', async () => {
   const backend = await startBackend();
   await importAs(backend, 'physician', ['ID,Name,Clinic', '1,Dr Amal Haddad,Hilltop'], OPTIONS);

@@ -54,7 +54,7 @@ const WEIGHTS = Object.entries({
   clinic: 2,
   phone: 1,
   pin: 1,
-  area: 1,
+  area: 1.5,
   territoryId: 1,
   specialty: 0.5,
 });

@@ -1,20 +1,40 @@
 import { DEFINITIONS, idForNew } from '@dayround/domain';
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
+import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
 
 import { IDENTITIES, areStrangers, likeness } from './identities.js';
 import { fold, groupInMap } from './reading/text.js';
 import { withDefaults } from './withDefaults.js';
 
+const WEIGHED_PER_DETAIL = 20;
+
 /** Pairs rows with records of the same name, the most alike first. */
-const pairNamesakes = (rows, records, claim) =>
+const pairNamesakes = (rows, records, claim) => {
+  const holdersOf = memoize(() => [], String);
+  const sharingWith = ({ details }) =>
+    Object.entries(details())
+      .filter(([, value]) => value)
+      .map(detail => holdersOf(detail));
+  records.forEach(record => sharingWith(record).forEach(holders => holders.push(record)));
+
+  // A chain has thousands of namesakes, so only those that share a row's rarest detail are all weighed.
+  const candidatesFor = row => {
+    const [rarest = [], ...others] = sortBy(sharingWith(row), 'length').filter(
+      ({ length }) => length
+    );
+    return union(rarest, ...[...others, records].map(list => list.slice(0, WEIGHED_PER_DETAIL)));
+  };
   rows
     .flatMap(row =>
-      records
+      candidatesFor(row)
         .map(record => ({ row, record, score: likeness(row.details(), record.details()) }))
         .filter(({ score }) => score >= 0)
     )
     .sort((first, second) => second.score - first.score)
     .forEach(({ row, record }) => claim(row, record));
+};
 
 /**
  * Gives each row the `recordId` that it updates or creates, and leaves out those that repeat another.

@@ -10,9 +10,9 @@ import { createDirectory } from './reading/directory.js';
 import { readDefaults, readRows } from './reading/rows.js';
 import { readTable } from './reading/table.js';
 
-// Rows per transaction. The rules work out afresh who sees what after each set-up record.
+// Rows per transaction. The rules work out afresh who sees what after each user.
 const CHUNK_ROWS = 500;
-const SETUP_CHUNK_ROWS = 200;
+const USER_CHUNK_ROWS = 100;
 
 const createNotes = () => {
   const problems = [];
@@ -71,7 +71,7 @@ const plan = (task, { body, ...table }) => {
   if (type === 'physician') warnOfPins(rows, context);
 
   const { samples, ...layout } = table;
-  const chunks = chunk(rows, DEFINITIONS[type].isSetup ? SETUP_CHUNK_ROWS : CHUNK_ROWS);
+  const chunks = chunk(rows, type === 'user' ? USER_CHUNK_ROWS : CHUNK_ROWS);
   return {
     layout: {
       ...layout,

@@ -45,7 +45,7 @@ export const ImportProgress = ({ preview, progressId }) => {
           </>
         )}
       </Card>
-      {!preview && (
+      {progress && !preview && (
         <Type variant="secondary" isCentred>
           {importStrings.carriesOn}
         </Type>

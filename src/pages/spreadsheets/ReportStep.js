@@ -2,6 +2,7 @@ import { SPREADSHEET_LIMITS } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import PropTypes from 'prop-types';
+import { useEffect, useState } from 'react';
 
 import { counted, fill, importStrings } from '../../localization';
 import { formatNumber, joinParts } from '../../utilities';
@@ -10,6 +11,7 @@ import { NoteGroup } from './NoteGroup';
 import { jobProp } from './propTypes';
 import { StepFrame } from './StepFrame';
 
+const DOUBLE_TAP_MS = 400;
 const COUNT_TONES = {
   created: 'success',
   updated: 'info',
@@ -29,6 +31,13 @@ export const ReportStep = ({ type, job }) => {
   const { problems, warnings, updates, newTerritories } = report;
   const changeCount = report.created + report.updated;
 
+  // Import appears where Preview was, and a double tap must not skip the preview.
+  const [isSeen, setIsSeen] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSeen(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const actions = report.preview ? (
     <>
       <Button
@@ -44,7 +53,7 @@ export const ReportStep = ({ type, job }) => {
         }
         kind="filled"
         fills
-        disabled={!changeCount}
+        disabled={!changeCount || !isSeen}
         onPress={job.finish}
       />
     </>

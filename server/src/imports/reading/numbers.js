@@ -33,11 +33,11 @@ const DEGREES = new RegExp(
 const LONGEST_ANGLE = 40;
 
 const AXES = {
-  lat: { limit: 90, sides: /^[-+NS]?$/, fault: 'is not a latitude, such as 40.4168 (-90 to 90)' },
+  lat: { limit: 90, sides: /^[-+NS]?$/, fault: 'is not a latitude from -90 to 90' },
   lng: {
     limit: 180,
     sides: /^[-+EW]?$/,
-    fault: 'is not a longitude, such as -3.7038 (-180 to 180)',
+    fault: 'is not a longitude from -180 to 180',
   },
 };
 
