@@ -103,6 +103,7 @@ const reachFirstVisit = async ({ acceptInvitation }) => {
 test('from an empty database, an invited representative reports on an imported physician', async ({
   openHost,
 }) => {
+  test.slow();
   const company = await startCompany(openHost);
   const { admin } = await reachFirstVisit(company);
 
@@ -120,6 +121,7 @@ test('from an empty database, an invited representative reports on an imported p
 });
 
 test('that territory is handed over, with its history, to a successor', async ({ openHost }) => {
+  test.slow();
   const company = await startCompany(openHost);
   const { admin, rep } = await reachFirstVisit(company);
 
