@@ -5,8 +5,8 @@ import { nearestFirst } from '../routes/distanceTable.js';
 // After Christiaens and Vanden Berghe's "slack induction by string removals".
 
 const FEWEST_DAYS = 2;
-const MOST_DAYS = 3;
-const LONGEST_RUN = 9;
+const MOST_DAYS = 5;
+const LONGEST_RUN = 7;
 const SHARE_FARTHEST_FIRST = 0.5;
 
 /**
@@ -49,7 +49,7 @@ export const createTrialRunner = (schedule, movable, random) => {
       const visit = waiting[drawn];
       waiting[drawn] = waiting[done];
       waiting[done] = visit;
-      if (!schedule.insert(visit, strainM) || schedule.addedM > budgetM) return false;
+      if (!schedule.insert(visit, strainM, budgetM)) return false;
     }
     return schedule.addedM + schedule.strain * strainM <= budgetM;
   };

@@ -33,8 +33,9 @@ export class Schedule {
   constructor(days, table) {
     this.days = days;
     this.table = table;
-    /** How far the days' loads are outside their limits. */
+    /** How far the days' loads are outside their limits. `surplus` is the part above them. */
     this.strain = 0;
+    this.surplus = 0;
     this.touched = [];
     this.keep();
   }
@@ -42,6 +43,7 @@ export class Schedule {
   keep() {
     this.openDays = this.days.filter(({ load, most }) => load < most);
     this.keptStrain = this.strain;
+    this.keptSurplus = this.surplus;
     this.startTrial();
   }
 
@@ -55,6 +57,7 @@ export class Schedule {
     for (let index = 0; index < removed.length; index += 1)
       removed[index].day = removed[index].keptDay;
     this.strain = this.keptStrain;
+    this.surplus = this.keptSurplus;
     this.startTrial();
   }
 
@@ -63,6 +66,8 @@ export class Schedule {
       this.touched[index].keptRoute = null;
     this.touched = [];
     this.removed = [];
+    // Full days are worth trying only if this trial has touched them.
+    this.candidates = this.openDays.slice();
     this.addedM = 0;
   }
 
@@ -73,6 +78,7 @@ export class Schedule {
       day.keptRoute = day.route;
       day.route = day.route.slice();
       this.touched.push(day);
+      if (day.load >= day.most) this.candidates.push(day);
     }
     return day;
   }
@@ -92,7 +98,9 @@ export class Schedule {
         if (place < route.length)
           this.addedM -= row[route[place].node] - table[before][route[place].node];
         day.load -= 1;
-        this.strain -= strainOfAdding(day);
+        const strain = strainOfAdding(day);
+        this.strain -= strain;
+        if (strain > 0) this.surplus -= strain;
         visit.keptDay = day;
         visit.day = null;
         this.removed.push(visit);
@@ -100,45 +108,52 @@ export class Schedule {
     }
   }
 
-  /** Puts a visit where it costs least, at `strainM` for each unit of strain. False if it cannot. */
-  insert(removed, strainM) {
-    const { table, touched, openDays } = this;
+  /**
+   * Puts a visit where it costs least, at `strainM` for each unit of strain. It gives up, and
+   * returns false, once the trial can no longer come in under `budgetM`.
+   */
+  insert(removed, strainM, budgetM) {
+    const { table, candidates } = this;
     const visit = removed;
     const row = table[visit.node];
-    let bestCost = Infinity;
+    let bestCost = budgetM - this.addedM - this.surplus * strainM + 1;
     let bestDay = null;
     let bestPlace = 0;
 
-    for (let index = touched.length + openDays.length - 1; index >= 0; index -= 1) {
-      const isTouched = index < touched.length;
-      const day = isTouched ? touched[index] : openDays[index - touched.length];
+    for (let index = candidates.length - 1; index >= 0; index -= 1) {
+      const day = candidates[index];
       const strainCost = strainOfAdding(day) * strainM;
-      if (strainCost < bestCost && (isTouched || day.keptRoute === null) && keepsGap(visit, day)) {
+      if (strainCost < bestCost && keepsGap(visit, day)) {
         const { route } = day;
         const { length } = route;
+        let shortest = bestCost - strainCost;
         let before = 0;
-        let toBefore = row[0] + strainCost;
-        for (let place = 0; place <= length; place += 1) {
-          let cost = toBefore;
-          if (place < length) {
-            const { node } = route[place];
-            const toNext = row[node];
-            cost += toNext - table[before][node];
-            before = node;
-            toBefore = toNext + strainCost;
-          }
-          if (cost < bestCost) {
-            bestCost = cost;
+        let toBefore = row[0];
+        for (let place = 0; place < length; place += 1) {
+          const { node } = route[place];
+          const toNext = row[node];
+          const detour = toBefore + toNext - table[before][node];
+          if (detour < shortest) {
+            shortest = detour;
             bestDay = day;
             bestPlace = place;
           }
+          before = node;
+          toBefore = toNext;
         }
+        if (toBefore < shortest) {
+          shortest = toBefore;
+          bestDay = day;
+          bestPlace = length;
+        }
+        bestCost = shortest + strainCost;
       }
     }
     if (bestDay === null) return false;
 
     const strain = strainOfAdding(bestDay);
     this.strain += strain;
+    if (strain > 0) this.surplus += strain;
     this.addedM += bestCost - strain * strainM;
     this.touch(bestDay).route.splice(bestPlace, 0, visit);
     bestDay.load += 1;

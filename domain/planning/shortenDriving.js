@@ -5,7 +5,7 @@ import { createTrialRunner } from './ruinAndRecreate.js';
 import { Schedule, assignRoutes } from './schedule.js';
 
 // The work depends on the number of visits and never on the clock, so results repeat.
-const ROUNDS_PER_VISIT = 1;
+const ROUNDS_PER_VISIT = 0.85;
 const FEWEST_ROUNDS = 200;
 const MOST_ROUNDS = 800;
 const TRIALS_PER_ROUND = 50;
@@ -13,11 +13,11 @@ const TRIALS_PER_ROUND = 50;
 // Each goes from its first value to its second, in typical distances within the territory. Heat is
 // how much longer a trial may be and still be kept. A price on strain, rather than a ban, lets
 // visits pass through full days early on.
-const HEAT = [0.7, 0.007];
-const STRAIN_PRICE = [0.3, 6];
-const SETTLING_HEAT = [0.01, 0.01];
-const SETTLING_PRICE = [6, 1e9];
-const FORBIDDING_PRICE = [1e9, 1e9];
+const HEAT = [0.4, 0.005];
+const STRAIN_PRICE = [0.16, 8];
+const SETTLING_HEAT = [0.005, 0.005];
+const SETTLING_PRICE = [8, 1e5];
+const FORBIDDING_PRICE = [1e5, 1e5];
 
 /** Moves visits between days to shorten the driving, by simulated annealing, within all limits. */
 export const shortenDriving = async ({ days, table, effort, random, onProgress }) => {

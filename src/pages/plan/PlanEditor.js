@@ -39,7 +39,7 @@ export const PlanEditor = ({ plan, cyclePicker }) => {
         index={index}
         isHeld={isHeld}
         gestureFor={drag.gestureFor}
-        onPress={() => hold(isHeld ? null : { physicianId })}
+        onPress={drag.unlessDragged(() => hold(isHeld ? null : { physicianId }))}
       />
     );
   };

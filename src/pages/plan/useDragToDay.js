@@ -26,18 +26,23 @@ export const useDragToDay = (weeks, onDrop) => {
   const pageFrame = useSharedValue(null);
   const grid = useSharedValue(null);
   const [dragged, setDragged] = useState(null);
+  const hasLifted = useRef(false);
 
   // Gestures report positions in the root view, which is also what `measure` gives as page x and y.
-  const measure = () => {
+  const prepare = () => {
+    hasLifted.current = false;
     const [rows, columns] = [weeks.length, weeks[0].length];
-    pageRef.current.measure((left, top, width, height, x, y) => pageFrame.set({ x, y, width }));
-    gridRef.current.measure((left, top, width, height, x, y) =>
+    pageRef.current?.measure((left, top, width, height, x, y) => pageFrame.set({ x, y, width }));
+    gridRef.current?.measure((left, top, width, height, x, y) =>
       grid.set({ x, y, rows, columns, cellWidth: width / columns, cellHeight: height / rows })
     );
   };
 
   const gestureFor = physician => {
-    const lift = () => setDragged(physician);
+    const lift = () => {
+      hasLifted.current = true;
+      setDragged(physician);
+    };
     const drop = cell => {
       setDragged(null);
       if (cell) onDrop(physician, weeks[cell.row][cell.column]);
@@ -48,7 +53,7 @@ export const useDragToDay = (weeks, onDrop) => {
       finger.set({ x: absoluteX, y: absoluteY });
     };
     return Gesture.Pan()
-      .onBegin(() => scheduleOnRN(measure))
+      .onBegin(() => scheduleOnRN(prepare))
       .onStart(event => {
         follow(event);
         scheduleOnRN(lift);
@@ -60,5 +65,11 @@ export const useDragToDay = (weeks, onDrop) => {
       });
   };
 
-  return { pageRef, gridRef, finger, pageFrame, grid, dragged, gestureFor };
+  // Letting go of a mouse after a drag also counts as a press on the row.
+  const unlessDragged = onPress => () => {
+    if (!hasLifted.current) onPress();
+    hasLifted.current = false;
+  };
+
+  return { pageRef, gridRef, finger, pageFrame, grid, dragged, gestureFor, unlessDragged };
 };
