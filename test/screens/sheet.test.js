@@ -1,0 +1,44 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
+
+import { SessionContext } from '../../src/context';
+import { PageFrame, RowList, Select, ToastProvider } from '../../src/widgets';
+
+const SESSION = { phase: 'open' };
+const AREAS = Array.from({ length: 40 }, (_, index) => ({ id: `${index}`, name: `Area ${index}` }));
+
+// Android's Modal sees to this itself, but Jest's stand-in for it does not.
+if (Platform.OS === 'ios') {
+  test('a long list in a sheet scrolls by itself, though it was opened from inside a list', async () => {
+    const select = <Select label="Area" options={AREAS} onChange={() => {}} />;
+    render(
+      <SessionContext value={SESSION}>
+        <ToastProvider>
+          <RowList items={[]} renderRow={() => null} header={select} />
+        </ToastProvider>
+      </SessionContext>
+    );
+    fireEvent.press(screen.getByRole('button'));
+    await screen.findByText('Area 0');
+    expect(screen.UNSAFE_getAllByType(ScrollView)).toHaveLength(2);
+    screen.unmount();
+  });
+}
+
+test('a page scrolls to a field that the keyboard hides, and not to one in sight', () => {
+  render(<PageFrame />);
+  const page = screen.UNSAFE_getByType(ScrollView);
+  fireEvent(page, 'layout', { nativeEvent: { layout: { height: 300 } } });
+  fireEvent.scroll(page, { nativeEvent: { contentOffset: { y: 100 } } });
+
+  const focusAt = top => {
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+      measureLayout: (_, onMeasured) => onMeasured(0, top, 328, 44),
+    });
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 340 } });
+  };
+  focusAt(200);
+  expect(page.instance.scrollTo).not.toHaveBeenCalled();
+  focusAt(600);
+  expect(page.instance.scrollTo).toHaveBeenCalledWith({ y: 376 });
+});
