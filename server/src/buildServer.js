@@ -13,6 +13,7 @@ import { healthRoutes } from './http/health.js';
 import { readJsonBodies } from './http/jsonBodies.js';
 import { limitRate } from './http/rateLimit.js';
 import { createRequestLog } from './http/requestLog.js';
+import { limitUploads } from './http/uploadLimit.js';
 import { createValidatorCompiler } from './http/validation.js';
 import { importsRoutes } from './imports/routes.js';
 import { liveRoutes } from './live/routes.js';
@@ -72,6 +73,7 @@ export const buildServer = ({
   });
   if (minAppVersion) requireAppVersion(app, minAppVersion);
   guardRoutes(app, services, limitRate(app, requestsPerMinute));
+  limitUploads(app);
 
   TOPICS.forEach(routes => app.register(routes, { services }));
   return app;

@@ -1,3 +1,4 @@
+import { request as httpRequest } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
 import { DAY_MS, LIMITS, MINUTE_MS, toIso } from '@dayround/domain';
@@ -10,13 +11,19 @@ import { startBackend } from '../support/backend.js';
 import { signedInPhone } from '../support/phone.js';
 import { CLINIC, physicianFields, submittedVisitFields } from '../support/records.js';
 import { startServerProcess } from '../support/serverProcess.js';
-import { addPhysician, post, signInTo, startDatabase } from './remote.js';
+import { addPhysician, post, signInTo, startDatabase, until } from './remote.js';
 
 const GZIP = { 'content-encoding': 'gzip' };
 const MEGABYTE = 1024 * 1024;
 
 const pushOf = changes => `{"sentAt":"${toIso(Date.now())}","changes":[${changes}]}`;
 const nested = depth => '['.repeat(depth) + ']'.repeat(depth);
+
+const statusesOf = async (count, request) => {
+  const statuses = [];
+  for (const index of range(count)) statuses.push((await request(index)).statusCode);
+  return statuses;
+};
 
 describe('bodies', () => {
   test('are taken up to each limit, and refused past it with the reason', async () => {
@@ -72,20 +79,40 @@ describe('bodies', () => {
     ];
 
     const replies = await Promise.all(
-      range(30).map(index => post(server, '/sync', bodies[index % 3], { ...headers, ...GZIP }))
+      range(12).map(index => post(server, '/sync', bodies[index % 3], { ...headers, ...GZIP }))
     );
 
-    expect(map(replies, 'status')).toEqual(Array(30).fill(413));
+    expect(map(replies, 'status')).toEqual(Array(12).fill(413));
     expect((await post(server, '/sync', pushOf(''), headers)).status).toBe(200);
   });
 });
 
-describe('the request rate', () => {
-  const statusesOf = async (count, request) => {
-    const statuses = [];
-    for (const index of range(count)) statuses.push((await request(index)).statusCode);
-    return statuses;
+test('one user cannot have more than 64 MB under way, and abandoned uploads stop counting', async () => {
+  const { app, as } = await startBackend();
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const headers = {
+    ...(await signInTo({ url }, 'rep')).headers,
+    'content-type': 'application/json',
+    'content-length': LIMITS.bodyBytes,
   };
+  const statusFor = async account =>
+    (await as(account).call('POST', '/sync', { body: JSON.parse(pushOf('')) })).statusCode;
+
+  const stalled = range(13).map(() => httpRequest(`${url}/sync`, { method: 'POST', headers }));
+  stalled.forEach(upload => upload.on('error', () => {}).write('{'));
+  await until(async () => (await statusFor('rep')) === 429);
+  expect(await statusFor('rep2')).toBe(200);
+
+  stalled.forEach(upload => upload.destroy());
+  await until(async () => (await statusFor('rep')) === 200);
+  const packed = {
+    payload: gzipSync(pushOf('')),
+    headers: { ...GZIP, 'content-type': 'application/json' },
+  };
+  expect(await statusesOf(20, () => as('rep').call('POST', '/sync', packed))).not.toContain(429);
+});
+
+describe('the request rate', () => {
   const forwardedFor = (app, address) =>
     app.inject({ url: '/sync', headers: { 'x-forwarded-for': address } });
 
