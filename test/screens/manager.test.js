@@ -139,6 +139,8 @@ test('a spot that also served another clinic is named as such, with no offer to 
   await tap('Flagged visits');
   await expectText(/also served for physicians of other clinics: Dr Hana Novak\./);
   expect(screen.queryByText('Move the pin here')).toBeNull();
+  await tap('Message Lena Fischer');
+  expect(await screen.findByRole('heading', { name: 'Lena Fischer' })).toBeOnTheScreen();
 });
 
 test('a double tap on Accept does not decide the next visit', async () => {

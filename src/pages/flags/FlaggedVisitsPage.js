@@ -50,7 +50,7 @@ export const FlaggedVisitsPage = () => {
         header={header}
         items={others}
         renderRow={(entry, index) => (
-          <QueueRow entry={entry} index={index} hasChevron onPress={() => show(entry.id)} />
+          <QueueRow entry={entry} index={index} onPress={() => show(entry.id)} />
         )}
         refreshControl={refreshControl}
       />

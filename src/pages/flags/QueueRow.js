@@ -1,12 +1,15 @@
+import PropTypes from 'prop-types';
+
 import { useNameOf } from '../../hooks';
 import { flagStrings, visitStrings } from '../../localization';
 import { formatDateTime, joinParts } from '../../utilities';
 import { ListRow, Tag, UnsyncedMark, recordProp } from '../../widgets';
+import { MessageAction } from '../team/MessageAction';
 
 export const isPinMove = entry => 'steps' in entry;
 
-/** A ListRow for a flagged visit or a moved pin. */
-export const QueueRow = ({ entry, ...rowProps }) => {
+/** A ListRow for a flagged visit or a moved pin. Without `onPress` it heads the entry's card. */
+export const QueueRow = ({ entry, index, onPress }) => {
   const userNameOf = useNameOf('user');
   const physicianNameOf = useNameOf('physician');
   const [by, at, tag] = isPinMove(entry)
@@ -16,12 +19,19 @@ export const QueueRow = ({ entry, ...rowProps }) => {
     <ListRow
       title={entry.physicianName ?? physicianNameOf(entry.physicianId)}
       subtitle={joinParts(userNameOf(by), formatDateTime(at))}
-      {...rowProps}
+      index={index}
+      hasChevron={Boolean(onPress)}
+      onPress={onPress}
     >
       <UnsyncedMark record={entry} />
       <Tag {...tag} />
+      {!onPress && <MessageAction userId={by} />}
     </ListRow>
   );
 };
 
-QueueRow.propTypes = { entry: recordProp.isRequired };
+QueueRow.propTypes = {
+  entry: recordProp.isRequired,
+  index: PropTypes.number,
+  onPress: PropTypes.func,
+};

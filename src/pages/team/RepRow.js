@@ -7,8 +7,9 @@ import { useSelected } from '../../hooks';
 import { fill, teamStrings } from '../../localization';
 import { selectVisitsOn } from '../../selectors';
 import { formatPercent } from '../../utilities';
-import { IconAction, Meter, Row, Touchable, Type, recordProp } from '../../widgets';
+import { Meter, Row, Touchable, Type, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
+import { MessageAction } from './MessageAction';
 import { progressOf } from './progress';
 
 /** A representative's progress today, coverage this cycle and last sync. It opens their day. */
@@ -41,11 +42,7 @@ export const RepRow = ({ rep, index, today, coverage, lastSync }) => {
           )}
         </Row>
       </Touchable>
-      <IconAction
-        icon="message-square"
-        label={fill(teamStrings.messageTo, rep)}
-        onPress={() => navigate(ROUTES.THREAD, { userId: rep.id })}
-      />
+      <MessageAction userId={rep.id} />
     </Row>
   );
 };
