@@ -24,6 +24,7 @@ const AWKWARD = [
   ...['1900-01-01', '2999-12-31', '2027-02-30', '0000-01-01T00:00:00Z', 'a.999999999999999.0'],
   ...['1900-01-01T00:00:00+14:59', '2999-12-31T23:59:59.999999999-14:00'],
   ...[id('nothing'), id('rep'), id('doctor').toUpperCase(), { gt: '' }, { toString: null }],
+  JSON.parse('{ "__proto__": { "role": "admin" } }'),
 ];
 const junk = fc.oneof(
   { arbitrary: fc.constantFrom(undefined, ...AWKWARD), weight: 4 },

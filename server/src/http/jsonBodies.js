@@ -52,7 +52,8 @@ const unpack = (bytes, { headers, routeOptions }) => {
 
 /** Reads JSON bodies, plain or in gzip, refusing those past a limit before they are parsed. */
 export const readJsonBodies = app => {
-  const parse = app.getDefaultJsonParser('error', 'error');
+  // Keys such as `__proto__` are dropped: refusing them would let one change hold up a whole push.
+  const parse = app.getDefaultJsonParser('remove', 'remove');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (request, sent, done) => {
     let bytes;
