@@ -109,6 +109,7 @@ test.each([
     422,
   ],
   ['half a JPEG', async () => (await picture(800, 600).jpeg().toBuffer()).subarray(0, 900), 422],
+  ['an image of 26 megapixels', () => picture(6500, 4000).jpeg().toBuffer(), 422],
   ['an oversized file', async () => Buffer.alloc(LIMITS.photoBytes + 1), 413],
 ])('%s is refused as a photo', async (_, bytes, status) => {
   const { as, store, upload } = await postWithPhoto();

@@ -2,7 +2,8 @@ import { LIMITS, Problem } from '@dayround/domain';
 import once from 'lodash/once.js';
 
 const THUMBNAIL_SIDE = 480;
-const MOST_MEGAPIXELS = 64;
+// Progressive and interlaced images are decoded whole, so this bounds the memory that one takes.
+const MOST_MEGAPIXELS = 25;
 const NOT_A_PHOTO = `The file is not a JPEG, PNG, WebP or GIF image of up to ${MOST_MEGAPIXELS} megapixels.`;
 
 const loadSharp = once(async () => {
@@ -16,19 +17,30 @@ const loadSharp = once(async () => {
   return sharp;
 });
 
-/** Draws an upload afresh as two upright JPEGs, which leaves its position and other metadata behind. */
-export const redraw = async bytes => {
+const draw = async upload => {
   const sharp = await loadSharp();
-  const within = side =>
+  const within = (side, bytes) =>
     sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MOST_MEGAPIXELS * 1e6 })
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg()
       .toBuffer();
   try {
-    const [thumbnail, fullSize] = await Promise.all([THUMBNAIL_SIDE, LIMITS.photoSide].map(within));
-    return { thumbnail, fullSize };
+    const fullSize = await within(LIMITS.photoSide, upload);
+    return { fullSize, thumbnail: await within(THUMBNAIL_SIDE, fullSize) };
   } catch {
     throw new Problem('invalid', { message: NOT_A_PHOTO });
   }
+};
+
+let lastTurn = Promise.resolve();
+
+/**
+ * Draws an upload afresh as two upright JPEGs, which leaves its position and other metadata behind.
+ * Uploads take turns, so that they never fill the memory or the threads that other requests need.
+ */
+export const redraw = upload => {
+  const drawing = lastTurn.then(() => draw(upload));
+  lastTurn = drawing.catch(() => {});
+  return drawing;
 };

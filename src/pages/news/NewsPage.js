@@ -86,5 +86,5 @@ const Feed = () => {
 export const NewsPage = () => <Feed key={useParams().postedId} />;
 
 const localStyles = StyleSheet.create({
-  feed: { gap: GAP, paddingHorizontal: GUTTER, paddingVertical: GAP },
+  feed: { paddingHorizontal: GUTTER, paddingVertical: GAP },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
-import { COLORS, SMALL_GAP } from '../../globalStyles';
+import { COLORS, GAP, SMALL_GAP } from '../../globalStyles';
 import { useAttempt, useDayLabel, useNameOf, useSelected, useServices } from '../../hooks';
 import { fill, newsStrings } from '../../localization';
 import { selectMe, selectPhotoRefusal, selectRecord } from '../../selectors';
@@ -39,7 +39,7 @@ const Post = ({ post }) => {
   const [remove] = useAttempt(() => dispatch(RecordActions.remove('competitorNews', post.id)));
 
   return (
-    <Card>
+    <Card style={localStyles.card}>
       <Row>
         <Type variant="heading" role="heading" fills>
           {title || newsStrings.competitor}
@@ -57,7 +57,7 @@ const Post = ({ post }) => {
         <Notice tone="warning" message={fill(newsStrings.photoLeftOut, { reason })} />
       )}
       <Row gap={0} style={localStyles.foot}>
-        <Type variant="secondary" fills>
+        <Type variant="secondary" fills style={localStyles.byline}>
           {joinParts(author, `${day}, ${formatTime(post.createdAt)}`)}
         </Type>
         {(me.role === 'admin' || me.id === post.authorId) && (
@@ -87,7 +87,9 @@ Post.propTypes = { post: recordProp.isRequired };
 
 export const PostCard = memo(Post);
 
-// The icons' touch areas reach into the card's padding.
 const localStyles = StyleSheet.create({
+  card: { marginBottom: GAP },
+  byline: { paddingVertical: SMALL_GAP },
+  // The icons' touch areas reach into the card's padding.
   foot: { marginVertical: -SMALL_GAP, marginRight: -SMALL_GAP },
 });
