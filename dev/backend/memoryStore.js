@@ -1,3 +1,4 @@
+import AsyncLock from 'async-lock';
 import memoize from 'lodash/memoize.js';
 import orderBy from 'lodash/orderBy.js';
 import pick from 'lodash/pick.js';
@@ -33,7 +34,7 @@ const keyOf = ({ companyId, id }) => `${companyId} ${id}`;
 /** The server's store, in memory. See server/src/store/postgresStore.js for what each part does. */
 export const createMemoryStore = () => {
   const tableOf = memoize(() => new Map());
-  const locks = new Map();
+  const locks = new AsyncLock();
   const listeners = new Set();
   const select = (type, where) => [...tableOf(type).values()].filter(matching(where));
   const announce = message => listeners.forEach(listener => listener(message));
@@ -99,12 +100,8 @@ export const createMemoryStore = () => {
 
   return {
     ...operations(put, announce),
-    withLock: (type, initial, work) => {
-      const lock = `${type} ${keyOf(initial)}`;
-      const turn = Promise.allSettled([locks.get(lock)]).then(() => transact(type, initial, work));
-      locks.set(lock, turn);
-      return turn;
-    },
+    withLock: (type, initial, work) =>
+      locks.acquire(`${type} ${keyOf(initial)}`, () => transact(type, initial, work)),
     listen: async listener => {
       listeners.add(listener);
       return async () => listeners.delete(listener);

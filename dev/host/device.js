@@ -93,7 +93,7 @@ export const createBrowserDevice = getState => {
       isAvailable: async () => true,
       confirm: async () => sessionStorage.refusesBiometrics !== 'true',
     },
-    network: { subscribe: (_, listener) => connection.subscribe(listener) },
+    network: connection,
     appState: { isActive: foreground.isOn, subscribe: foreground.subscribe },
     location: { read: async () => GPS_MODES[gps.mode](nextStopOf(getState(), clock.now())) },
     MapView: GridMap,

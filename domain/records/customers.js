@@ -1,4 +1,4 @@
-import { DAY_MS, toIso } from '../dates.js';
+import { DAY_MS, dayIn, toIso } from '../dates.js';
 import { derivedId } from '../ids.js';
 import { ensure, ensureValid } from '../problems.js';
 import { AUDIENCE } from '../rules/access.js';
@@ -60,10 +60,10 @@ export const placeCustomer = ({ world, viewer, stored, merged }) => {
   return { ...merged, ownerRepId: soleRepOf(world, merged.territoryId)?.id ?? null };
 };
 
-export const upcomingVisitsTo = (physician, { world, today }) =>
+export const upcomingVisitsTo = (physician, { world, viewer, now }) =>
   world
     .find('visit', { physicianId: physician.id, state: 'new' })
-    .filter(({ day }) => day >= today);
+    .filter(({ day }) => day >= dayIn(now, viewer.company.timeZone));
 
 const successorPlanId = (world, { planId, companyId }, repId) => {
   const cycleId = planId && world.get('cyclePlan', planId)?.cycleId;

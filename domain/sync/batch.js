@@ -1,4 +1,3 @@
-import { dayIn } from '../dates.js';
 import { createViewer } from '../rules/access.js';
 import { applyChange } from './applyChange.js';
 import { draftOver } from './world.js';
@@ -33,8 +32,10 @@ export const startBatch = ({ world: base, userId, isPreview = false, isImport = 
      * that it landed on and its `writes`, as `[{ type, id, record }]`.
      */
     apply: (change, now) => {
-      const today = dayIn(now, currentViewer().company.timeZone);
-      const outcome = applyChange({ world, viewer, now, today, isPreview, isImport }, change);
+      const outcome = applyChange(
+        { world, viewer: currentViewer(), now, isPreview, isImport },
+        change
+      );
       adopt(outcome.writes);
       return outcome;
     },

@@ -6,6 +6,6 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network = {
   /** Calls `listener(isConnected)` on every change of network. Returns a function that stops it. */
-  subscribe: (_serverUrl, listener) =>
+  subscribe: listener =>
     NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 };

@@ -18,7 +18,7 @@ const changeTo = state => DeviceEventEmitter.emit('netInfo.networkStatusDidChang
 test('only a missing network counts as offline, and no address is probed', async () => {
   const probe = jest.spyOn(global, 'fetch').mockResolvedValue({ status: 204 });
   const listener = jest.fn();
-  const stop = network.subscribe('https://crm.example.com', listener);
+  const stop = network.subscribe(listener);
   await new Promise(setImmediate);
   expect(listener).toHaveBeenLastCalledWith(true);
 

@@ -14,7 +14,7 @@ export const retryDelayMs = failures =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (1 + Math.random() / 2);
 
 /** Syncs now, after each edit, on reconnect, on foreground and every 30 s. Returns a stopper. */
-export const keepSyncing = ({ store, save, api, sync, services }) => {
+export const keepSyncing = ({ store, save, sync, services }) => {
   let timer;
   let failures = 0;
 
@@ -40,7 +40,7 @@ export const keepSyncing = ({ store, save, api, sync, services }) => {
       syncIn(failure ? retryDelayMs(failures) : nextDelayMs());
     }),
     // The network's word triggers a sync but never forbids one: it is often wrong on poor signal.
-    services.network.subscribe(api.serverUrl, isConnected => {
+    services.network.subscribe(isConnected => {
       store.dispatch(SyncActions.connectionChanged(isConnected));
       if (isConnected) syncAfresh();
     }),

@@ -34,7 +34,7 @@ export const createPhone = (backend, { isAutomatic = false, ...overrides } = {})
     openStorage: memoize(() => createMemoryStorage()),
     secrets: createMemoryStorage(),
     biometrics: { isAvailable: async () => true, confirm: async () => true },
-    network: { subscribe: (_, listener) => connection.subscribe(listener) },
+    network: connection,
     appState: { isActive: foreground.isOn, subscribe: foreground.subscribe },
     location: { read: async () => phone.gps },
     openLink: async url => phone.openedLinks.push(url),

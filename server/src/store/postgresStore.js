@@ -1,3 +1,5 @@
+import AsyncLock from 'async-lock';
+
 import { createPool, inTransaction, listenTo } from './connections.js';
 import { migrate } from './migrate.js';
 import { deleteRows, lockRow, saveRows, selectFeed, selectRows, updateRows } from './statements.js';
@@ -46,16 +48,20 @@ export const openPostgresStore = async (databaseUrl, log) => {
   const pool = createPool(databaseUrl, log);
   await migrate(pool);
   const tableOf = await readTables(pool);
+  const turns = new AsyncLock({ maxPending: Infinity });
 
   return {
     ...operationsOn(pool, tableOf),
 
     /** Runs `work(transaction, row)` holding one row's lock. The row starts as `initial`. */
     withLock: (type, initial, work) =>
-      inTransaction(pool, async client => {
-        const { rows } = await client.query(lockRow(tableOf(type), initial));
-        return work(operationsOn(client, tableOf), rows[0]);
-      }),
+      // Waiting here first keeps one busy company's writers from taking every connection.
+      turns.acquire(`${type} ${initial.companyId} ${initial.id}`, () =>
+        inTransaction(pool, async client => {
+          const { rows } = await client.query(lockRow(tableOf(type), initial));
+          return work(operationsOn(client, tableOf), rows[0]);
+        })
+      ),
 
     listen: listener => listenTo(databaseUrl, CHANNEL, payload => listener(JSON.parse(payload))),
     close: () => pool.end(),

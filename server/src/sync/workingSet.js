@@ -42,14 +42,15 @@ export const createWorkingSet = (store, companyId, setup) => {
     return loaded.find(type, where);
   };
 
+  const wasAskedFor = (type, id) => Boolean(shapes.get(`all ${type} id`)?.asked.has(id));
+
   const world = {
     get: (type, id) => {
       const record = loaded.get(type, id);
-      if (!record && id) note('all', type, { id });
+      if (!record && id && !wasAskedFor(type, id)) note('all', type, { id });
       return record;
     },
-    isKnownAbsent: (type, id) =>
-      !loaded.get(type, id) && Boolean(shapes.get(`all ${type} id`)?.asked.has(id)),
+    isKnownAbsent: (type, id) => !loaded.get(type, id) && wasAskedFor(type, id),
     all: loaded.all,
     find: search('all'),
     some: search('first'),

@@ -5,7 +5,7 @@ import { createWorkingSet } from './workingSet.js';
 
 /**
  * The only way that synced records are written. Holding the company's clock, it calls
- * `decide({ settle, now })`, which resolves to `{ draft, ...anything }`, and commits that draft.
+ * `decide({ settle, setup, now })`, which resolves to `{ draft, ...anything }`, and commits that draft.
  * Resolves to the same object plus the clock's `stamp`, and emits 'committed' for work that must
  * stay outside the lock, such as mail.
  */
@@ -13,12 +13,9 @@ export const writeRecords = async ({ store, clock: time, setupAt, events }, comp
   const firstClock = { companyId, id: companyId, stamp: 0, setupStamp: 0 };
   const outcome = await store.withLock('clock', firstClock, async (transaction, clock) => {
     const firstStamp = Math.max(time.now(), clock.stamp + 1);
-    const { world, settle } = createWorkingSet(
-      transaction,
-      companyId,
-      await setupAt(transaction, clock)
-    );
-    const decided = await decide({ settle, now: toIso(firstStamp) });
+    const setup = await setupAt(transaction, clock);
+    const { world, settle } = createWorkingSet(transaction, companyId, setup);
+    const decided = await decide({ settle, setup, now: toIso(firstStamp) });
     const stamp = await commit(transaction, {
       clock,
       firstStamp,
