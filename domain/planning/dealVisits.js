@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 
-import { MOST_VISITS_A_DAY, gapTo } from './rules.js';
+import { MOST_VISITS_A_DAY } from './rules.js';
 
 // The first step of planning looks at the calendar alone. A `need` is one physician's `missing`
 // visits, the `takenDates` of those they already have, and the `gap` wanted between any two.
@@ -13,7 +13,7 @@ const ABOVE_LEVEL_COST = 1e3;
 const OVERLOAD_COST = 1e6;
 
 const daysClearOf = (days, { takenDates, gap }) =>
-  takenDates.length ? days.filter(({ date }) => gapTo(takenDates, date) >= gap) : days;
+  days.filter(({ date }) => takenDates.every(taken => Math.abs(taken - date) >= gap));
 
 const fits = (days, need) => {
   let [count, next] = [0, -Infinity];

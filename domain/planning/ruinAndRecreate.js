@@ -2,8 +2,6 @@ import memoize from 'lodash/memoize.js';
 
 import { nearestFirst } from '../routes/distanceTable.js';
 
-// After Christiaens and Vanden Berghe's "slack induction by string removals".
-
 const FEWEST_DAYS = 2;
 const MOST_DAYS = 5;
 const LONGEST_RUN = 7;

@@ -4,6 +4,8 @@
 // Nodes index the distance table, and node 0 is where every day starts. During a trial, a changed
 // day has its earlier route as `keptRoute`, and a removed visit its earlier day as `keptDay`.
 
+const OPEN_DAYS_TRIED = 13;
+
 /** What one more visit adds to a day's strain: above 0 past its `most`, below 0 under its `least`. */
 const strainOfAdding = ({ load, least, most }) => {
   if (load >= most) return load - most + 1;
@@ -36,6 +38,7 @@ export class Schedule {
     /** How far the days' loads are outside their limits. `surplus` is the part above them. */
     this.strain = 0;
     this.surplus = 0;
+    this.turn = 0;
     this.touched = [];
     this.keep();
   }
@@ -66,8 +69,10 @@ export class Schedule {
       this.touched[index].keptRoute = null;
     this.touched = [];
     this.removed = [];
-    // Full days are worth trying only if this trial has touched them.
-    this.candidates = this.openDays.slice();
+    // A trial tries the days that it touches, and a few of those with room, which take turns.
+    this.turn += OPEN_DAYS_TRIED;
+    if (this.turn >= this.openDays.length) this.turn = 0;
+    this.candidates = this.openDays.slice(this.turn, this.turn + OPEN_DAYS_TRIED);
     this.addedM = 0;
   }
 
@@ -78,7 +83,7 @@ export class Schedule {
       day.keptRoute = day.route;
       day.route = day.route.slice();
       this.touched.push(day);
-      if (day.load >= day.most) this.candidates.push(day);
+      if (!this.candidates.includes(day)) this.candidates.push(day);
     }
     return day;
   }

@@ -7,7 +7,7 @@ import { Schedule, assignRoutes } from './schedule.js';
 // The work depends on the number of visits and never on the clock, so results repeat.
 const ROUNDS_PER_VISIT = 0.85;
 const FEWEST_ROUNDS = 200;
-const MOST_ROUNDS = 800;
+const MOST_ROUNDS = 600;
 const TRIALS_PER_ROUND = 50;
 
 // Each goes from its first value to its second, in typical distances within the territory. Heat is

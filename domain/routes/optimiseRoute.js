@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy.js';
 import noop from 'lodash/noop.js';
 
 import { distanceTable } from './distanceTable.js';
@@ -8,7 +9,7 @@ import { searchTour } from './searchTour.js';
 export const MOST_STOPS = 200;
 
 const MOST_PLACES_PROVEN = 20;
-const KICKS_PER_PLACE = { beforeProof: 0.5, withoutProof: 3.5 };
+const KICKS_PER_PLACE = { beforeProof: 0.5, withoutProof: 4 };
 const UNIT_M = 0.01;
 
 const groupByPlace = stops => {
@@ -21,6 +22,13 @@ const groupByPlace = stops => {
   return places;
 };
 
+const shortestTour = async (table, placeCount, { effort, pause }) => {
+  const search = kicksPerPlace => searchTour(table, effort * kicksPerPlace * placeCount, pause);
+  if (placeCount > MOST_PLACES_PROVEN) return search(KICKS_PER_PLACE.withoutProof);
+  const tour = await proveTour(table, await search(KICKS_PER_PLACE.beforeProof), pause);
+  return tour.isProven ? tour : minBy([tour, await search(KICKS_PER_PLACE.withoutProof)], 'length');
+};
+
 // An open path is a loop through one more node, the gap, which is no distance from any other. A
 // reward on the link between the gap and the start keeps the start at one end.
 const shortestPath = async (points, start, { effort, pause }) => {
@@ -31,11 +39,7 @@ const shortestPath = async (points, start, { effort, pause }) => {
     table[gap][first] = table[first][gap];
   }
 
-  const isProvable = points.length <= MOST_PLACES_PROVEN;
-  const kicks = KICKS_PER_PLACE[isProvable ? 'beforeProof' : 'withoutProof'] * points.length;
-  const found = await searchTour(table, effort * kicks, pause);
-  const { nodes } = isProvable ? await proveTour(table, found, pause) : found;
-
+  const { nodes } = await shortestTour(table, points.length, { effort, pause });
   const path = [...nodes.slice(nodes.indexOf(gap) + 1), ...nodes.slice(0, nodes.indexOf(gap))];
   if (start ? path[0] !== first : path[0] > path.at(-1)) path.reverse();
   return start ? path.slice(1) : path;

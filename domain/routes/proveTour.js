@@ -8,8 +8,8 @@ const TOLL_ROUNDS = 16;
 const FIRST_STEP = 2;
 const STEP_DECAY = 0.95;
 const MOMENTUM = 0.5;
-// Many times what 20 stops need. It only keeps a contrived request from running on.
-const MOST_BRANCHES = 5000;
+// Most routes need one or two. Tight clusters far apart can need thousands, so those are given up.
+const MOST_BRANCHES = 10;
 
 const isRequired = cost => cost < -DECISIVE / 2;
 
@@ -66,7 +66,10 @@ const nodesAlong = links => {
   return nodes;
 };
 
-/** Branch and bound: proves that no loop is shorter than the `known` one, or finds the shortest. */
+/**
+ * Branch and bound: proves that no loop is shorter than the `known` one, or finds the shortest.
+ * `isProven` is false if it gave up first.
+ */
 export const proveTour = async (table, known, pause) => {
   let best = known;
   const branches = [{ table, tolls: table.map(() => 0), shift: 0 }];
@@ -83,5 +86,5 @@ export const proveTour = async (table, known, pause) => {
       );
     }
   }
-  return best;
+  return { ...best, isProven: !branches.length };
 };

@@ -61,6 +61,7 @@ export const selectPlan = createSelector(
     }));
     const stopsByDay = groupBy(stops, 'visit.day');
     const start = startOf(record);
+    const setOut = { start: start ?? middleOf(physicians) };
     return {
       record,
       repId,
@@ -71,7 +72,7 @@ export const selectPlan = createSelector(
       physicians,
       visits,
       stopsByDay,
-      distanceM: sumBy(Object.values(stopsByDay), ofDay => routeOfDay(ofDay, { start }).distanceM),
+      distanceM: sumBy(Object.values(stopsByDay), ofDay => routeOfDay(ofDay, setOut).distanceM),
       ...reviewPlan({ physicians, visits, requiredFreq: cycle.requiredFreq }),
     };
   }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import sortBy from 'lodash/sortBy';
 
 import { cyclesAround, sampleId } from '../../dev/sample/company.js';
-import { formatDay } from '../../src/utilities';
+import { dayFormat } from '../../src/utilities';
 import { startBackend } from '../support/backend.js';
 import { northOfClinic, physicianFields, submittedVisitFields } from '../support/records.js';
 import { openApp, tap } from '../support/screens.js';
@@ -19,7 +19,12 @@ beforeEach(async () => {
 });
 
 const dayOfNextCycle = offset => addDays(cyclesAround(backend.today()).nextCycle.start, offset);
-const tapDay = offset => tap(new RegExp(`^${formatDay(dayOfNextCycle(offset))} ·`));
+const tapDay = offset => {
+  const [weekday, date] = [{ weekday: 'short' }, { day: 'numeric' }].map(part =>
+    dayFormat(part)(dayOfNextCycle(offset))
+  );
+  return tap(new RegExp(`^${weekday}\\D+${date}\\b`));
+};
 const expectText = async text => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 const addPhysician = (km, fields) =>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import truncate from 'lodash/truncate';
 
 import { useHeader, useNameOf, useParams, useSelected, useToday } from '../../hooks';
 import { navStrings, planStrings } from '../../localization';
@@ -13,6 +14,8 @@ import { joinParts } from '../../utilities';
 import { EmptyState, SegmentBar } from '../../widgets';
 import { PlanEditor } from './PlanEditor';
 import { PlanReview } from './PlanReview';
+
+const TO_FIT_A_SEGMENT = { length: 18, omission: '…' };
 
 export const CyclePlanPage = () => {
   const navigation = useNavigation();
@@ -45,7 +48,7 @@ export const CyclePlanPage = () => {
   const cyclePicker = cycles.length > 1 && (
     <SegmentBar
       label={planStrings.cycle}
-      options={cycles}
+      options={cycles.map(({ id, name }) => ({ id, name: truncate(name, TO_FIT_A_SEGMENT) }))}
       value={cycle.id}
       onChange={id => navigation.setParams({ cycleId: id })}
     />

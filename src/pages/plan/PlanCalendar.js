@@ -5,13 +5,11 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { COLORS, SMALL_GAP, TOUCH_SIZE, layoutStyles } from '../../globalStyles';
 import { useToday } from '../../hooks';
 import { fill, planStrings } from '../../localization';
-import { dayFormat, formatShortDay } from '../../utilities';
+import { formatShortDay } from '../../utilities';
 import { Card, Column, IconAction, Row, Type } from '../../widgets';
 import { ClassCounters } from './ClassCounters';
-import { DayCell } from './DayCell';
+import { DayCell, formatWeekday } from './DayCell';
 import { planProp } from './planProp';
-
-const formatWeekday = dayFormat({ weekday: 'short' });
 
 /**
  * The counters and one `page` of a plan's calendar. Its cells are all one size, so a drag finds its
@@ -42,7 +40,7 @@ export const PlanCalendar = ({
       />
     );
   return (
-    <Column gap={SMALL_GAP}>
+    <Column gap={SMALL_GAP} style={localStyles.clearOfList}>
       <Row gap={0}>
         <View style={layoutStyles.fill}>
           {cyclePicker || (
@@ -110,6 +108,7 @@ PlanCalendar.propTypes = {
 };
 
 const localStyles = StyleSheet.create({
+  clearOfList: { paddingBottom: 4 },
   weekdays: { paddingVertical: 3, backgroundColor: COLORS.zebra },
   week: { flexDirection: 'row', borderTopColor: COLORS.line, borderTopWidth: 1 },
   divided: { borderLeftColor: COLORS.line, borderLeftWidth: 1 },

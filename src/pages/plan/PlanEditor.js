@@ -82,6 +82,8 @@ export const PlanEditor = ({ plan, cyclePicker }) => {
         actions={prompt ?? (hasButtons && <PlanButtons plan={plan} onAdded={setAddedIds} />)}
       >
         <PlanList
+          // Starts again from the top, where Plan for me reports.
+          key={addedIds[0]}
           plan={plan}
           notice={<EditorNotice plan={plan} addedIds={addedIds} />}
           action={<PickPhysicianButton onPick={physicianId => hold({ physicianId })} />}

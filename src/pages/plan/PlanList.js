@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 
 import { counted, planStrings } from '../../localization';
 import { joinParts } from '../../utilities';
-import { Icon, Row, RowList, Section, Type } from '../../widgets';
+import { Column, Icon, Row, RowList, Section, Type } from '../../widgets';
 import { formatEstimate } from '../route/wording';
 import { DecisionNotice } from './DecisionNotice';
 import { planProp } from './planProp';
@@ -26,9 +26,14 @@ export const PlanList = ({ plan, notice, action, renderRow = renderShortfall }) 
           {visits.length > 0 && (
             <Row>
               <Icon name="route" size={18} />
-              <Type>
-                {joinParts(counted(planStrings.visits, visits.length), formatEstimate(distanceM))}
-              </Type>
+              <Column gap={0} fills>
+                <Type>
+                  {joinParts(counted(planStrings.visits, visits.length), formatEstimate(distanceM))}
+                </Type>
+                <Type variant="secondary">
+                  {plan.start ? planStrings.fromStart : planStrings.fromMiddle}
+                </Type>
+              </Column>
             </Row>
           )}
           {physicians.length > 0 && (

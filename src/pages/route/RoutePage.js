@@ -1,6 +1,6 @@
 import { routeOfDay } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
@@ -30,6 +30,8 @@ export const RoutePage = () => {
   const { optimise, isOptimising, outcome, forgetOutcome } = useOptimise(day, route);
   useHeader(navStrings.route, counted(planStrings.visits, stops.length));
 
+  // A position is out of date once another stop has been visited.
+  useEffect(() => setHere(null), [day, route.ahead.length]);
   const startFrom = point => {
     forgetOutcome();
     setHere(point);
