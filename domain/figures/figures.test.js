@@ -25,7 +25,6 @@ const PRODUCTS = [
   { id: 'tensoril', name: 'Tensoril', line: 'heart ' },
   { id: 'lipexa', name: 'Lipexa', line: 'Metabolic' },
   { id: 'oldex', name: 'Oldex', line: 'Pain', retired: true },
-  { id: 'rival', name: 'Rival', line: 'Heart', isCompetitor: true },
 ];
 const USERS = [
   { id: 'boss', role: 'manager', managerId: null, territoryId: null },
@@ -273,9 +272,9 @@ describe('products', () => {
     expect(explanation.rows[0].comment).toBe('Too dear');
   });
 
-  test('a retired product is shown only in a cycle where it has figures', () => {
+  test('a product is listed when it has figures in the cycle, retired or not', () => {
     const { products } = figuresOf({ orderRequest: [order('approved', { oldex: 3 })] });
-    expect(products.at(-1)).toMatchObject({ name: 'Oldex', units: 3 });
+    expect(products).toMatchObject([{ name: 'Oldex', units: 3 }]);
   });
 });
 

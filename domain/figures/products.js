@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -37,12 +38,12 @@ export const listWeeks = countsByStart =>
     rating: fraction(sum(counts.map((count, index) => count * (index + 1))), sum(counts)),
   }));
 
-const figuresOf = sums => {
+const figuresOf = (sums, line) => {
   const [share, previousShare] = [sums.share, sums.previousShare].map(shareOf);
   return {
     productId: sums.product.id,
     name: sums.product.name,
-    line: sums.line.name,
+    line,
     ...activityOf(sums.own),
     visitTarget: fraction(sums.own.visits, sums.visitTarget),
     unitTarget: fraction(sums.own.units, sums.unitTarget),
@@ -53,45 +54,49 @@ const figuresOf = sums => {
   };
 };
 
-const isWorthShowing = ({ product, own, visitTarget, unitTarget, share }) =>
-  !(product.retired || product.isCompetitor) ||
-  own.visits + own.orders + visitTarget + unitTarget + share.physicians > 0;
-
-const blankSumsOf = products => {
-  const lines = new Map();
-  const sorted = sortBy(products, [p => keyOfName(p.line), p => keyOfName(p.name), 'id']);
-  return sorted.map(product => {
-    const key = keyOfName(product.line);
-    if (!lines.has(key)) lines.set(key, { name: product.line.trim(), ...blankActivity() });
-    const [own, line] = [blankActivity(), lines.get(key)];
-    return {
-      product,
-      own,
-      line,
-      levels: [own, line],
-      visitTarget: 0,
-      unitTarget: 0,
-      share: blankShare(),
-      previousShare: blankShare(),
-      weeks: {},
-    };
-  });
+const blankSums = (product, line) => {
+  const own = blankActivity();
+  return {
+    product,
+    own,
+    line,
+    levels: [own, line],
+    visitTarget: 0,
+    unitTarget: 0,
+    share: blankShare(),
+    previousShare: blankShare(),
+    weeks: {},
+  };
 };
+
+const BY_LINE_AND_NAME = [
+  ({ line }) => !line.key,
+  'line.key',
+  ({ product }) => keyOfName(product.name),
+  'product.id',
+];
 
 /**
  * Adds up by product and by line the records that count. A visit or order with two products of a
- * line counts once for the line.
+ * line counts once for the line. Products that nothing names are left out: a catalogue can be long.
  */
 export const startProductSums = ({ products, cycle }) => {
-  const sumsOf = new Map(blankSumsOf(products).map(sums => [sums.product.id, sums]));
+  const productsById = new Map(products.map(product => [product.id, product]));
   const weekStartOf = weekStartsIn(cycle);
-  // Mid-sync, a phone may hold a record before the product that it names.
-  const [unknown] = blankSumsOf([{ name: '', line: '' }]);
+  const lineOf = memoize(key => ({ key, ...blankActivity() }));
+  const started = new Map();
+
+  const startSums = id => {
+    // Mid-sync, a phone may hold a record before the product that it names.
+    const product = productsById.get(id) ?? { id, name: '', line: '' };
+    return started.set(id, blankSums(product, lineOf(keyOfName(product.line)))).get(id);
+  };
+  const sumsOf = id => started.get(id) ?? startSums(id);
 
   return {
     addVisit: visit =>
       visit.products.forEach(({ productId }) => {
-        const { levels, weeks } = sumsOf.get(productId) ?? unknown;
+        const { levels, weeks } = sumsOf(productId);
         const { rating } = feedbackOn(visit, productId);
         for (const level of levels) {
           if (level.lastCounted !== visit) level.visits += 1;
@@ -104,7 +109,7 @@ export const startProductSums = ({ products, cycle }) => {
 
     addOrder: order =>
       order.lines.forEach(({ productId, qty }) => {
-        for (const level of (sumsOf.get(productId) ?? unknown).levels) {
+        for (const level of sumsOf(productId).levels) {
           if (level.lastCounted !== order) level.orders += 1;
           level.lastCounted = order;
           level.units += qty;
@@ -112,23 +117,26 @@ export const startProductSums = ({ products, cycle }) => {
       }),
 
     addTarget: ({ productId, visitTarget, unitTarget }) => {
-      const sums = sumsOf.get(productId) ?? unknown;
+      const sums = sumsOf(productId);
       sums.visitTarget += visitTarget;
       sums.unitTarget += unitTarget;
     },
 
     addEntry: ({ productId, ownRx, categoryRx }, figure) => {
-      const share = (sumsOf.get(productId) ?? unknown)[figure];
+      const share = sumsOf(productId)[figure];
       share.ownRx += ownRx;
       share.categoryRx += categoryRx;
       share.physicians += 1;
     },
 
     finish: () => {
-      const shown = Array.from(sumsOf.values()).filter(isWorthShowing);
+      const sorted = sortBy(Array.from(started.values()), BY_LINE_AND_NAME);
+      const lineNames = new Map(
+        uniqBy(sorted, 'line').map(({ line, product }) => [line, product.line.trim()])
+      );
       return {
-        products: shown.map(figuresOf),
-        lines: uniqBy(shown, 'line').map(({ line }) => ({ line: line.name, ...activityOf(line) })),
+        products: sorted.map(sums => figuresOf(sums, lineNames.get(sums.line))),
+        lines: Array.from(lineNames, ([line, name]) => ({ line: name, ...activityOf(line) })),
       };
     },
   };

@@ -34,7 +34,9 @@ export const MeterRow = ({
     </Row>
     <Meter ratio={ratio} mark={mark} tone={tone} />
     <Row gap={0} wraps style={localStyles.notes}>
-      <Type variant="secondary">{detail}</Type>
+      <Type variant="secondary" style={localStyles.detail}>
+        {detail}
+      </Type>
       {Boolean(remark) && (
         <Type variant="secondary" tone={remarkTone}>
           {remark}
@@ -59,5 +61,6 @@ MeterRow.propTypes = {
 
 const localStyles = StyleSheet.create({
   row: { gap: 3, justifyContent: 'flex-start' },
-  notes: { justifyContent: 'space-between', columnGap: 8 },
+  notes: { justifyContent: 'space-between' },
+  detail: { marginRight: 6 },
 });

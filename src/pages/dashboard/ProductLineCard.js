@@ -1,17 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { COLORS, GAP } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
 import { formatDecimal, formatNumber } from '../../utilities';
 import { Card, Row, Touchable, Type } from '../../widgets';
 import { cardPropTypes } from './propTypes';
+import { ShortList } from './ShortList';
 import { lineNameOf, spoken } from './wording';
 
+const LEAST_WIDTH = 48;
+const DIGIT_WIDTH = 9;
+
 const COLUMNS = [
-  { field: 'visits', figure: 'visits', format: formatNumber, flex: 1 },
-  { field: 'rating', figure: 'ratings', format: ({ ratio }) => formatDecimal(ratio), flex: 1 },
-  { field: 'orders', figure: 'orders', format: formatNumber, flex: 1 },
-  { field: 'units', figure: 'orders', format: formatNumber, flex: 1.3 },
+  { field: 'visits', figure: 'visits', format: formatNumber },
+  { field: 'rating', figure: 'ratings', format: ({ ratio }) => formatDecimal(ratio) },
+  { field: 'orders', figure: 'orders', format: formatNumber },
+  { field: 'units', figure: 'orders', format: formatNumber },
 ];
 
 const productRow = product => ({ ...product, subject: { productId: product.productId } });
@@ -24,27 +28,43 @@ const rowsByLine = ({ lines, products }) =>
 
 /** Visits detailed, average rating, orders and units, by line and then by product. */
 export const ProductLineCard = ({ figures, productId, onExplain }) => {
+  const { fontScale } = useWindowDimensions();
+  const rows = productId ? figures.products.map(productRow) : rowsByLine(figures);
+  // A number must not break, so where the columns leave a name no room they go below it.
+  const columns = COLUMNS.map(column => {
+    const longest = Math.max(
+      ...figures.lines.map(line => column.format(line[column.field]).length)
+    );
+    return { ...column, width: Math.max(LEAST_WIDTH, longest * DIGIT_WIDTH) * fontScale };
+  });
+
   const renderRow = ({ name, subject, isLine = false, ...values }) => (
     <Row
       key={JSON.stringify(subject)}
       gap={0}
+      wraps
       style={[localStyles.row, isLine && localStyles.line]}
     >
-      <Type variant={isLine ? 'strong' : 'body'} lines={2} style={localStyles.name}>
+      <Type variant={isLine ? 'strong' : 'body'} style={localStyles.name}>
         {name}
       </Type>
-      {COLUMNS.map(({ field, figure, format, flex }) => (
-        <Touchable
-          key={field}
-          aria-label={spoken(`${name}, ${dashboardStrings.columns[field]}`, format(values[field]))}
-          onPress={() => onExplain({ figure, ...subject })}
-          style={{ flex }}
-        >
-          <Type variant={isLine ? 'strong' : 'body'} style={localStyles.number}>
-            {format(values[field])}
-          </Type>
-        </Touchable>
-      ))}
+      <Row gap={0}>
+        {columns.map(({ field, figure, format, width }) => (
+          <Touchable
+            key={field}
+            aria-label={spoken(
+              `${name}, ${dashboardStrings.columns[field]}`,
+              format(values[field])
+            )}
+            onPress={() => onExplain({ figure, ...subject })}
+            style={{ width }}
+          >
+            <Type variant={isLine ? 'strong' : 'body'} style={localStyles.number}>
+              {format(values[field])}
+            </Type>
+          </Touchable>
+        ))}
+      </Row>
     </Row>
   );
 
@@ -52,14 +72,13 @@ export const ProductLineCard = ({ figures, productId, onExplain }) => {
     <Card title={dashboardStrings.linesTitle}>
       <View style={localStyles.table}>
         <Row gap={0} style={[localStyles.row, localStyles.headings]}>
-          <View style={localStyles.name} />
-          {COLUMNS.map(({ field, flex }) => (
-            <Type key={field} variant="secondary" style={[localStyles.number, { flex }]}>
+          {columns.map(({ field, width }) => (
+            <Type key={field} variant="secondary" style={[localStyles.number, { width }]}>
               {dashboardStrings.columns[field]}
             </Type>
           ))}
         </Row>
-        {(productId ? figures.products.map(productRow) : rowsByLine(figures)).map(renderRow)}
+        <ShortList items={rows} shownAtFirst={12} renderItem={renderRow} />
       </View>
     </Card>
   );
@@ -69,9 +88,9 @@ ProductLineCard.propTypes = cardPropTypes;
 
 const localStyles = StyleSheet.create({
   table: { marginHorizontal: -GAP, marginBottom: -GAP },
-  row: { paddingHorizontal: GAP },
+  row: { justifyContent: 'flex-end', paddingHorizontal: GAP },
   headings: { paddingBottom: 6 },
   line: { backgroundColor: COLORS.zebra },
-  name: { flex: 2.4 },
+  name: { flexGrow: 1, paddingVertical: 6 },
   number: { textAlign: 'right' },
 });

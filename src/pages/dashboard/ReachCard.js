@@ -16,7 +16,9 @@ export const ReachCard = ({ figures: { coverage, classes }, productId, onExplain
   // The ring grows with the words inside it.
   const size = RING_SIZE * Math.min(useWindowDimensions().fontScale, 2);
   const percent = formatPercent(coverage.ratio);
-  const working = fillFraction(dashboardStrings.workings.coverage, coverage);
+  const working = coverage.whole
+    ? fillFraction(dashboardStrings.workings.coverage, coverage)
+    : dashboardStrings.noPhysicians;
   return (
     <Card>
       <Row gap={GUTTER} wraps style={localStyles.centred}>
@@ -44,7 +46,11 @@ export const ReachCard = ({ figures: { coverage, classes }, productId, onExplain
               key={name}
               name={classNameOf(name)}
               ratio={attainment.ratio}
-              detail={fillFraction(dashboardStrings.atFrequency, atFrequency)}
+              detail={
+                atFrequency.whole
+                  ? fillFraction(dashboardStrings.atFrequency, atFrequency)
+                  : dashboardStrings.noPhysicians
+              }
               onPress={() => onExplain({ figure: 'frequency', class: name })}
             />
           ))}

@@ -1,9 +1,12 @@
+import sortBy from 'lodash/sortBy';
+
 import { useNameOf } from '../../hooks';
 import { counted, dashboardStrings, fill } from '../../localization';
 import { formatDecimal } from '../../utilities';
 import { Card } from '../../widgets';
 import { MeterRow } from './MeterRow';
 import { cardPropTypes } from './propTypes';
+import { ShortList } from './ShortList';
 
 // Anything less would be shown as 0.0 points.
 const LEAST_CHANGE = 0.0005;
@@ -20,23 +23,27 @@ const remarkOn = (change, cycle) => {
 /** Each product's market share, how many physicians it rests on, and how it has changed. */
 export const ShareCard = ({ figures: { products, previousCycleId }, onExplain }) => {
   const previousCycle = useNameOf('cycle')(previousCycleId);
+  const renderProduct = ({ productId, name, share, shareChange }) => (
+    <MeterRow
+      key={productId}
+      name={name}
+      heading={dashboardStrings.figures.share}
+      ratio={share.ratio}
+      detail={
+        share.physicians
+          ? counted(dashboardStrings.physicianCount, share.physicians)
+          : dashboardStrings.noEntries
+      }
+      {...remarkOn(shareChange, previousCycle)}
+      onPress={() => onExplain({ figure: 'share', productId })}
+    />
+  );
   return (
     <Card title={dashboardStrings.figures.share}>
-      {products.map(({ productId, name, share, shareChange }) => (
-        <MeterRow
-          key={productId}
-          name={name}
-          heading={dashboardStrings.figures.share}
-          ratio={share.ratio}
-          detail={
-            share.physicians
-              ? counted(dashboardStrings.physicianCount, share.physicians)
-              : dashboardStrings.noEntries
-          }
-          {...remarkOn(shareChange, previousCycle)}
-          onPress={() => onExplain({ figure: 'share', productId })}
-        />
-      ))}
+      <ShortList
+        items={sortBy(products, ({ share }) => !share.physicians)}
+        renderItem={renderProduct}
+      />
     </Card>
   );
 };

@@ -1,4 +1,5 @@
 import { behindPace } from '@dayround/domain';
+import sortBy from 'lodash/sortBy';
 import { StyleSheet } from 'react-native';
 
 import { GUTTER, layoutStyles } from '../../globalStyles';
@@ -7,6 +8,7 @@ import { formatNumber, formatPercent } from '../../utilities';
 import { Card, Column, Row, Type } from '../../widgets';
 import { MeterRow } from './MeterRow';
 import { cardPropTypes } from './propTypes';
+import { ShortList } from './ShortList';
 import { fillFraction } from './wording';
 
 const TARGETS = [
@@ -55,16 +57,21 @@ export const TargetsCard = ({ figures, onExplain }) => {
     );
   };
 
+  const renderProduct = product => (
+    <Column key={product.productId} gap={2}>
+      <Type variant="strong">{product.name}</Type>
+      <Row gap={GUTTER} style={localStyles.pair}>
+        {TARGETS.map(target => renderTarget(product, target))}
+      </Row>
+    </Column>
+  );
+
   return (
     <Card title={dashboardStrings.targetsTitle}>
-      {products.map(product => (
-        <Column key={product.productId} gap={2}>
-          <Type variant="strong">{product.name}</Type>
-          <Row gap={GUTTER} style={localStyles.pair}>
-            {TARGETS.map(target => renderTarget(product, target))}
-          </Row>
-        </Column>
-      ))}
+      <ShortList
+        items={sortBy(products, product => !hasTarget(product))}
+        renderItem={renderProduct}
+      />
       {isUnderWay && products.some(hasTarget) && (
         <Type variant="secondary">
           {fill(dashboardStrings.paceHint, { pace: formatPercent(pace.ratio) })}

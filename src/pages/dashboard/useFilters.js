@@ -21,9 +21,9 @@ const cycleChoice = cycles => ({
   })),
 });
 
-const allOrOneOf = (label, options) => ({
+const allOrOneOf = (label, allName, options) => ({
   label,
-  options: [{ id: null, name: label }, ...options],
+  options: [{ id: null, name: allName }, ...options],
 });
 
 const personChoice = ({ user, people, isAdmin }) => {
@@ -32,6 +32,7 @@ const personChoice = ({ user, people, isAdmin }) => {
     ({ id, role }) => (isAdmin || id !== user.id) && (role === 'rep' || managerIds.has(id))
   );
   return allOrOneOf(
+    dashboardStrings.team,
     isAdmin ? dashboardStrings.wholeCompany : dashboardStrings.wholeTeam,
     sortBy(sortByName(listed), [({ active }) => !active, 'role']).map(person => ({
       id: person.id,
@@ -43,6 +44,7 @@ const personChoice = ({ user, people, isAdmin }) => {
 
 const productChoice = products =>
   allOrOneOf(
+    dashboardStrings.product,
     dashboardStrings.allProducts,
     sortBy(sortByName(products), 'retired')
       .filter(({ isCompetitor }) => !isCompetitor)
