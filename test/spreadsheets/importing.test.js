@@ -1,4 +1,5 @@
 import { newId } from '@dayround/domain';
+import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
 import range from 'lodash/range.js';
 
@@ -241,6 +242,18 @@ test('an import that fails midway can be run again, even twice at once', async (
   const [first, second] = await Promise.all([run(), run()]);
   expect(first.created + second.created).toBe(700);
   expect(await backend.store.find('physician', {})).toHaveLength(1200);
+});
+
+test('a representative who moves mid-import gets the remaining rows in the new territory', async () => {
+  const backend = await startWatchedBackend(STORES.memory, async (count, store) => {
+    if (count !== 3) return;
+    const other = await startBackend({ openStore: () => store, seed: null });
+    await other.as('admin').change('user', sampleId('rep'), { territoryId: sampleId('east') });
+  });
+
+  await importAs(backend, 'physician', LONG_LIST, OPTIONS);
+  const owned = await backend.store.find('physician', { ownerRepId: sampleId('rep') });
+  expect(countBy(owned, 'territoryId')).toEqual({ [sampleId('east')]: 200 });
 });
 
 test('another server reports its progress and takes pushes meanwhile', async () => {

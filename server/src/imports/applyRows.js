@@ -28,14 +28,14 @@ const ensurePeopleFit = (world, { ownerRepId, territoryId, managerId }) => {
 };
 
 /**
- * Runs planned rows through the records' rules. Resolves to the `draft`, and for each row its
- * `problem`, or its `outcome` and any `update`.
+ * Runs planned rows through the records' rules, into a `draft` over `world`. `apply(row)` returns
+ * the row's `problem`, or its `outcome` and any `update`.
  */
-export const applyRows = async ({ settle, now }, job, rows) => {
-  const { type, userId, defaults, plannedTerritories } = job;
-  const batchOver = world => startBatch({ world, userId, isImport: true });
+export const startRows = (world, { type, userId, defaults, plannedTerritories }, now) => {
+  const batchOver = base => startBatch({ world: base, userId, isImport: true });
+  const batch = batchOver(world);
 
-  const applyRow = (batch, { line, recordId, cells }) => {
+  const applyRow = ({ line, recordId, cells }) => {
     const stored = batch.world.get(type, recordId);
     // Defaults are for new records: importing a list again must not undo the field's own edits.
     const fields = stored ? changesTo(stored, type, cells) : withDefaults(cells, defaults);
@@ -58,17 +58,13 @@ export const applyRows = async ({ settle, now }, job, rows) => {
     return { outcome: 'updated', update: { line, name: stored.name, fields: Object.keys(fields) } };
   };
 
-  await settle(world => rows.forEach(({ recordId }) => world.get(type, recordId)));
-  return settle(world => {
-    const batch = batchOver(world);
-    const results = rows.map(row => {
-      try {
-        return applyRow(batch, row);
-      } catch (error) {
-        const { field, message } = refusalOf(error).error;
-        return { problem: { line: row.line, field, message } };
-      }
-    });
-    return { draft: batch.world, results };
-  });
+  const apply = row => {
+    try {
+      return applyRow(row);
+    } catch (error) {
+      const { field, message } = refusalOf(error).error;
+      return { problem: { line: row.line, field, message } };
+    }
+  };
+  return { draft: batch.world, apply };
 };

@@ -1,12 +1,10 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import { DEFINITIONS, Problem, SPREADSHEET_LIMITS, draftOver, toIso } from '@dayround/domain';
+import { DEFINITIONS, Problem, SPREADSHEET_LIMITS } from '@dayround/domain';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 
-import { createWorkingSet } from '../sync/workingSet.js';
-import { writeRecords } from '../sync/writeRecords.js';
-import { applyRows } from './applyRows.js';
+import { createPreviewWriter, createStoreWriter } from './chunkWriters.js';
 import { IDENTITIES } from './identities.js';
 import { inWorker } from './inWorker.js';
 import { withProgress } from './progress.js';
@@ -33,19 +31,7 @@ const makePlan = async ({ store }, { viewer, setup }, type, upload) => {
   return plan;
 };
 
-/** Like `writeRecords`, but takes no lock and stores nothing. */
-const createRehearsal = ({ store, clock: time }, { viewer, setup, clock }) => {
-  const now = toIso(Math.max(time.now(), clock.stamp + 1));
-  const rehearsed = draftOver(setup);
-  return async decide => {
-    const { settle } = createWorkingSet(store, viewer.company.id, rehearsed);
-    const outcome = await decide({ settle, now });
-    rehearsed.apply(outcome.draft.writes().filter(({ type }) => DEFINITIONS[type]?.isSetup));
-    return outcome;
-  };
-};
-
-const applyChunks = async ({ chunks, write, report, total, ...job }) => {
+const applyChunks = async ({ chunks, write, report, total, type }) => {
   const tally = { created: 0, updated: 0, unchanged: 0, newTerritories: [], updates: [] };
   const doneCount = () => tally.created + tally.updated + tally.unchanged;
 
@@ -53,10 +39,11 @@ const applyChunks = async ({ chunks, write, report, total, ...job }) => {
     const doneBefore = doneCount();
     const refused = [];
     const problems = [];
-    for (const chunk of pending) {
+    const rowsAt = index => pending[index] && JSON.parse(pending[index]);
+    for (let next = 1, rows = rowsAt(0); rows; next += 1) {
       await report(doneCount() + problems.length, total);
-      const rows = JSON.parse(chunk);
-      const { draft, results } = await write(session => applyRows(session, job, rows));
+      const nextRows = rowsAt(next);
+      const { draft, results } = await write(rows, nextRows);
       results.forEach(({ outcome, update, problem }) => {
         if (update && tally.updates.length < SPREADSHEET_LIMITS.listedRows)
           tally.updates.push(update);
@@ -66,12 +53,13 @@ const applyChunks = async ({ chunks, write, report, total, ...job }) => {
       draft.written.territory?.forEach(({ name }) => tally.newTerritories.push(name));
       const refusedRows = rows.filter((_, index) => results[index].problem);
       if (passesLeft && refusedRows.length) refused.push(JSON.stringify(refusedRows));
+      rows = nextRows;
       await letOthersRun();
     }
     return refused.length && doneCount() > doneBefore ? runPass(refused, passesLeft - 1) : problems;
   };
 
-  const problems = await runPass(chunks, job.type === 'user' ? DEEPEST_HIERARCHY : 0);
+  const problems = await runPass(chunks, type === 'user' ? DEEPEST_HIERARCHY : 0);
   return { ...tally, problems };
 };
 
@@ -84,11 +72,10 @@ export const importFile = async (services, caller, type, upload) => {
   const { id: userId, companyId } = caller.viewer.user;
   const { layout, work, ...plan } = await makePlan(services, caller, type, upload);
 
-  const write = preview
-    ? createRehearsal(services, caller)
-    : decide => writeRecords(services, companyId, decide);
+  const job = { ...work, type, userId };
+  const write = (preview ? createPreviewWriter : createStoreWriter)(services, caller, job);
   const { problems, ...tally } = await withProgress(services, companyId, progressId, report =>
-    applyChunks({ ...work, type, userId, write, report })
+    applyChunks({ ...job, write, report })
   );
 
   const refusedLines = new Set(problems.map(({ line }) => line));

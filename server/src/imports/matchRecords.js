@@ -42,6 +42,7 @@ const pairNamesakes = (rows, records, claim) => {
  */
 export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }) => {
   const { keyOf, keyField, detailsOf, isRenamedInTheField } = IDENTITIES[type];
+  const { naturalKey } = DEFINITIONS[type];
   const territoryOf = new Map(setup.user?.map(({ id, territoryId }) => [id, territoryId]));
   const identify = (source, cells, values) => ({
     source,
@@ -78,9 +79,7 @@ export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }
     if (record && !byId.has(id) && areStrangers(row, record))
       return notes.refuse(line, keyField, `This id already belongs to ${record.source.name}`);
     firstLines.set(signature, line);
-    row.firstId = DEFINITIONS[type].naturalKey
-      ? idForNew(type, values)
-      : ids.derive(type, signature);
+    row.firstId = once(() => (naturalKey ? idForNew(type, values) : ids.derive(type, signature)));
     claim(row, record);
     return row;
   });
@@ -88,7 +87,7 @@ export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }
 
   // The very row that made a record finds it again, however it was edited since.
   if (isRenamedInTheField)
-    unmatched().forEach(row => !row.key && claim(row, byId.get(row.firstId)));
+    unmatched().forEach(row => !row.key && claim(row, byId.get(row.firstId())));
 
   if (detailsOf) {
     const namesakes = groupInMap(
@@ -115,6 +114,7 @@ export const matchRecords = (rows, { type, stored, setup, defaults, ids, notes }
   return distinct.map(row => ({
     line: row.source.line,
     cells: row.source.cells,
-    recordId: matches.get(row)?.source.id ?? ids.vacant(row.firstId),
+    isNew: !matches.has(row),
+    recordId: matches.get(row)?.source.id ?? ids.vacant(row.firstId()),
   }));
 };

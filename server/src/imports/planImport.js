@@ -1,8 +1,9 @@
-import { DEFINITIONS, IMPORT_FIELDS, derivedId, ensureValid } from '@dayround/domain';
+import { DEFINITIONS, IMPORT_FIELDS, ensureValid } from '@dayround/domain';
 import chunk from 'lodash/chunk.js';
 
 import { refusalOf } from '../sync/runChanges.js';
 import { matchRecords } from './matchRecords.js';
+import { createIds } from './newIds.js';
 import { warnOfPins } from './pinWarnings.js';
 import { createCellReaders } from './reading/cells.js';
 import { chooseColumns } from './reading/columns.js';
@@ -29,17 +30,9 @@ const createNotes = () => {
   };
 };
 
-/** New ids follow from the row, so that even two imports of one file at once create it once. */
-const createIds = ({ companyId, stored, setup }) => {
-  const taken = new Set([stored, ...Object.values(setup)].flat().map(({ id }) => id));
-  const vacant = id => (taken.has(id) ? vacant(derivedId(id)) : id);
-  return { derive: (type, key) => derivedId('import', companyId, type, key), vacant };
-};
-
 /** The fields that new records cannot do without, and that have neither a column nor a default. */
-const neededFields = (rows, { type, stored, columns, defaults }) => {
-  const storedIds = new Set(stored.map(({ id }) => id));
-  if (rows.length && rows.every(({ recordId }) => storedIds.has(recordId))) return [];
+const neededFields = (rows, { type, columns, defaults }) => {
+  if (rows.length && !rows.some(({ isNew }) => isNew)) return [];
   const given = { ...columns, ...defaults };
   given.name ??= given.firstName ?? given.lastName;
   given.ownerRepId ??= given.territoryId;
