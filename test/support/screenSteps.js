@@ -8,8 +8,9 @@ export const expectStored = (backend, type, expected, where = {}) =>
 
 /** Taps a sheet's button, where the page behind it has one of the same name. */
 export const tapInSheet = async (title, name) => {
-  const sheet = within(await screen.findByLabelText(title));
-  await act(async () => fireEvent.press(sheet.getByRole('button', { name })));
+  const nearestTo = node => within(node).queryByLabelText(name) ?? nearestTo(node.parent);
+  const button = nearestTo(await screen.findByText(title));
+  await act(async () => fireEvent.press(button));
 };
 
 export const setOnline = (phone, isOnline) => act(async () => phone.connection.turn(isOnline));
