@@ -173,7 +173,7 @@ test('messages written offline reach an untouched phone on another server proces
       allowsPlainHttp: true,
       httpAdapter: config =>
         signal.isOn() ? axios.getAdapter('http')(config) : Promise.reject(new Error('Offline')),
-      network: { subscribe: (_, listener) => signal.subscribe(listener) },
+      network: signal,
       openSocket: socketsOver(signal, url => opened(new WebSocket(url))),
     });
     return { ...phone, server, signal };

@@ -23,6 +23,8 @@ const start = async () => {
   return { backend, phone, uri, post, stored };
 };
 
+const uploadsBy = phone => routesCalledBy(phone).filter(route => route.startsWith('PUT'));
+
 /** A link that carries one request at a time, and on which a photo gets no further than 40%. */
 const slowLink = () => {
   let line = Promise.resolve();
@@ -56,9 +58,25 @@ test('fault 3: on a slow link a visit overtakes 90 queued photos, which then dra
   await eventually(async () => expect(await stored('visit')).toHaveLength(2));
   expect(await stored('photo')).toEqual([]);
 
+  phone.connection.turn(false);
   phone.link.fault = null;
   phone.connection.turn(true);
   await eventually(async () => expect(await stored('photo')).toHaveLength(90), 90000);
+});
+
+test('neither a poll nor a change in signal strength restarts a slow upload', async () => {
+  const { phone, post } = await start();
+  const crawl = slowLink();
+  phone.link.fault = (deliver, config) =>
+    config.method === 'put' ? crawl(deliver, config) : deliver();
+  await post();
+  await eventually(() => expect(uploadsBy(phone)).toHaveLength(1));
+
+  phone.connection.turn(true);
+  await phone.sync();
+  await phone.sync();
+
+  expect(uploadsBy(phone)).toHaveLength(1);
 });
 
 test('a queued photo survives a restart, and the background task sends it once', async () => {
@@ -74,7 +92,7 @@ test('a queued photo survives a restart, and the background task sends it once',
   expect(phone.session.getState().phase).toBe('locked');
   expect(await stored('competitorNews')).toMatchObject([{ uploadedPhotos: photos }]);
   await phone.sync();
-  expect(routesCalledBy(phone).filter(route => route.startsWith('PUT'))).toHaveLength(1);
+  expect(uploadsBy(phone)).toHaveLength(1);
 });
 
 test('an upload that fails holds up no other, and is tried again', async () => {

@@ -1,4 +1,5 @@
 import { LIMITS, Problem } from '@dayround/domain';
+import AsyncLock from 'async-lock';
 import once from 'lodash/once.js';
 
 const THUMBNAIL_SIDE = 480;
@@ -33,14 +34,10 @@ const draw = async upload => {
   }
 };
 
-let lastTurn = Promise.resolve();
+const turns = new AsyncLock();
 
 /**
  * Draws an upload afresh as two upright JPEGs, which leaves its position and other metadata behind.
  * Uploads take turns, so that they never fill the memory or the threads that other requests need.
  */
-export const redraw = upload => {
-  const drawing = lastTurn.then(() => draw(upload));
-  lastTurn = drawing.catch(() => {});
-  return drawing;
-};
+export const redraw = upload => turns.acquire('drawing', () => draw(upload));

@@ -97,8 +97,8 @@ export const uploadPhotos = ({ store, api, services: { photoFiles, clock } }) =>
   showProgress(null);
   const stopListening = listen(store, {
     [SyncActions.started]: () => uploaded.clear(),
-    // An upload begun on the last network would hang until its timeout.
-    [SyncActions.connectionChanged]: interrupt,
+    // An upload whose network has gone would hang until its timeout.
+    [SyncActions.connectionChanged]: isConnected => isConnected || interrupt(),
     [SyncActions.queued]: ({ isTyping }) => isTyping || giveWay(),
     [SyncActions.pushStarted]: giveWay,
     [SyncActions.pushed]: giveWay.cancel,
