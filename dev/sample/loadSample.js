@@ -1,7 +1,7 @@
 import { addDays, createRandom, dayIn, derivedId } from '@dayround/domain';
 import sortBy from 'lodash/sortBy.js';
 
-import { PEOPLE, TERRITORIES, cyclesAround, sampleId } from './company.js';
+import { COMPANY, PEOPLE, TERRITORIES, cyclesAround, sampleId } from './company.js';
 import { addConversation } from './conversation.js';
 import { inventPharmacies, inventPhysicians } from './customers.js';
 import { actAs, foundSampleCompany } from './foundCompany.js';
@@ -117,6 +117,11 @@ export const loadSample = async (
     await workCycle(services, rep, sampleId('lastCycle'), cycles.lastCycle);
     await workCycle(services, rep, sampleId('thisCycle'), cycles.thisCycle);
     if (account === 'rep2') await sendPlan(services, rep, sampleId('nextCycle'), cycles.nextCycle);
+    await services.store.update(
+      'account',
+      { companyId: COMPANY.id, id: sampleId(account) },
+      { lastSyncAt: timeOn(addDays(today, -1), 18 + index / 3, timeZone) }
+    );
   }
   await addConversation(services, { today, timeZone });
 };

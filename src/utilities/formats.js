@@ -1,3 +1,5 @@
+import { DAY_MS } from '@dayround/domain';
+import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
 import { fill, generalStrings } from '../localization';
@@ -6,9 +8,16 @@ import { fill, generalStrings } from '../localization';
 
 export const NO_VALUE = '–';
 
+// Beyond this, a date without its year could be taken for one in this year.
+const YEAR_IS_CLEAR_MS = 300 * DAY_MS;
+
 const dateFormat = options => {
-  const format = once(() => new Intl.DateTimeFormat(undefined, options));
-  return value => format().format(new Date(value));
+  const formatWith = memoize(year => new Intl.DateTimeFormat(undefined, { year, ...options }));
+  return value => {
+    const date = new Date(value);
+    const needsYear = options.month && Math.abs(Date.now() - date) > YEAR_IS_CLEAR_MS;
+    return formatWith(needsYear ? 'numeric' : undefined).format(date);
+  };
 };
 
 /** A formatter for `YYYY-MM-DD` days, which mean the same in every time zone. */
