@@ -137,6 +137,14 @@ test.each([
   );
 });
 
+test('an entry is not taken for the headings because of its words', async () => {
+  const file = ['Name,Kind,Level', 'St Anne,Dispensary,Village', 'St Luke,Hospital,District'];
+  expect(await importAs(await startBackend(), 'physician', file, PREVIEW)).toMatchObject({
+    headerLine: 1,
+    created: 2,
+  });
+});
+
 test('each problem is given by its line and column, and the other rows are kept', async () => {
   const reply = await importAs(
     await startBackend(),

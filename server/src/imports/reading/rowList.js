@@ -3,6 +3,8 @@ import { SPREADSHEET_LIMITS, ensure } from '@dayround/domain';
 import { tidy } from './text.js';
 
 export const HEADER_SEARCH_ROWS = 50;
+// Excel may save all of a sheet's million rows, though they are empty.
+const MOST_LINES = 1100000;
 
 const TOO_MANY = {
   message:
@@ -23,6 +25,7 @@ export const createRowList = () => {
     lineCount: () => line,
     add: texts => {
       line += 1;
+      ensure(line <= MOST_LINES, 'tooLarge', TOO_MANY);
       ensure(!texts.slice(SPREADSHEET_LIMITS.columns).some(Boolean), 'tooLarge', TOO_WIDE);
       const cells = texts.slice(0, SPREADSHEET_LIMITS.columns).map(tidy);
       if (cells.some(Boolean)) rows.push({ line, cells });

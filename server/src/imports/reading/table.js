@@ -11,13 +11,16 @@ const SAMPLE_ROWS = 200;
 
 const widthOf = ({ cells }) => cells.filter(Boolean).length;
 
-// One known word is no proof: a title may say "Doctor", and so may a cell far down the list.
+// A known word or two is no proof: a title may say "Doctor", and an entry "Hospital" and "District".
 const findHeader = (rows, countHeadings) => {
   const top = rows
     .slice(0, HEADER_SEARCH_ROWS)
     .map((row, index) => ({ ...row, index, score: countHeadings(row.cells) }));
   const best = maxBy(top, 'score');
   const widest = Math.max(...top.map(widthOf));
+  const firstFull = top.find(row => widthOf(row) === widest);
+  if (widest > 2 && best.score === 2 && firstFull.score && firstFull.index < best.index)
+    return firstFull;
   if (best.score > 1 || widest === 1) return best;
   return top.find(row => widthOf(row) > widest / 2 || (widest === 2 && row.score));
 };
