@@ -18,8 +18,9 @@ import { spreadDays } from './spreadDays.js';
 const MOST_PHYSICIANS = 2000;
 const MOST_VISITS = 10000;
 
-// The least gap between a physician's visits, as a share of what equal spacing would leave.
-const SPACING = { even: 0.6, shortest: 1 / 3 };
+// `spacing` is the least gap between a physician's visits, as a share of equal spacing. Even days
+// leave more of them with room, which makes each trial dearer, so they get a shorter `search`.
+const STYLES = { even: { spacing: 0.6, search: 0.7 }, shortest: { spacing: 1 / 3, search: 1 } };
 
 const ensurePlannable = ({ dayNames, physicians, shortfalls }) => {
   ensureValid(dayNames.length, 'days', 'No working day is left in this cycle');
@@ -67,12 +68,12 @@ export const planCycle = async ({
     visits.filter(countsTowardPlan)
   );
 
-  const spacedDays = spanDays * (isEven ? SPACING.even : SPACING.shortest);
+  const { spacing, search } = isEven ? STYLES.even : STYLES.shortest;
   const needs = shortfalls.map(({ physician, missing }) => ({
     physician,
     missing,
     takenDates: takenDatesOf(physician),
-    gap: Math.max(minGapDays, Math.floor(spacedDays / requiredFreq[physician.class])),
+    gap: Math.max(minGapDays, Math.floor((spacing * spanDays) / requiredFreq[physician.class])),
   }));
   const { dealt, level } = await dealVisits({ days, needs, minGapDays, random, pause });
   for (const day of days) {
@@ -84,7 +85,7 @@ export const planCycle = async ({
   const origin = start ?? middleOf(pinned);
   layRoutes(days, dealt, new Map(pinned.map(({ id }, index) => [id, index + 1])));
   const table = await distanceTable([origin, ...pinned], 1, pause);
-  await shortenDriving({ days, table, effort, random, onProgress: pause });
+  await shortenDriving({ days, table, effort: effort * search, random, onProgress: pause });
   await spreadDays({ days, spanDays, random, pause });
 
   const planned = [];

@@ -1,3 +1,46 @@
+// Prim's algorithm. The nodes not yet joined are the first `count` entries of three parallel lists.
+const spanningLinks = (table, tolls, size) => {
+  const [links, nodes, sources, costs] = [[], [], [], []];
+  for (let node = 1; node < size; node += 1) {
+    nodes.push(node);
+    sources.push(0);
+    costs.push(Infinity);
+  }
+
+  for (let newest = 0, count = size - 1; count > 0; count -= 1) {
+    const row = table[newest];
+    const toll = tolls[newest];
+    let nearest = 0;
+    let least = Infinity;
+    for (let index = 0; index < count; index += 1) {
+      const cost = row[nodes[index]] + toll + tolls[nodes[index]];
+      if (cost < costs[index]) {
+        costs[index] = cost;
+        sources[index] = newest;
+      }
+      if (costs[index] < least) {
+        least = costs[index];
+        nearest = index;
+      }
+    }
+    newest = nodes[nearest];
+    links.push([sources[nearest], newest]);
+    nodes[nearest] = nodes[count - 1];
+    sources[nearest] = sources[count - 1];
+    costs[nearest] = costs[count - 1];
+  }
+  return links;
+};
+
+const nearestToLast = (table, tolls, taken) => {
+  const row = table[table.length - 1];
+  let nearest = taken === 0 ? 1 : 0;
+  for (let node = 1; node < table.length - 1; node += 1) {
+    if (node !== taken && row[node] + tolls[node] < row[nearest] + tolls[nearest]) nearest = node;
+  }
+  return nearest;
+};
+
 /**
  * The cheapest tree through all nodes but the last, plus the last node's two cheapest links, when
  * each link also costs the `tolls` at its ends. Every loop is such a shape, so none is shorter than
@@ -5,41 +48,19 @@
  */
 export const cheapestOneTree = (table, tolls) => {
   const last = table.length - 1;
-  const tree = { bound: 0, excess: tolls.map(() => -2), links: [] };
-  const link = (from, to) => {
-    tree.bound += table[from][to];
-    tree.excess[from] += 1;
-    tree.excess[to] += 1;
-    tree.links.push([from, to]);
-  };
+  const links = spanningLinks(table, tolls, last);
+  const nearest = nearestToLast(table, tolls, last);
+  links.push([last, nearest], [last, nearestToLast(table, tolls, nearest)]);
 
-  const outside = [];
-  for (let node = 1; node < last; node += 1) outside.push({ node, from: 0, cost: Infinity });
-  for (let newest = 0; outside.length;) {
-    const row = table[newest];
-    let nearest = 0;
-    for (let index = 0; index < outside.length; index += 1) {
-      const entry = outside[index];
-      const cost = row[entry.node] + tolls[newest] + tolls[entry.node];
-      if (cost < entry.cost) {
-        entry.cost = cost;
-        entry.from = newest;
-      }
-      if (entry.cost < outside[nearest].cost) nearest = index;
-    }
-    newest = outside[nearest].node;
-    link(outside[nearest].from, newest);
-    outside[nearest] = outside[outside.length - 1];
-    outside.pop();
+  const excess = Array(table.length).fill(-2);
+  let bound = 0;
+  for (let index = 0; index <= last; index += 1) {
+    const from = links[index][0];
+    const to = links[index][1];
+    bound += table[from][to];
+    excess[from] += 1;
+    excess[to] += 1;
   }
-
-  const costs = tolls.map((toll, node) => (node === last ? Infinity : table[last][node] + toll));
-  for (let count = 0; count < 2; count += 1) {
-    const node = costs.indexOf(Math.min(...costs));
-    link(last, node);
-    costs[node] = Infinity;
-  }
-
-  tree.bound += tolls.reduce((total, toll, node) => total + toll * tree.excess[node], 0);
-  return tree;
+  for (let node = 0; node <= last; node += 1) bound += tolls[node] * excess[node];
+  return { links, excess, bound };
 };

@@ -9,7 +9,7 @@ const FIRST_STEP = 2;
 const STEP_DECAY = 0.95;
 const MOMENTUM = 0.5;
 // Most routes need one or two. Tight clusters far apart can need thousands, so those are given up.
-const MOST_BRANCHES = 10;
+const MOST_BRANCHES = 80;
 
 const isRequired = cost => cost < -DECISIVE / 2;
 

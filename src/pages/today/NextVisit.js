@@ -1,20 +1,14 @@
-import { pinOf } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { VisitActions } from '../../actions';
-import { useDirections } from '../../hooks';
-import { todayStrings, visitStrings } from '../../localization';
+import { todayStrings } from '../../localization';
 import { joinParts } from '../../utilities';
 import { Button, Column, Row, Tag, Type, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
-import { useCheckIn } from '../visit/useCheckIn';
+import { ArrivalButtons } from '../visit/ArrivalButtons';
 
 export const NextVisit = ({ stop: { visit, physician } }) => {
   const navigation = useNavigation();
-  const openDirections = useDirections();
-  const [checkIn, isCheckingIn] = useCheckIn(VisitActions.checkIn);
   const isStarted = visit.state === 'pending';
-  const pin = pinOf(physician);
 
   return (
     <Column gap={10} isPadded>
@@ -36,22 +30,7 @@ export const NextVisit = ({ stop: { visit, physician } }) => {
         />
       ) : (
         <Row gap={10}>
-          {pin && (
-            <Button
-              label={visitStrings.navigate}
-              icon="navigation"
-              fills
-              onPress={() => openDirections(pin)}
-            />
-          )}
-          <Button
-            label={visitStrings.checkIn}
-            icon="map-pin"
-            kind="filled"
-            fills
-            isBusy={isCheckingIn}
-            onPress={() => checkIn(visit)}
-          />
+          <ArrivalButtons visit={visit} />
         </Row>
       )}
     </Column>
