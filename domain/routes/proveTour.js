@@ -4,12 +4,11 @@ import { cheapestOneTree } from './oneTree.js';
 
 // A link is required or barred by shifting its cost further than any route is long.
 const DECISIVE = 1e12;
-const TOLL_ROUNDS = 16;
-const FIRST_STEP = 2;
-const STEP_DECAY = 0.95;
-const MOMENTUM = 0.5;
-// Most routes need one or two. Tight clusters far apart can need thousands, so those are given up.
-const MOST_BRANCHES = 80;
+const TOLL_ROUNDS = 8;
+const STEP = 1.5;
+const MOMENTUM = 0.4;
+// Most routes need a handful. Tight clusters far apart can need thousands, so those are given up.
+const MOST_BRANCHES = 120;
 
 const isRequired = cost => cost < -DECISIVE / 2;
 
@@ -28,9 +27,7 @@ const tighten = ({ table, tolls: firstTolls }, length) => {
     if (!best || tree.bound > best.tree.bound) best = { tree, tolls };
 
     heading = addScaled(tree.excess, heading, MOMENTUM);
-    const step =
-      (FIRST_STEP * STEP_DECAY ** round * (length - tree.bound)) /
-      Math.max(1, sumOfSquares(heading));
+    const step = (STEP * (length - tree.bound)) / Math.max(1, sumOfSquares(heading));
     tolls = addScaled(tolls, heading, step);
   }
   return best;
