@@ -16,7 +16,7 @@ export const openWorkspace = async (
 ) => {
   const api = createSignedInApi(services, { account, ...callbacks });
   const { store, save } = await openStore({ ...services, api }, account.userId);
-  const { queryClient, forget } = createServerReads(
+  const { queryClient, forget, forgetExpired } = createServerReads(
     services.openStorage(`reads-${account.userId}`)
   );
   const sync = createSyncRunner({ store, save, api, deviceId, services });
@@ -25,6 +25,7 @@ export const openWorkspace = async (
     SyncActions.wiped.match(action) ||
     (SyncActions.pulled.match(action) && action.payload.startsOver);
   store.dispatch(addListener({ predicate: lostAccess, effect: forget }));
+  store.dispatch(addListener({ actionCreator: SyncActions.agedOut, effect: forgetExpired }));
 
   const workspace = { store, save, api, sync, queryClient, services };
   const stoppers = jobs.map(start => start(workspace));

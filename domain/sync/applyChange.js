@@ -44,7 +44,13 @@ const writeRecord = (context, change, { id, stored }) => {
   ensure(stored || isWhole(change) || !change.after, 'gone');
 
   const time = writeTimeOf(change, stored?.fieldTimes);
-  const base = stored ?? { id, companyId: viewer.user.companyId, ...definition.blank };
+  const base = stored ?? {
+    id,
+    companyId: viewer.user.companyId,
+    fieldTimes: null,
+    updatedAt: null,
+    ...definition.blank,
+  };
   const merged = mergeFields(definition, base, change, time);
   const key = definition.naturalKey?.(merged, viewer);
   if (key) Object.assign(merged, stored ? pick(stored, Object.keys(key)) : key);
@@ -53,7 +59,7 @@ const writeRecord = (context, change, { id, stored }) => {
   ensureNoErrors(definition.errors(merged));
   ensureReferences(world, type, merged, stored);
 
-  const edit = { ...context, stored, merged, fields, at: toIso(time) };
+  const edit = { stored, merged, fields, at: toIso(time), ...context };
   const record = definition.write(edit);
   if (record === stored) return;
   world.put(type, record);
@@ -90,9 +96,9 @@ export const applyChange = (context, change) => {
 
   const world = draftOver(context.world);
   const draftContext = {
+    referred: (type, id) => referredRecord(world, type, id),
     ...context,
     world,
-    referred: (type, id) => referredRecord(world, type, id),
   };
   const target = locate(draftContext, change);
   (change.remove ? removeRecord : writeRecord)(draftContext, change, target);

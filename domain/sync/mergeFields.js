@@ -15,10 +15,8 @@ export const writeTimeOf = ({ at, after, deviceId }, fieldTimes) => {
 
 /** Last writer wins, field by field. A tie goes to the later arrival. */
 export const mergeFields = ({ mergedFields, pairs }, record, { fields, deviceId }, time) => {
-  const fieldTimes = {
-    ...record.fieldTimes,
-    ...(deviceId && { lastWriter: { deviceId, at: time } }),
-  };
+  const fieldTimes = record.fieldTimes ? { ...record.fieldTimes } : {};
+  if (deviceId) fieldTimes.lastWriter = { deviceId, at: time };
   const merged = { ...record, fieldTimes };
   const winners = {};
 

@@ -1,10 +1,15 @@
 import { idForNew, newId, shiftChange, startBatch, toIso } from '@dayround/domain';
+import attempt from 'lodash/attempt';
 import cloneDeep from 'lodash/cloneDeep';
 import isEqual from 'lodash/isEqual';
+import isError from 'lodash/isError';
 import pickBy from 'lodash/pickBy';
 
-import { selectClockOffset, selectRecord, selectWorld } from '../selectors';
+import { selectClockOffset, selectRecord, selectRefusals, selectWorld } from '../selectors';
 import { SyncActions } from './SyncActions';
+
+const previewBatch = state =>
+  startBatch({ world: selectWorld(state), userId: state.userId, isPreview: true });
 
 /**
  * Queues edits, each `{ type, id?, fields }` or `{ type, id, remove: true }`, and returns their
@@ -15,7 +20,7 @@ const saveAll =
   (dispatch, getState, { clock }) => {
     const state = getState();
     const offset = selectClockOffset(state);
-    const batch = startBatch({ world: selectWorld(state), userId: state.userId, isPreview: true });
+    const batch = previewBatch(state);
 
     const changes = edits.map(({ type, id, fields, remove }) => {
       const recordId = id ?? idForNew(type, fields, batch.currentViewer());
@@ -65,8 +70,21 @@ const remove = (type, id) => saveAll([{ type, id, remove: true }]);
 const retry =
   ({ change }) =>
   dispatch => {
-    dispatch(SyncActions.queued({ changes: [{ ...change, id: newId() }] }));
+    dispatch(SyncActions.queued({ changes: [{ ...change, id: newId(), isResent: undefined }] }));
     dispatch(SyncActions.refusalDiscarded(change.id));
   };
 
-export const RecordActions = { saveAll, create, update, remove, retry };
+/**
+ * After a restore, a resent change can arrive before the record that it needs, which another phone
+ * has yet to resend. This sends each such change once more when that record is back.
+ */
+const retryResent = () => (dispatch, getState) =>
+  selectRefusals(getState())
+    .filter(({ change }) => change.isResent)
+    .forEach(refusal => {
+      const batch = previewBatch(getState());
+      if (!isError(attempt(batch.apply, refusal.change, refusal.change.at)))
+        dispatch(retry(refusal));
+    });
+
+export const RecordActions = { saveAll, create, update, remove, retry, retryResent };

@@ -4,13 +4,17 @@ import { QueryClient } from '@tanstack/react-query';
 
 /** One user's cache of what is read from the server on demand. It is kept for use offline. */
 export const createServerReads = storage => {
-  const { persisterFn } = createQueryPersister({
+  const { persisterFn, persisterGc } = createQueryPersister({
     maxAge: 90 * DAY_MS,
     storage: {
       getItem: key => storage.getItem(key),
       // It is only a cache: what cannot be kept is read again.
       setItem: (key, value) => storage.setItem(key, value).catch(() => {}),
       removeItem: key => storage.removeItem(key),
+      entries: async () =>
+        Promise.all(
+          (await storage.getAllKeys()).map(async key => [key, await storage.getItem(key)])
+        ),
     },
   });
   const queryClient = new QueryClient({
@@ -26,6 +30,7 @@ export const createServerReads = storage => {
 
   return {
     queryClient,
+    forgetExpired: persisterGc,
     forget: () => {
       queryClient.clear();
       return storage.clear();

@@ -1,4 +1,4 @@
-import { SyncActions } from '../actions';
+import { RecordActions, SyncActions } from '../actions';
 import { selectOutbox, selectSyncFailure } from '../selectors';
 import { createPull } from './pull';
 import { createPush } from './push';
@@ -26,6 +26,7 @@ export const createSyncRunner = ({ store, save, api, deviceId, services }) => {
   const exchange = async () => {
     await push();
     await pull();
+    store.dispatch(RecordActions.retryResent());
     if (selectOutbox(store.getState())[0]?.isResent) await exchange();
   };
 

@@ -1,5 +1,8 @@
-import { sampleId } from '../../dev/sample/company.js';
-import { expect, test } from '../support/browser.js';
+import axios from 'axios';
+
+import { PASSWORD, cyclesAround, emailOf, sampleId } from '../../dev/sample/company.js';
+import { expect, serveHost, test } from '../support/browser.js';
+import { startServerProcess } from '../support/serverProcess.js';
 
 test('check 1: a first physician, added by GPS, is in the list and on the map', async ({
   openPhone,
@@ -94,4 +97,51 @@ test('a half-written report is still there after a restart', async ({ openPhone 
   await phone.page.reload();
   await phone.tap('Continue report');
   await expect(phone.field('Next steps')).toHaveValue('Bring the study');
+});
+
+test('days survive two round trips between a server in Cairo and a phone in Los Angeles', async ({
+  backend,
+  openHost,
+}) => {
+  const { url } = await startServerProcess({
+    databaseUrl: backend.store.databaseUrl,
+    settings: { TZ: 'Africa/Cairo' },
+  });
+  const phone = await openHost(await serveHost(url), { timezoneId: 'America/Los_Angeles' });
+  const { start, end } = cyclesAround(backend.today()).thisCycle;
+  const inWords = day =>
+    new Date(day).toLocaleDateString('en-GB', { day: 'numeric', month: 'short', timeZone: 'UTC' });
+  await phone.signIn(emailOf('rep'), PASSWORD);
+
+  await phone.tap(/^1 Dr/);
+  await expect(
+    phone.text(new RegExp(`Planned for \\w+ ${inWords(backend.today())}`))
+  ).toBeVisible();
+  await phone.tap('Check in');
+  await phone.untilSynced();
+  await phone.tap('Corvanta', 'checkbox');
+  await phone.tap('4', 'radio');
+  await phone.tap('Submit');
+  await expect
+    .poll(() => backend.store.find('visit', { day: backend.today(), state: 'submitted' }))
+    .toMatchObject([{ plannedDate: backend.today(), planId: expect.any(String) }]);
+
+  const api = axios.create({ baseURL: url, proxy: false });
+  const { token } = (await api.post('/auth/login', { email: emailOf('admin'), password: PASSWORD }))
+    .data;
+  for (const name of ['Renamed', 'Renamed again']) {
+    const change = {
+      id: name,
+      type: 'cycle',
+      recordId: sampleId('thisCycle'),
+      at: new Date(),
+      fields: { name },
+    };
+    const { data } = await api.post(
+      '/sync',
+      { sentAt: new Date(), changes: [change] },
+      { headers: { authorization: `Bearer ${token}` } }
+    );
+    expect(data.results[0].record).toMatchObject({ name, start, end });
+  }
 });

@@ -15,13 +15,13 @@ export { expect };
 const NETWORK_NOTE = /^(Failed to load resource|WebSocket connection to)/;
 
 /** Serves the built app in front of a server, and resolves to its address. */
-export const serveHost = async serverUrl => {
-  const host = await preview({ ...hostConfig({ serverUrl }), logLevel: 'silent' });
+export const serveHost = async (serverUrl, mode) => {
+  const host = await preview({ ...hostConfig({ serverUrl, mode }), logLevel: 'silent' });
   afterTest(host.close);
   return host.resolvedUrls.local[0];
 };
 
-const asPhone = page => {
+export const asPhone = page => {
   const button = name => page.getByRole('button', { name, exact: true });
   const field = label => page.getByRole('textbox', { name: label, exact: true });
   return {

@@ -14,9 +14,10 @@ const PinList = ({ pins, onPinPress }) =>
 PinList.propTypes = mapViewPropTypes;
 
 /** Shows the whole app on a test phone. */
-export const showApp = phone => {
+export const showApp = (phone, renderOptions) => {
   const { unmount } = render(
-    <App services={{ MapView: PinList, ...phone.services }} session={phone.session} />
+    <App services={{ MapView: PinList, ...phone.services }} session={phone.session} />,
+    renderOptions
   );
   afterTest(unmount);
 };

@@ -245,6 +245,25 @@ test('typing makes one change, until that change may have been sent', async () =
   ]);
 });
 
+test('after a restore, an approval waits for the order that another phone has yet to resend', async () => {
+  const { backend, store, physician, phone } = await inTheField();
+  const manager = await signedInPhone(backend, 'manager');
+  const types = ['orderRequest', 'feedEntry', 'receipt', 'issuedStamp', 'clock'];
+  const backup = await Promise.all(types.map(type => store.find(type, {})));
+  const orderId = phone.dispatch(create('orderRequest', orderFor(physician.id)));
+  await phone.sync();
+  await manager.sync();
+  manager.dispatch(update('orderRequest', orderId, { status: 'approved' }));
+  await manager.sync();
+
+  await Promise.all(
+    types.map((type, index) => store.remove(type, {}).then(() => store.save(type, backup[index])))
+  );
+  for (const device of [manager, phone, manager, manager]) await device.sync();
+  expect(await store.find('orderRequest', {})).toMatchObject([{ status: 'approved' }]);
+  expect(manager.select(selectRefusals)).toEqual([]);
+});
+
 test('the phone drops what ages out, and keeps what is unfinished', async () => {
   const { as, clock, physician, phone } = await inTheField();
   const lastCycle = Date.now() - 30 * DAY_MS;

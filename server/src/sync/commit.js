@@ -11,25 +11,25 @@ const RECORDS_PER_STAMP = 100;
 // NOTIFY carries 8,000 bytes at most.
 const AUDIENCES_PER_NUDGE = 100;
 
-const feedEntriesFor = ({ type, id, record }, { before, after }) => {
+const feedEntriesFor = ({ type, id, record }, { companyId, stamp, before, after }) => {
   const { audiences, datedOn } = DEFINITIONS[type];
-  const filedFor = version => {
+  const filedFor = (version, isCurrent) => {
     const [audience, otherAudience = null] = audiences(version);
     return {
+      companyId,
       id: digest(type, id, audience, otherAudience),
+      stamp,
       type,
       recordId: id,
       audience,
       otherAudience,
+      datedOn: (isCurrent && datedOn?.(version, after)) || null,
+      body: isCurrent ? JSON.stringify(withoutFieldTimes(version)) : null,
     };
   };
   const previous = before.get(type, id);
-  const left = previous && { ...filedFor(previous), datedOn: null, body: null };
-  const current = record && {
-    ...filedFor(record),
-    datedOn: datedOn?.(record, after) ?? null,
-    body: JSON.stringify(withoutFieldTimes(record)),
-  };
+  const left = previous && filedFor(previous, false);
+  const current = record && filedFor(record, true);
   return [left?.id !== current?.id && left, current].filter(Boolean);
 };
 
@@ -61,11 +61,7 @@ export const commit = async (transaction, { clock, firstStamp, before, after }) 
     .filter(({ type }) => DEFINITIONS[type])
     .flatMap((write, index) => {
       const stamp = firstStamp + Math.floor(index / RECORDS_PER_STAMP);
-      return feedEntriesFor(write, { before, after }).map(entry => ({
-        ...entry,
-        companyId,
-        stamp,
-      }));
+      return feedEntriesFor(write, { companyId, stamp, before, after });
     });
   if (!entries.length) return clock.stamp;
 
