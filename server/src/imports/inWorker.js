@@ -8,7 +8,7 @@ const pool = once(
       minThreads: 0,
       maxThreads: 2,
       idleTimeout: 2 * MINUTE_MS,
-      resourceLimits: { maxOldGenerationSizeMb: 1024 },
+      resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 },
     })
 );
 
