@@ -109,7 +109,7 @@ test('a plan made offline in one tap is returned, changed and approved', async (
 
   await manager.tap(/^Cycle plans.*Lena Fischer/);
   await manager.tap('Lena Fischer Cycle 13');
-  await expect(manager.text(/131 visits · about [\d.]+ km/)).toBeVisible();
+  await expect(manager.text(/131 visits · about [\d.]+\skm/)).toBeVisible();
   await manager.checkAccess();
   await manager.tap('Return');
   await manager.field('What should change?').fill('Keep the first Friday free.');
