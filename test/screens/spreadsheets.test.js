@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { FAULTS } from '../../dev/backend/link.js';
 import { startBackend } from '../support/backend.js';
@@ -7,7 +8,7 @@ import { openApp, tap } from '../support/screens.js';
 test("users are imported with a default role, and a portal's page is never saved as an export", async () => {
   const backend = await startBackend();
   const { services, link } = await openApp(backend, 'admin');
-  await tap(/Admin/, 'tab');
+  await tap(/Admin/, Platform.OS === 'ios' ? 'button' : 'tab');
   await tap('Import');
   await tap('Users', 'radio');
   services.files.offer('staff.csv', 'Name,Mail,Zone\nAna Reis,ana@example.test,Porto\nRui,,Porto');
