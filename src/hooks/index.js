@@ -1,3 +1,4 @@
+export * from './useAnyRecord';
 export * from './useAttempt';
 export * from './useClock';
 export * from './useDayLabel';
@@ -5,6 +6,7 @@ export * from './useDirections';
 export * from './useFailureToast';
 export * from './useForm';
 export * from './useHeader';
+export * from './useIsMissed';
 export * from './useIsWatching';
 export * from './useLocate';
 export * from './useNameOf';

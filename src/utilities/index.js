@@ -1,5 +1,6 @@
-export * from './formValues';
+export * from './driving';
 export * from './formats';
+export * from './formValues';
 export * from './maps';
 export * from './numbers';
 export * from './search';

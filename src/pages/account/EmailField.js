@@ -1,13 +1,1 @@
-import { authStrings } from '../../localization';
-import { TextField } from '../../widgets';
-
-export const EmailField = fieldProps => (
-  <TextField
-    label={authStrings.email}
-    inputMode="email"
-    autoCapitalize="none"
-    autoCorrect={false}
-    autoComplete="email"
-    {...fieldProps}
-  />
-);
+export { EmailField } from '../../widgets';

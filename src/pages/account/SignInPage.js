@@ -3,9 +3,8 @@ import { useState } from 'react';
 
 import { useForm, useSession } from '../../hooks';
 import { authStrings, generalStrings } from '../../localization';
-import { Button, Notice, PasswordField } from '../../widgets';
+import { Button, EmailField, Notice, PasswordField } from '../../widgets';
 import { ROUTES } from '../routes';
-import { EmailField } from './EmailField';
 import { GateFrame } from './GateFrame';
 import { ServerField } from './ServerField';
 

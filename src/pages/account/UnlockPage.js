@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useForm, useServices, useSession } from '../../hooks';
 import { authStrings, fill } from '../../localization';
-import { Button, PasswordField } from '../../widgets';
+import { Button, ConfirmButton, PasswordField } from '../../widgets';
 import { GateFrame } from './GateFrame';
 
 export const UnlockPage = () => {
@@ -50,7 +50,14 @@ export const UnlockPage = () => {
         onSubmitEditing={form.submitForm}
         {...form.field('password')}
       />
-      <Button label={authStrings.otherAccount} kind="plain" onPress={signOut} />
+      <ConfirmButton
+        label={authStrings.otherAccount}
+        kind="plain"
+        title={authStrings.signOutTitle}
+        message={authStrings.signOutMessage}
+        confirmLabel={authStrings.signOut}
+        onConfirm={signOut}
+      />
     </GateFrame>
   );
 };

@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useHeader, useNameOf, useParams, usePullToSync, useSelected } from '../../hooks';
+import {
+  useAnyRecord,
+  useHeader,
+  useNameOf,
+  useParams,
+  usePullToSync,
+  useSelected,
+} from '../../hooks';
 import { generalStrings, orderStrings } from '../../localization';
 import { selectViewer } from '../../selectors';
-import { Button, Card, PageFrame, Type } from '../../widgets';
-import { MissingRecord } from '../records/MissingRecord';
-import { useAnyRecord } from '../records/useAnyRecord';
+import { Button, Card, MissingRecord, PageFrame, Type } from '../../widgets';
 import { ROUTES } from '../routes';
 import { DecisionButtons } from './DecisionButtons';
 import { OrderCard } from './OrderCard';

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useForm, useParams, useSession } from '../../hooks';
 import { authStrings, passwordStrings } from '../../localization';
-import { Button, SubmitButton, TextField } from '../../widgets';
-import { EmailField } from '../account/EmailField';
+import { Button, EmailField, SubmitButton, TextField } from '../../widgets';
 import { GateFrame } from '../account/GateFrame';
 import { ServerField } from '../account/ServerField';
 import { MailCodeButton } from './MailCodeButton';

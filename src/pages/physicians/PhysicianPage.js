@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { RecordActions, VisitActions } from '../../actions';
 import {
+  useAnyRecord,
   useAttempt,
   useHeader,
   useParams,
@@ -12,9 +13,7 @@ import {
 } from '../../hooks';
 import { generalStrings, physicianStrings } from '../../localization';
 import { selectMe } from '../../selectors';
-import { Button, Notice, PageFrame } from '../../widgets';
-import { MissingRecord } from '../records/MissingRecord';
-import { useAnyRecord } from '../records/useAnyRecord';
+import { Button, MissingRecord, Notice, PageFrame } from '../../widgets';
 import { ROUTES } from '../routes';
 import { useCheckIn } from '../visit/useCheckIn';
 import { PhysicianCard } from './PhysicianCard';

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import PropTypes from 'prop-types';
 
-import { useNameOf, useToday } from '../../hooks';
+import { useIsMissed, useNameOf, useToday } from '../../hooks';
 import { physicianStrings } from '../../localization';
 import { formatDay, formatFullDay, joinParts } from '../../utilities';
-import { ListRow, VisitTags, recordProp } from '../../widgets';
-import { ShortList } from '../records/ShortList';
+import { ListRow, ShortList, VisitTags, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
-import { useIsMissed } from '../visit/useIsMissed';
 import { FeedbackTrend } from './FeedbackTrend';
 
 /** The feedback trend, planned visits and visit history among `visits`, which come newest first. */
@@ -39,13 +37,12 @@ export const PhysicianVisits = ({ visits }) => {
   return (
     <>
       {submitted.length > 0 && <FeedbackTrend visits={submitted} />}
-      {coming.length > 0 && (
-        <ShortList
-          title={physicianStrings.comingVisits}
-          items={coming.reverse()}
-          renderRow={renderRow}
-        />
-      )}
+
+      <ShortList
+        title={physicianStrings.comingVisits}
+        items={coming.reverse()}
+        renderRow={renderRow}
+      />
       <ShortList
         title={physicianStrings.visitHistory}
         items={past}

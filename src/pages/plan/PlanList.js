@@ -1,9 +1,8 @@
 import PropTypes from 'prop-types';
 
 import { counted, planStrings } from '../../localization';
-import { joinParts } from '../../utilities';
+import { formatEstimate, joinParts } from '../../utilities';
 import { Column, Icon, Row, RowList, Section, Type } from '../../widgets';
-import { formatEstimate } from '../route/wording';
 import { DecisionNotice } from './DecisionNotice';
 import { planProp } from './planProp';
 import { PlanWarnings } from './PlanWarnings';

@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS } from '../../globalStyles';
 import { routeStrings } from '../../localization';
-import { joinParts } from '../../utilities';
+import { formatDriving, joinParts } from '../../utilities';
 import { Card, Column, StopsMap, Type, pointProp, recordProp } from '../../widgets';
-import { formatDriving } from './wording';
 
 const startPin = (id, point) =>
   point && { id, ...point, name: routeStrings.start, color: COLORS.text };

@@ -5,7 +5,7 @@ import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { COLORS, GAP, layoutStyles } from '../../globalStyles';
 import { useDirections } from '../../hooks';
 import { fill, routeStrings } from '../../localization';
-import { joinParts } from '../../utilities';
+import { formatDriving, joinParts } from '../../utilities';
 import {
   Icon,
   IconAction,
@@ -18,7 +18,6 @@ import {
   pointProp,
   recordProp,
 } from '../../widgets';
-import { formatDriving } from './wording';
 
 // What a screen reader offers in place of the drag.
 const SHIFTS = { moveUp: -1, moveDown: 1 };

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { PlanActions } from '../../actions';
 import { useAttempt } from '../../hooks';
 import { fill, routeStrings } from '../../localization';
-import { formatDriving } from './wording';
+import { formatDriving } from '../../utilities';
 
 const describeSaving = savedM =>
   savedM < 1 ? routeStrings.alreadyShortest : formatDriving(savedM, routeStrings.saved);

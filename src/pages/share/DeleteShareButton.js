@@ -1,17 +1,15 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
 import { useAttempt, useNameOf, useToast } from '../../hooks';
 import { fill, generalStrings, shareStrings } from '../../localization';
-import { Button, ConfirmSheet, recordProp } from '../../widgets';
+import { ConfirmButton, recordProp } from '../../widgets';
 
 export const DeleteShareButton = ({ entry, onDeleted }) => {
   const dispatch = useDispatch();
   const toast = useToast();
   const name = useNameOf('product')(entry.productId);
-  const [isAsking, setIsAsking] = useState(false);
   const [remove] = useAttempt(() => {
     dispatch(RecordActions.remove('marketShareEntry', entry.id));
     toast({ message: shareStrings.deleted });
@@ -19,23 +17,15 @@ export const DeleteShareButton = ({ entry, onDeleted }) => {
   });
 
   return (
-    <>
-      <Button
-        label={shareStrings.delete}
-        icon="trash-2"
-        kind="plain"
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title={shareStrings.deleteTitle}
-          message={fill(shareStrings.deleteMessage, { name })}
-          confirmLabel={generalStrings.delete}
-          onConfirm={remove}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label={shareStrings.delete}
+      icon="trash-2"
+      kind="plain"
+      title={shareStrings.deleteTitle}
+      message={fill(shareStrings.deleteMessage, { name })}
+      confirmLabel={generalStrings.delete}
+      onConfirm={remove}
+    />
   );
 };
 

@@ -5,8 +5,7 @@ import PropTypes from 'prop-types';
 import { useNameOf, useSelected } from '../../hooks';
 import { shareStrings } from '../../localization';
 import { selectTable } from '../../selectors';
-import { Button, recordProp } from '../../widgets';
-import { ShortList } from '../records/ShortList';
+import { Button, ShortList, recordProp } from '../../widgets';
 import { SHARE_FORM } from './routes';
 import { ShareRow } from './ShareRow';
 

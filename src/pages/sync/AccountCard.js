@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useSelected, useSession } from '../../hooks';
 import { authStrings, counted } from '../../localization';
 import { selectCompany, selectMe, selectRecord, selectUnsynced } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { Button, Card, Column, ConfirmSheet, Row, Type } from '../../widgets';
+import { Button, Card, Column, ConfirmButton, Row, Type } from '../../widgets';
 import { ROUTES } from '../routes';
 
 export const AccountCard = () => {
@@ -15,7 +14,6 @@ export const AccountCard = () => {
   const company = useSelected(selectCompany);
   const territory = useSelected(selectRecord, 'territory', me.territoryId);
   const unsyncedCount = useSelected(selectUnsynced).length;
-  const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
     <Card>
@@ -32,21 +30,19 @@ export const AccountCard = () => {
           fills
           onPress={() => navigation.navigate(ROUTES.CHANGE_PASSWORD)}
         />
-        <Button label={authStrings.signOut} fills onPress={() => setIsSigningOut(true)} />
-      </Row>
-      {isSigningOut && (
-        <ConfirmSheet
+        <ConfirmButton
+          label={authStrings.signOut}
+          fills
           title={authStrings.signOutTitle}
-          message={
-            unsyncedCount
-              ? counted(authStrings.signOutUnsynced, unsyncedCount)
-              : authStrings.signOutMessage
-          }
-          confirmLabel={authStrings.signOut}
+          message={[
+            authStrings.signOutMessage,
+            unsyncedCount > 0 && counted(authStrings.signOutUnsynced, unsyncedCount),
+          ]
+            .filter(Boolean)
+            .join(' ')}
           onConfirm={signOut}
-          onClose={() => setIsSigningOut(false)}
         />
-      )}
+      </Row>
     </Card>
   );
 };

@@ -1,6 +1,5 @@
 import { DEFINITIONS } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { RecordActions, SyncActions } from '../../actions';
@@ -9,7 +8,7 @@ import { useSelected } from '../../hooks';
 import { fill, generalStrings, syncStrings } from '../../localization';
 import { selectRecord } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { Button, Card, ConfirmSheet, Notice, Row, Type, recordProp } from '../../widgets';
+import { Button, Card, ConfirmButton, Notice, Row, Type, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 import { useChangeLabel } from './useChangeLabel';
 
@@ -35,7 +34,6 @@ export const RefusalCard = ({ refusal }) => {
   const navigation = useNavigation();
   const { title, subtitle } = useChangeLabel(change, refusal.name);
   const record = useSelected(selectRecord, change.type, change.recordId);
-  const [isDiscarding, setIsDiscarding] = useState(false);
 
   const page = record && PAGE_OF[change.type]?.(record);
   const text = joinParts(...typedTextIn(change.fields, DEFINITIONS[change.type].changeSchema));
@@ -59,17 +57,15 @@ export const RefusalCard = ({ refusal }) => {
             onPress={() => dispatch(RecordActions.retry(refusal))}
           />
         )}
-        <Button label={generalStrings.discard} kind="plain" onPress={() => setIsDiscarding(true)} />
-      </Row>
-      {isDiscarding && (
-        <ConfirmSheet
+        <ConfirmButton
+          label={generalStrings.discard}
+          kind="plain"
           title={syncStrings.discardTitle}
           message={syncStrings.discardMessage}
           confirmLabel={syncStrings.confirmDiscard}
           onConfirm={() => dispatch(SyncActions.refusalDiscarded(refusal.id))}
-          onClose={() => setIsDiscarding(false)}
         />
-      )}
+      </Row>
     </Card>
   );
 };

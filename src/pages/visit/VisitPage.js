@@ -1,11 +1,16 @@
-import { useHeader, useNameOf, useParams, useSelected } from '../../hooks';
+import {
+  useAnyRecord,
+  useHeader,
+  useIsMissed,
+  useNameOf,
+  useParams,
+  useSelected,
+} from '../../hooks';
 import { visitStrings } from '../../localization';
 import { selectMe } from '../../selectors';
-import { MissingRecord } from '../records/MissingRecord';
-import { useAnyRecord } from '../records/useAnyRecord';
+import { MissingRecord } from '../../widgets';
 import { PlannedVisit } from './PlannedVisit';
 import { ReportForm } from './ReportForm';
-import { useIsMissed } from './useIsMissed';
 import { VisitRecord } from './VisitRecord';
 
 export const VisitPage = () => {

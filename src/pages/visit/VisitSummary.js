@@ -4,7 +4,7 @@ import PropTypes from 'prop-types';
 import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
-import { useClock, useLocate, useSelected } from '../../hooks';
+import { useAnyRecord, useClock, useIsMissed, useLocate, useSelected } from '../../hooks';
 import { fill, visitStrings } from '../../localization';
 import { selectVisitsTo } from '../../selectors';
 import {
@@ -28,9 +28,7 @@ import {
   VisitTags,
   recordProp,
 } from '../../widgets';
-import { useAnyRecord } from '../records/useAnyRecord';
 import { ROUTES } from '../routes';
-import { useIsMissed } from './useIsMissed';
 import { VisitMap } from './VisitMap';
 import { averageRatingOf } from './wording';
 

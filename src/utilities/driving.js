@@ -1,7 +1,7 @@
 import { drivingMinutes } from '@dayround/domain';
 
-import { fill, routeStrings } from '../../localization';
-import { formatDistance, formatMinutes } from '../../utilities';
+import { fill, routeStrings } from '../localization';
+import { formatDistance, formatMinutes } from './formats';
 
 /** Fills a string's `{distance}` and `{time}`: by default, "14.2 km, 39 min". */
 export const formatDriving = (distanceM, template = routeStrings.driving) =>

@@ -1,5 +1,6 @@
-import { useSelected, useServerRead } from '../../hooks';
-import { selectCopiesWorld, selectRecord } from '../../selectors';
+import { selectCopiesWorld, selectRecord } from '../selectors';
+import { useSelected } from './useSelected';
+import { useServerRead } from './useServerRead';
 
 /**
  * A physician, visit or order from the phone or, where the phone does not carry it, from the

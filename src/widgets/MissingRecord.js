@@ -1,7 +1,8 @@
 import PropTypes from 'prop-types';
 
-import { physicianStrings } from '../../localization';
-import { GoneState, PageFrame } from '../../widgets';
+import { generalStrings } from '../localization';
+import { GoneState } from './GoneState';
+import { PageFrame } from './PageFrame';
 import { ReadProgress, readProp } from './ReadProgress';
 
 /** The page for a `useAnyRecord` that has no record. */
@@ -10,7 +11,7 @@ export const MissingRecord = ({ isGone, read }) =>
     <GoneState />
   ) : (
     <PageFrame>
-      <ReadProgress read={read} why={physicianStrings.recordOnServer} />
+      <ReadProgress read={read} why={generalStrings.recordOnServer} />
     </PageFrame>
   );
 

@@ -1,7 +1,9 @@
 import PropTypes from 'prop-types';
 
-import { generalStrings } from '../../localization';
-import { Button, Notice, Waiting } from '../../widgets';
+import { generalStrings } from '../localization';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Waiting } from './Waiting';
 
 export const readProp = PropTypes.shape({
   error: PropTypes.instanceOf(Error),
