@@ -9,6 +9,7 @@ import { selectIsSaveFailing } from './selectors';
 /**
  * Opens one user's store, or rejects and leaves the disk alone if it cannot be read.
  * `save()` resolves once everything dispatched so far has been written, or has failed to be.
+ * `release()` saves for the last time, and must come before the same store is opened again.
  */
 export const openStore = async (services, userId) => {
   let store;
@@ -46,5 +47,6 @@ export const openStore = async (services, userId) => {
   const persistor = await new Promise(resolve => {
     const starting = persistStore(store, null, () => resolve(starting));
   });
-  return { store, save: () => persistor.flush().then(storage.save) };
+  const save = () => persistor.flush().then(storage.save);
+  return { store, save, release: () => save().then(persistor.pause) };
 };

@@ -15,16 +15,14 @@ export const openWorkspace = async (
   jobs = [keepSyncing, ...LIVE_JOBS]
 ) => {
   const api = createSignedInApi(services, { account, ...callbacks });
-  const { store, save } = await openStore({ ...services, api }, account.userId);
+  const { store, save, release } = await openStore({ ...services, api }, account.userId);
   const { queryClient, forget, forgetExpired } = createServerReads(
     services.openStorage(`reads-${account.userId}`)
   );
   const sync = createSyncRunner({ store, save, api, deviceId, services });
 
-  const lostAccess = action =>
-    SyncActions.wiped.match(action) ||
-    (SyncActions.pulled.match(action) && action.payload.startsOver);
-  store.dispatch(addListener({ predicate: lostAccess, effect: forget }));
+  const startsOver = action => SyncActions.pulled.match(action) && action.payload.startsOver;
+  store.dispatch(addListener({ predicate: startsOver, effect: forget }));
   store.dispatch(addListener({ actionCreator: SyncActions.agedOut, effect: forgetExpired }));
 
   const workspace = { store, save, api, sync, queryClient, services };
@@ -32,12 +30,13 @@ export const openWorkspace = async (
 
   return {
     ...workspace,
+    release,
     close: async ({ wipe = false } = {}) => {
       stoppers.forEach(stop => stop());
       await sync.stop();
       if (wipe) store.dispatch(SyncActions.wiped());
       queryClient.clear();
-      await save();
+      await Promise.allSettled([save(), wipe && forget()]);
     },
   };
 };

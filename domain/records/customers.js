@@ -38,7 +38,7 @@ export const soleRepOf = (world, territoryId) => {
 };
 
 /** Settles a customer's owner and territory: either one implies the other. */
-export const placeCustomer = ({ world, viewer, stored, merged }) => {
+export const placeCustomer = ({ world, viewer, stored, merged, at }) => {
   const { user } = viewer;
   const changed = field => merged[field] !== (stored?.[field] ?? null);
   if (stored && !PLACEMENT_FIELDS.some(changed)) return merged;
@@ -47,9 +47,13 @@ export const placeCustomer = ({ world, viewer, stored, merged }) => {
     return { ...merged, ownerRepId: user.id, territoryId: user.territoryId };
   }
 
-  const hasNewOwner = changed('ownerRepId');
-  ensureValid(merged.ownerRepId || merged.territoryId, 'ownerRepId', 'Choose a representative');
-  if (hasNewOwner && merged.ownerRepId) {
+  if (!merged.ownerRepId && !merged.territoryId) {
+    // Added in the field by someone who has been promoted since.
+    const territoryId = valueAt(user, 'territoryId', at);
+    ensureValid(territoryId, 'ownerRepId', 'Choose a representative');
+    return { ...merged, territoryId, ownerRepId: soleRepOf(world, territoryId)?.id ?? null };
+  }
+  if (changed('ownerRepId') && merged.ownerRepId) {
     const owner = world.get('user', merged.ownerRepId);
     ensure(viewer.oversees(merged.ownerRepId), 'notYours');
     ensureValid(owner.role === 'rep', 'ownerRepId', `${owner.name} is not a representative`);
@@ -79,7 +83,7 @@ const successorPlanId = (world, { planId, companyId }, repId) => {
 export const passVisitTo = (visit, repId) => ({
   ...visit,
   repId,
-  formerRepIds: [...visit.formerRepIds.filter(id => id !== repId), visit.repId],
+  formerRepIds: [...visit.formerRepIds, visit.repId].filter(id => id !== repId),
 });
 
 /** Takes a customer's history to its new territory, and its coming visits to its new owner. */

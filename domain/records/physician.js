@@ -33,6 +33,7 @@ const decidePinMove = (record, { viewer, fields, at }) => {
   const move = record.history.find(isSince);
   ensure(viewer.user.role !== 'rep', 'notAllowed');
   ensure(move?.at === movedAt, 'wrongState');
+  ensure(move.by !== viewer.user.id, 'ownWork');
   ensure(!move.decidedBy, 'alreadyDecided');
 
   const undone = Boolean(fields.undoPinMove);
@@ -83,7 +84,9 @@ export const physician = defineRecord({
   allows: anyRole,
 
   write: edit => {
-    const { stored, merged, at, isImport } = edit;
+    const { world, stored, merged, at, isImport } = edit;
+    // Starting afresh under a deleted id would erase its pin's history and rewrite ended cycles.
+    ensure(stored || isImport || !world.get('deletedRecord', merged.id), 'gone');
     const mayLackPin = stored ? !pinOf(stored) : isImport;
     ensureValid(pinOf(merged) || mayLackPin, 'lat', PIN_NEEDED);
     const placed = { ...placeCustomer(edit), createdAt: stored?.createdAt ?? at };

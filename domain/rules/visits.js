@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../dates.js';
 import { haversineM, pointAt } from '../geography.js';
 
 export const FAR_M = 300;
-export const SHORTEST_VISIT_MS = 3 * MINUTE_MS;
+const SHORTEST_VISIT_MS = 3 * MINUTE_MS;
 export const NOT_MET_REASONS = ['absent', 'tooBusy', 'clinicClosed'];
 
 const FLAG_OF_REASON = {
@@ -35,7 +35,7 @@ export const measureVisit = (visit, pin) => {
 export const visitLengthMs = visit => Date.parse(visit.submittedAt) - Date.parse(visit.checkInAt);
 
 /** Every reason to flag a measured visit, the weightiest first. */
-export const flagReasonsOf = (visit, isDuplicate) =>
+const flagReasonsOf = (visit, isDuplicate) =>
   [
     !checkInPointOf(visit) && 'no location',
     visit.checkInMocked && 'mock location',

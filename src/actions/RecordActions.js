@@ -1,11 +1,17 @@
-import { idForNew, newId, shiftChange, startBatch, toIso } from '@dayround/domain';
+import { DEFINITIONS, idForNew, newId, shiftChange, startBatch, toIso } from '@dayround/domain';
 import attempt from 'lodash/attempt';
 import cloneDeep from 'lodash/cloneDeep';
 import isEqual from 'lodash/isEqual';
 import isError from 'lodash/isError';
-import pickBy from 'lodash/pickBy';
+import pick from 'lodash/pick';
 
-import { selectClockOffset, selectRecord, selectRefusals, selectWorld } from '../selectors';
+import {
+  selectClockOffset,
+  selectRecord,
+  selectRefusals,
+  selectSyncedAt,
+  selectWorld,
+} from '../selectors';
 import { SyncActions } from './SyncActions';
 
 const previewBatch = state =>
@@ -30,6 +36,7 @@ const saveAll =
         recordId,
         at: toIso(clock.now()),
         after: state.database[type].get(recordId)?.updatedAt,
+        syncedAt: toIso(selectSyncedAt(state) ?? 0),
         ...(remove ? { remove } : { fields: cloneDeep(fields) }),
       };
       const landed = batch.apply(shiftChange(change, offset), toIso(clock.now() + offset));
@@ -43,16 +50,18 @@ const saveAll =
 const create = (type, fields) => dispatch => dispatch(saveAll([{ type, fields }]))[0];
 
 /**
- * Queues only the `values` that differ from the record. With `isTyping`, successive calls for one
- * record share a change until it is sent.
+ * Queues only the `values` that differ from the record, each with any field that it merges with.
+ * With `isTyping`, successive calls for one record share a change until it is sent.
  */
 const update =
   (type, id, values, { isTyping = false } = {}) =>
   (dispatch, getState) => {
     const state = getState();
     const record = selectRecord(state, type, id);
-    const fields = pickBy(values, (value, field) => !isEqual(value, record?.[field]));
-    if (!Object.keys(fields).length) return;
+    const changed = Object.keys(values).filter(field => !isEqual(values[field], record?.[field]));
+    if (!changed.length) return;
+    const pairs = DEFINITIONS[type].pairs.filter(pair => pair.some(half => changed.includes(half)));
+    const fields = pick({ ...record, ...values }, changed, ...pairs);
 
     const typed = isTyping ? state.database.outbox.get(state.sync.typingChangeId) : undefined;
     const replaced = typed?.recordId === id ? typed : undefined;

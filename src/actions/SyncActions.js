@@ -4,7 +4,7 @@ export const SyncActions = {
   /** `{ changes, replacedId?, isTyping? }` */
   queued: createAction('sync/queued'),
   pushStarted: createAction('sync/pushStarted'),
-  /** `{ outcomes: [{ change, status, error, record }], stamp, at }` */
+  /** `{ outcomes: [{ change, status, error, record }], stamp }` */
   pushed: createAction('sync/pushed'),
   /** `{ pages, startsOver, cursor }` */
   pulled: createAction('sync/pulled'),

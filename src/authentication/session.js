@@ -9,6 +9,8 @@ import { openVault } from './vault';
 
 const LOCK_AFTER_MS = 5 * MINUTE_MS;
 
+const isDeactivation = refusal => refusal?.code === 'deactivated';
+
 /**
  * Who is using this phone. Its state has a `phase` (starting, failed, signedOut, locked or open),
  * the last `account`, a `notice` on why they were signed out, and their `workspace`, which goes on
@@ -19,7 +21,9 @@ export const createSession = (services, openWorkspace) => {
   let state = { phase: 'starting', account: {}, workspace: null, notice: null };
   let vault;
   let starting;
+  let signingIn;
   let closing;
+  let closed;
   let leftAt = null;
 
   const setState = changes => {
@@ -36,12 +40,25 @@ export const createSession = (services, openWorkspace) => {
     const { workspace, account } = state;
     if (!workspace) return;
     setState({ phase: 'signedOut', workspace: null, notice: refusal?.message ?? null });
-    closing = workspace.close({ wipe: refusal?.code === 'deactivated' });
-    await Promise.all([closing, keepAccount(pick(account, 'serverUrl', 'email'))]);
+    const forgetSignIn = () => keepAccount(pick(account, 'serverUrl', 'email'));
+    closed = workspace;
+    // The tokens outlast a wipe, so that an app that is stopped halfway is told to wipe again.
+    const ending = isDeactivation(refusal)
+      ? workspace.close({ wipe: true }).finally(forgetSignIn)
+      : Promise.all([workspace.close(), forgetSignIn()]);
+    closing = ending.catch(error => services.crashReporter.report(error, 'storage'));
+    await closing;
+  };
+
+  // Until this point, work that was under way at sign-out, such as a check-in, is still saved.
+  const makeWay = async () => {
+    await end();
+    await closing;
+    await closed?.release();
+    closed = null;
   };
 
   const open = async (account, phase) => {
-    await closing;
     // A call may come back after its user has signed out, and must not touch the next user.
     let workspace;
     const whileCurrent = act => value => (state.workspace === workspace ? act(value) : undefined);
@@ -71,6 +88,31 @@ export const createSession = (services, openWorkspace) => {
   const postTo = (server, url, data) =>
     createClient(services, parseServerAddress(server, services))({ method: 'post', url, data });
 
+  const wipeStoreOf = async account => {
+    const userId = await vault.userIdOf(account);
+    if (!userId) return;
+    await makeWay();
+    const workspace = await openWorkspace(services, { account: { ...account, userId } }, []);
+    await workspace.close({ wipe: true });
+  };
+
+  const signIn = async ({ serverUrl: typed, ...credentials }, url) => {
+    const serverUrl = parseServerAddress(typed, services);
+    const [{ token, refreshToken, user }, passwordProof] = await Promise.all([
+      postTo(serverUrl, url, { ...credentials, deviceId: vault.deviceId }).catch(async error => {
+        if (isDeactivation(error)) await wipeStoreOf({ serverUrl, email: credentials.email });
+        throw error;
+      }),
+      createPasswordProof(credentials.password),
+    ]);
+    if (!refreshToken) throw new ApiError();
+    const { id: userId, name, email } = user;
+    const account = { serverUrl, email, name, userId, token, refreshToken, passwordProof };
+    await makeWay();
+    await Promise.all([vault.noteUser(account), keepAccount(account)]);
+    await open(account, 'open');
+  };
+
   services.appState.subscribe(isActive => {
     const now = services.clock.now();
     // Either way round, so that turning the clock back does not keep the app open.
@@ -94,17 +136,12 @@ export const createSession = (services, openWorkspace) => {
     postTo,
 
     /** Signs in through `url`, which is any route that answers as `/auth/login` does. */
-    signIn: async ({ serverUrl: typed, ...credentials }, url = '/auth/login') => {
-      const serverUrl = parseServerAddress(typed, services);
-      const [{ token, refreshToken, user }, passwordProof] = await Promise.all([
-        postTo(serverUrl, url, { ...credentials, deviceId: vault.deviceId }),
-        createPasswordProof(credentials.password),
-      ]);
-      if (!refreshToken) throw new ApiError();
-      const { id: userId, name, email } = user;
-      const account = { serverUrl, email, name, userId, token, refreshToken, passwordProof };
-      await keepAccount(account);
-      await open(account, 'open');
+    signIn: (values, url = '/auth/login') => {
+      // Two at once would open one store twice, and each would overwrite the other's outbox.
+      signingIn ??= signIn(values, url).finally(() => {
+        signingIn = null;
+      });
+      return signingIn;
     },
 
     signOut: () => {

@@ -1,7 +1,9 @@
-import { newId } from '@dayround/domain';
+import { derivedId, newId, normaliseEmail } from '@dayround/domain';
 
 const ACCOUNT_KEY = 'account';
 const DEVICE_ID_KEY = 'deviceId';
+
+const userKeyOf = ({ serverUrl, email }) => derivedId(serverUrl, normaliseEmail(email));
 
 /** Opens the encrypted store that holds the last `account`: its server, e-mail and tokens. */
 export const openVault = async ({ secrets, openStorage }) => {
@@ -15,5 +17,12 @@ export const openVault = async ({ secrets, openStorage }) => {
     deviceId = newId();
     await installation.setItem(DEVICE_ID_KEY, deviceId);
   }
-  return { deviceId, account: JSON.parse((await secrets.getItem(ACCOUNT_KEY)) ?? '{}'), keep };
+  return {
+    deviceId,
+    account: JSON.parse((await secrets.getItem(ACCOUNT_KEY)) ?? '{}'),
+    keep,
+    // A refused sign-in names no user, so the phone notes whose store goes with each address.
+    noteUser: account => installation.setItem(userKeyOf(account), account.userId),
+    userIdOf: account => installation.getItem(userKeyOf(account)),
+  };
 };

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
+import reject from 'lodash/reject';
 
 import { LocalActions, SyncActions } from '../actions';
 import { NO_COPIES, withCopies, withHeld, withItems } from './copies';
@@ -22,6 +23,9 @@ const EMPTY = {
 
 const valuesOf = table => Array.from(table.values());
 const idOf = ({ id }) => id;
+
+// By the server's stamps, because the phone's own clock may be years out.
+const isStaleAt = stamp => entry => Date.parse(stamp) - Date.parse(entry.stamp) > SENT_KEPT_MS;
 
 const withCursor = (tables, values) => {
   const previous = tables.cursor.get('cursor');
@@ -58,7 +62,7 @@ const CASES = {
     ),
   }),
 
-  [SyncActions.pushed]: (tables, { outcomes, stamp, at }) => {
+  [SyncActions.pushed]: (tables, { outcomes, stamp }) => {
     const [applied, refused] = partition(outcomes, { status: 200 });
     const [present, absent] = partition(
       outcomes.filter(({ status }) => status === 200 || status === 409),
@@ -87,10 +91,8 @@ const CASES = {
       ),
       sent: withItems(
         tables.sent,
-        applied.map(({ change }) => ({ id: change.id, change, at })),
-        valuesOf(tables.sent)
-          .filter(entry => entry.at < at - SENT_KEPT_MS)
-          .map(idOf)
+        applied.map(({ change }) => ({ id: change.id, change, stamp })),
+        valuesOf(tables.sent).filter(isStaleAt(stamp)).map(idOf)
       ),
     };
     return withCursor(withHeld(next, tables), stamp && { seen: stamp });
@@ -104,10 +106,10 @@ const CASES = {
 
   [SyncActions.agedOut]: (tables, removed) => withHeld(withCopies(tables, { removed }), tables),
 
-  [SyncActions.restoreNoticed]: (tables, { at }) => {
-    const resent = valuesOf(tables.sent)
-      .filter(entry => entry.at >= at - SENT_KEPT_MS)
-      .map(({ change }) => ({ ...change, isResent: true }));
+  [SyncActions.restoreNoticed]: tables => {
+    const resent = reject(valuesOf(tables.sent), isStaleAt(tables.cursor.get('cursor')?.seen)).map(
+      ({ change }) => ({ ...change, isResent: true })
+    );
     return withCursor(
       { ...tables, outbox: withItems(tables.outbox, resent), sent: EMPTY.sent },
       { since: null, view: null, seen: null }

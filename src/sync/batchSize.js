@@ -1,8 +1,11 @@
 const STALLED_MS = 10000;
 
+/** Whether the server, or a firewall before it, may have failed because of what the batch held. */
+export const mayBeDueToBatch = ({ status }) => [400, 403, 413, 500].includes(status);
+
 /**
  * Returns `sized(call)`, which gives `call` a batch size. The size shrinks whenever a batch is too
- * slow or too large for the link, so that some batch always fits in the timeout, and grows back.
+ * slow for the link or is turned away, so that what can get through does, and grows back.
  */
 export const createBatchSizer = (largest, clock) => {
   let size = largest;
@@ -14,7 +17,7 @@ export const createBatchSizer = (largest, clock) => {
       if (elapsed() < STALLED_MS / 2) size = Math.min(largest, size * 2);
       return result;
     } catch (error) {
-      if (error.status === 413 || elapsed() > STALLED_MS) size = Math.ceil(size / 4);
+      if (mayBeDueToBatch(error) || elapsed() > STALLED_MS) size = Math.ceil(size / 4);
       throw error;
     }
   };

@@ -68,7 +68,7 @@ export const createPull = ({ store, api, clock, signal }) => {
   };
 
   const takeIn = page => {
-    if (page.restored) store.dispatch(SyncActions.restoreNoticed({ at: Date.parse(page.now) }));
+    if (page.restored) store.dispatch(SyncActions.restoreNoticed());
     staged = page.startsOver ? [page] : [...staged, page];
     const { startsOver } = staged[0];
     if (startsOver && page.more && selectIsReady(store.getState())) return;

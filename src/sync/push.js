@@ -4,7 +4,6 @@ import { SyncActions } from '../actions';
 import { ApiError } from '../api';
 import {
   selectCarriedTeamId,
-  selectClockOffset,
   selectCopiesWorld,
   selectCursor,
   selectIsReady,
@@ -37,8 +36,7 @@ export const createPush = ({ store, api, clock, deviceId, signal }) => {
     );
     const { results, stamp, restored } = checkedReply(PUSH_REPLY, reply);
 
-    const at = clock.now() + selectClockOffset(store.getState());
-    if (restored) return store.dispatch(SyncActions.restoreNoticed({ at }));
+    if (restored) return store.dispatch(SyncActions.restoreNoticed());
     if (changes.some(({ id }, index) => results[index]?.id !== id)) throw new ApiError();
 
     const isCarried = carriedFilter(store.getState());
@@ -51,7 +49,7 @@ export const createPush = ({ store, api, clock, deviceId, signal }) => {
         record: record && isCarried(change.type, record) ? record : null,
       };
     });
-    return store.dispatch(SyncActions.pushed({ outcomes, stamp, at }));
+    return store.dispatch(SyncActions.pushed({ outcomes, stamp }));
   };
 
   return async () => {

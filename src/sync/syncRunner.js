@@ -1,5 +1,6 @@
 import { RecordActions, SyncActions } from '../actions';
 import { selectOutbox, selectSyncFailure } from '../selectors';
+import { mayBeDueToBatch } from './batchSize';
 import { createPull } from './pull';
 import { createPush } from './push';
 
@@ -24,7 +25,11 @@ export const createSyncRunner = ({ store, save, api, deviceId, services }) => {
   };
 
   const exchange = async () => {
-    await push();
+    await push().catch(async error => {
+      // A change that is turned away every time must not also keep the phone out of date.
+      if (mayBeDueToBatch(error)) await pull();
+      throw error;
+    });
     await pull();
     store.dispatch(RecordActions.retryResent());
     if (selectOutbox(store.getState())[0]?.isResent) await exchange();

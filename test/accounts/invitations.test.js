@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { EventEmitter, once } from 'node:events';
 
 import { DAY_MS } from '@dayround/domain';
 import times from 'lodash/times.js';
@@ -103,12 +103,15 @@ test('200 users get one mail each, after the reply and before the server closes'
   const { app, store, admin, add, send, mailbox } = await startCompany({
     openStore: STORES.PostgreSQL,
   });
-  send.mockImplementation(letter => setTimeout(1).then(() => mailbox.push(letter)));
+  const mailServer = new EventEmitter();
+  const answering = once(mailServer, 'answer');
+  send.mockImplementation(letter => answering.then(() => mailbox.push(letter)));
   const accounts = times(200, index => `person${index}`);
   const results = await add(...accounts);
   await admin.change('user', results.at(-1).record.id, { name: 'Edited while waiting' });
-  expect(mailbox.length).toBeLessThan(200);
+  expect(mailbox).toEqual([]);
 
+  mailServer.emit('answer');
   await app.close();
   expect(mailbox.map(({ to }) => to).sort()).toEqual(accounts.map(emailOf).sort());
   expect(await store.find('user', { invitation: 'sent' })).toHaveLength(200);

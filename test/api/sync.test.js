@@ -6,14 +6,13 @@ import { runSql } from '../../dev/backend/database.js';
 import { sampleId } from '../../dev/sample/company.js';
 import { STORES, startBackend } from '../support/backend.js';
 import { physicianFields, submittedVisitFields } from '../support/records.js';
+import { withPhysician } from './withPhysician.js';
 
 const minutesAgo = minutes => toIso(Date.now() - minutes * MINUTE_MS);
 
-const withPhysician = async options => {
-  const backend = await startBackend(options);
-  const [{ record: physician }] = await backend
-    .as('rep')
-    .push([{ type: 'physician', fields: physicianFields(), at: minutesAgo(60) }]);
+const withEditors = async options => {
+  const backend = await withPhysician(options);
+  const { physician } = backend;
   const edit = async (account, minutes, fields, rest) =>
     (
       await backend
@@ -22,19 +21,19 @@ const withPhysician = async options => {
           { type: 'physician', recordId: physician.id, at: minutesAgo(minutes), fields, ...rest },
         ])
     )[0];
-  return { ...backend, physician, edit };
+  return { ...backend, edit };
 };
 
 describe('merging', () => {
   test('the later write wins field by field, whichever arrives first', async () => {
-    const { edit } = await withPhysician();
+    const { edit } = await withEditors();
     await edit('manager', 5, { clinic: 'Later' });
     const { record } = await edit('rep', 10, { clinic: 'Earlier', phone: '0123' });
     expect(record).toMatchObject({ clinic: 'Later', phone: '0123' });
   });
 
   test('latitude and longitude win or lose together', async () => {
-    const { edit } = await withPhysician();
+    const { edit } = await withEditors();
     await edit('manager', 5, { lat: 41 });
     expect((await edit('rep', 10, { lat: 42, lng: 2 })).record).toMatchObject({
       lat: 41,
@@ -43,7 +42,7 @@ describe('merging', () => {
   });
 
   test('an edit of the current copy wins even from a clock that is a little slow', async () => {
-    const { edit } = await withPhysician();
+    const { edit } = await withEditors();
     const seen = (await edit('manager', 0, { clinic: 'Seen' })).record;
     expect(
       (await edit('rep', 1.5, { clinic: 'Corrected' }, { after: seen.updatedAt })).record.clinic
@@ -51,7 +50,7 @@ describe('merging', () => {
   });
 
   test('lists are replaced whole, and null clears a field', async () => {
-    const { as, physician, edit } = await withPhysician();
+    const { as, physician, edit } = await withEditors();
     const [corvanta, lipexa] = ['corvanta', 'lipexa'].map(name => ({
       productId: sampleId(name),
       qty: 5,
@@ -69,7 +68,7 @@ describe('merging', () => {
   });
 
   test('a record is validated after the merge', async () => {
-    const { as, physician } = await withPhysician();
+    const { as, physician } = await withEditors();
     const entry = await as('rep').create('marketShareEntry', {
       physicianId: physician.id,
       productId: sampleId('corvanta'),
@@ -88,7 +87,7 @@ describe('natural keys', () => {
   const plan = { cycleId: sampleId('thisCycle') };
 
   test('two ids for one plan lead to one record, for later changes and references too', async () => {
-    const { as, store, physician, today } = await withPhysician({ openStore: STORES.PostgreSQL });
+    const { as, store, physician, today } = await withEditors({ openStore: STORES.PostgreSQL });
     const first = await as('rep').create('cyclePlan', plan);
     const otherId = newId();
     await as('rep').change('cyclePlan', otherId, plan);
@@ -114,7 +113,7 @@ describe('natural keys', () => {
 
 describe('pulling', () => {
   test('a deletion arrives as a removal, and then there is nothing more', async () => {
-    const { as, physician } = await withPhysician();
+    const { as, physician } = await withEditors();
     const first = await as('manager').pull();
     await as('rep').remove('physician', physician.id);
     const second = await as('manager').pull(first);
@@ -125,7 +124,7 @@ describe('pulling', () => {
   });
 
   test('a physician who moves within the team is not removed from the manager', async () => {
-    const { as, edit } = await withPhysician();
+    const { as, edit } = await withEditors();
     const first = await as('manager').pull();
     await edit('manager', 0, { ownerRepId: sampleId('rep2') });
     expect(await as('manager').pull(first)).toMatchObject({
@@ -135,7 +134,7 @@ describe('pulling', () => {
   });
 
   test('a change of team resets both managers', async () => {
-    const { as, physician } = await withPhysician();
+    const { as, physician } = await withEditors();
     const before = [await as('manager').pull(), await as('othermanager').pull()];
     await as('admin').change('user', sampleId('rep'), { managerId: sampleId('othermanager') });
 
@@ -148,7 +147,7 @@ describe('pulling', () => {
   });
 
   test('over 15 territories, a phone carries only the team that was picked', async () => {
-    const { as, physician } = await withPhysician();
+    const { as, physician } = await withEditors();
     await as('admin').push(
       range(12).map(number => ({ type: 'territory', fields: { name: `T${number}` } }))
     );

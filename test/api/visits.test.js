@@ -1,31 +1,8 @@
-import { DAY_MS, MINUTE_MS, addDays, newId, toIso } from '@dayround/domain';
+import { DAY_MS, MINUTE_MS, addDays, toIso } from '@dayround/domain';
 
 import { sampleId } from '../../dev/sample/company.js';
-import { STORES, startBackend } from '../support/backend.js';
-import {
-  northOfClinic,
-  physicianFields,
-  reportOn,
-  submittedVisitFields,
-} from '../support/records.js';
-
-const withPhysician = async options => {
-  const backend = await startBackend(options);
-  const rep = backend.as('rep');
-  const [{ record: physician }] = await rep.push([
-    { type: 'physician', fields: physicianFields(), at: toIso(Date.now() - 9 * DAY_MS) },
-  ]);
-  return {
-    ...backend,
-    rep,
-    physician,
-    plan: () => rep.create('visit', { physicianId: physician.id, plannedDate: backend.today() }),
-    submit: (overrides, id = newId(), account = 'rep') =>
-      backend
-        .as(account)
-        .change('visit', id, submittedVisitFields(physician, overrides, backend.clock.now())),
-  };
-};
+import { northOfClinic, reportOn, submittedVisitFields } from '../support/records.js';
+import { withPhysician } from './withPhysician.js';
 
 const lasting = ms => ({
   checkInAt: toIso(Date.now() - 20 * MINUTE_MS),
@@ -99,6 +76,26 @@ describe('flags', () => {
     expect(await store.find('visit', {})).toMatchObject([
       { flag: 'far', flagReview: 'open', distanceM: 2000 },
     ]);
+  });
+
+  test('a representative who is promoted cannot keep their own pin move', async () => {
+    const { as, rep, physician } = await withPhysician();
+    const { record } = await rep.change('physician', physician.id, northOfClinic(2000));
+    await as('admin').change('user', sampleId('rep'), { role: 'manager' });
+    const { error } = await rep.change('physician', physician.id, {
+      keepPinMove: record.history[0].at,
+    });
+    expect(error.code).toBe('ownWork');
+  });
+
+  test('a deleted physician cannot start afresh with another pin', async () => {
+    const { rep, physician } = await withPhysician();
+    await rep.remove('physician', physician.id);
+    const { error } = await rep.change('physician', physician.id, {
+      ...physician,
+      ...northOfClinic(2000),
+    });
+    expect(error.code).toBe('gone');
   });
 });
 
@@ -176,65 +173,5 @@ describe('clocks', () => {
       checkInAt: record.checkInAt,
       flagReasons: ['far', 'tooShort'],
     });
-  });
-});
-
-describe('work done offline is kept', () => {
-  const handOver = as =>
-    as('admin').create('handover', { fromRepId: sampleId('rep'), toRepId: sampleId('otherrep') });
-
-  test.each([
-    [
-      'its physician was archived',
-      ({ as, physician }) => as('manager').remove('physician', physician.id),
-    ],
-    ['its physician was handed over', ({ as }) => handOver(as)],
-    [
-      'its author moved territory',
-      ({ as }) => as('admin').change('user', sampleId('rep'), { territoryId: sampleId('south') }),
-    ],
-    ['its product was deleted', ({ as }) => as('admin').remove('product', sampleId('corvanta'))],
-  ])('when %s meanwhile', async (_, happen) => {
-    const backend = await withPhysician({ openStore: STORES.PostgreSQL });
-    const { id } = await backend.plan();
-    await happen(backend);
-    expect(await backend.submit({}, id)).toMatchObject({
-      status: 200,
-      record: { id, state: 'submitted', repId: sampleId('rep'), flag: 'none' },
-    });
-  });
-
-  test('when its physician was deleted, who comes back archived', async () => {
-    const { as, store, physician, submit } = await withPhysician();
-    await as('manager').remove('physician', physician.id);
-    expect((await submit()).status).toBe(200);
-    expect(await store.find('physician', {})).toMatchObject([{ id: physician.id, archived: true }]);
-  });
-
-  test('when the successor has already made the same planned visit', async () => {
-    const { as, store, plan, submit } = await withPhysician();
-    const { id } = await plan();
-    await handOver(as);
-    await submit({ nextSteps: 'By the successor' }, id, 'otherrep');
-    await submit({ nextSteps: 'By the predecessor' }, id);
-    expect(await store.find('visit', {})).toMatchObject([
-      { id, repId: sampleId('otherrep'), nextSteps: 'By the successor' },
-      { repId: sampleId('rep'), nextSteps: 'By the predecessor', flag: 'duplicate' },
-    ]);
-  });
-
-  test('when the handover was itself made offline, before the physician existed', async () => {
-    const { as, submit } = await withPhysician();
-    const fields = { fromRepId: sampleId('rep'), toRepId: sampleId('otherrep') };
-    await as('admin').push([{ type: 'handover', fields, at: toIso(Date.now() - 10 * DAY_MS) }]);
-    expect((await submit()).status).toBe(200);
-  });
-
-  test('but not long after the handover, and no new visit can be planned', async () => {
-    const { as, clock, plan, submit } = await withPhysician();
-    await handOver(as);
-    await expect(plan()).rejects.toThrow('not in your territory');
-    clock.advance(46 * DAY_MS);
-    expect((await submit()).status).toBe(403);
   });
 });

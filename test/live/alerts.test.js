@@ -3,7 +3,12 @@ import times from 'lodash/times.js';
 import { sampleId } from '../../dev/sample/company.js';
 import { MessageActions, RecordActions } from '../../src/actions';
 import { startBackend } from '../support/backend.js';
-import { northOfClinic, physicianFields, submittedVisitFields } from '../support/records.js';
+import {
+  northOfClinic,
+  orderFor,
+  physicianFields,
+  submittedVisitFields,
+} from '../support/records.js';
 import { livePhone } from './livePhone.js';
 import { TEAM, to, write } from './records.js';
 
@@ -17,12 +22,6 @@ const start = async () => {
   const physician = await backend.as('rep').create('physician', physicianFields());
   return { backend, physician, phone: await livePhone(backend, 'rep') };
 };
-
-const orderFor = ({ id }) => ({
-  kind: 'order',
-  physicianId: id,
-  lines: [{ productId: sampleId('corvanta'), qty: 10 }],
-});
 
 test('new messages raise one alert for each thread, but not for the one that is open', async () => {
   const { backend, phone } = await start();
@@ -85,7 +84,7 @@ test('a routine sync is silent, and work done offline is reported once delivered
 
 test('a decision is reported, and so is the edit that it overtook', async () => {
   const { backend, phone, physician } = await start();
-  const id = phone.dispatch(RecordActions.create('orderRequest', orderFor(physician)));
+  const id = phone.dispatch(RecordActions.create('orderRequest', orderFor(physician.id)));
   await phone.sync();
 
   phone.connection.turn(false);
@@ -115,7 +114,7 @@ test("a review is told to the visit's author alone", async () => {
 test('many decisions at once share an alert', async () => {
   const { backend, phone, physician } = await start();
   const ids = times(5, () =>
-    phone.dispatch(RecordActions.create('orderRequest', orderFor(physician)))
+    phone.dispatch(RecordActions.create('orderRequest', orderFor(physician.id)))
   );
   await phone.sync();
 

@@ -3,13 +3,13 @@ import { newId, toIso } from '@dayround/domain';
 import { runSql } from '../../dev/backend/database.js';
 import { PASSWORD, emailOf, sampleId } from '../../dev/sample/company.js';
 import { createLog } from '../../server/src/log.js';
+import { NEW_PASSWORD } from '../support/accounts.js';
 import { physicianFields } from '../support/records.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { post, signInTo, startDatabase, until } from './remote.js';
 
 const WORDS = 'Meet me at noon';
 const LATITUDE = 40.123456;
-const NEW_PASSWORD = 'a new and long password';
 
 // PostgreSQL quotes the row in the first error's detail, and the text in the second one's message.
 const BREAK_TABLES = `

@@ -6,11 +6,10 @@ import { promisify } from 'node:util';
 
 import map from 'lodash/map.js';
 
-import { PASSWORD, emailOf, sampleId } from '../../dev/sample/company.js';
 import { RecordActions } from '../../src/actions';
 import { createTestDatabase } from '../support/backend.js';
 import { afterTest } from '../support/cleanup.js';
-import { CLINIC, submittedVisitFields } from '../support/records.js';
+import { CLINIC, orderFor, submittedVisitFields } from '../support/records.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { addPhysician, phoneOn, samePortAs, startDatabase } from './remote.js';
 
@@ -41,10 +40,7 @@ test('after a restore, phones notice, resync and resend what they did since the 
   const physicianId = addPhysician(rep, 'Dr After');
   const report = submittedVisitFields({ id: physicianId, ...CLINIC });
   const visitId = rep.dispatch(RecordActions.create('visit', report));
-  const lines = [{ productId: sampleId('corvanta'), qty: 5 }];
-  const orderId = rep.dispatch(
-    RecordActions.create('orderRequest', { kind: 'order', physicianId, lines })
-  );
+  const orderId = rep.dispatch(RecordActions.create('orderRequest', orderFor(physicianId)));
   const latecomer = await phoneOn(server, backend, 'rep2');
   addPhysician(latecomer, 'Dr Late');
   addPhysician(lostPhone, 'Dr Lost');
@@ -60,11 +56,7 @@ test('after a restore, phones notice, resync and resend what they did since the 
 
   // Its sign-in is newer than the backup.
   await latecomer.sync();
-  await latecomer.session.signIn({
-    serverUrl: server.url,
-    email: emailOf('rep2'),
-    password: PASSWORD,
-  });
+  await latecomer.signIn('rep2');
   for (const phone of [latecomer, rep, manager, rep]) expect(await phone.sync()).toBeNull();
 
   const newPhone = await phoneOn(server, backend, 'manager');

@@ -8,11 +8,12 @@ import { createSwitch } from '../../dev/standIns/switch.js';
 import { createSession } from '../../src/authentication';
 import { selectAll, selectRecord } from '../../src/selectors';
 import { openWorkspace } from '../../src/Workspace';
+import { startBackend } from './backend.js';
 import { afterTest } from './cleanup.js';
 import { createFileServices } from './fileServices.js';
 import { createLiveServices } from './liveServices.js';
 import { createPickerServices } from './pickerServices.js';
-import { CLINIC } from './records.js';
+import { CLINIC, physicianFields } from './records.js';
 
 /**
  * The app's real session, store and sync on a stand-in device, linked to a test backend. It syncs
@@ -44,8 +45,8 @@ export const createPhone = (backend, { isAutomatic = false, ...overrides } = {})
     ...overrides,
   };
   const launch = () =>
-    createSession(services, (_, options) =>
-      openWorkspace(services, options, isAutomatic ? undefined : [])
+    createSession(services, (_, options, jobs) =>
+      openWorkspace(services, options, isAutomatic ? jobs : [])
     );
 
   const phone = {
@@ -89,4 +90,16 @@ export const signedInPhone = async (backend, account, options) => {
   await phone.signIn(account);
   await phone.sync();
   return phone;
+};
+
+/** A backend with one `physician`, and their representative's `phone`. */
+export const inTheField = async (serverOptions, phoneOptions) => {
+  const backend = await startBackend(serverOptions);
+  const physician = await backend.as('rep').create('physician', physicianFields());
+  return {
+    ...backend,
+    backend,
+    physician,
+    phone: await signedInPhone(backend, 'rep', phoneOptions),
+  };
 };

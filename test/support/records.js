@@ -35,3 +35,9 @@ export const submittedVisitFields = (physician, overrides, nowMs = Date.now()) =
   ...reportOn(),
   ...overrides,
 });
+
+export const orderFor = physicianId => ({
+  kind: 'order',
+  physicianId,
+  lines: [{ productId: sampleId('corvanta'), qty: 10 }],
+});

@@ -1,27 +1,15 @@
-import { DAY_MS, MINUTE_MS, isValidVisit, newId, toIso } from '@dayround/domain';
+import { DAY_MS, isValidVisit, newId, toIso } from '@dayround/domain';
 import range from 'lodash/range.js';
 
 import { FAULTS } from '../../dev/backend/link.js';
 import { sampleId } from '../../dev/sample/company.js';
 import { RecordActions, SyncActions, VisitActions } from '../../src/actions';
 import { selectOutbox, selectRefusals } from '../../src/selectors';
-import { STORES, startBackend } from '../support/backend.js';
-import { signedInPhone } from '../support/phone.js';
-import { physicianFields, reportOn, submittedVisitFields } from '../support/records.js';
+import { STORES } from '../support/backend.js';
+import { inTheField, signedInPhone } from '../support/phone.js';
+import { orderFor, physicianFields, submittedVisitFields } from '../support/records.js';
 
 const { create, update } = RecordActions;
-
-const inTheField = async options => {
-  const backend = await startBackend(options);
-  const physician = await backend.as('rep').create('physician', physicianFields());
-  return { ...backend, backend, physician, phone: await signedInPhone(backend, 'rep') };
-};
-
-const orderFor = physicianId => ({
-  kind: 'order',
-  physicianId,
-  lines: [{ productId: sampleId('corvanta'), qty: 10 }],
-});
 
 /** Queues changes without the phone's own check, as a version with laxer rules would. */
 const queueUnchecked = (phone, changes) =>
@@ -76,34 +64,6 @@ test('a refused visit shows its reason, and counts on neither phone', async () =
   ]);
   expect(phone.all('visit').filter(isValidVisit)).toHaveLength(1);
   expect(phone.all('visit')).toEqual(manager.all('visit'));
-});
-
-test('a clock that is a year ahead wins nothing, and dates nothing in the future', async () => {
-  const { as, clock, physician, phone } = await inTheField();
-  phone.services.clock.advance(365 * DAY_MS);
-  phone.dispatch(update('physician', physician.id, { clinic: 'From the future', class: 'B' }));
-  await phone.sync();
-  clock.advance(1000);
-
-  const { record } = await as('manager').change('physician', physician.id, {
-    clinic: 'Afterwards',
-  });
-  expect(record.clinic).toBe('Afterwards');
-  expect(Date.parse(record.history[0].at)).toBeLessThan(clock.now());
-});
-
-test('a phone with a wrong clock measures a visit rightly across two pushes', async () => {
-  const { clock, physician, phone, today } = await inTheField();
-  phone.services.clock.advance(-3 * DAY_MS);
-  const visitId = await phone.dispatch(VisitActions.checkInWith(physician.id, today()));
-  await phone.sync();
-  clock.advance(7.5 * MINUTE_MS);
-  phone.dispatch(VisitActions.submit(visitId, reportOn()));
-
-  const expected = { day: today(), durationMin: 7, flag: 'none' };
-  expect(phone.get('visit', visitId)).toMatchObject({ ...expected, syncState: 'local' });
-  await phone.sync();
-  expect(phone.get('visit', visitId)).toMatchObject(expected);
 });
 
 test.each([
@@ -228,6 +188,38 @@ test("a captive portal's page acknowledges nothing", async () => {
   expect(phone.select(selectOutbox)).toHaveLength(1);
 });
 
+test('a change that always fails holds up neither those before it nor the pull', async () => {
+  const { as, store, phone } = await inTheField();
+  ['Sound', 'Cursed'].forEach(name => phone.dispatch(create('pharmacy', { name })));
+  phone.link.fault = (deliver, { data }) =>
+    data?.includes('Cursed') ? FAULTS.refuse(500, 'serverError')() : deliver();
+  const { id } = await as('admin').create('territory', { name: 'West' });
+
+  for (let tries = 0; tries < 5; tries += 1)
+    expect(await phone.sync()).toMatchObject({ code: 'serverError' });
+  expect(phone.get('territory', id)).toBeDefined();
+  expect(await store.find('pharmacy', {})).toMatchObject([{ name: 'Sound' }]);
+  expect(phone.select(selectOutbox)).toMatchObject([{ fields: { name: 'Cursed' } }]);
+});
+
+test('an edit to half of a pair is never mixed with the other half from someone else', async () => {
+  const { as, clock, physician, phone } = await inTheField();
+  const { id } = await as('rep').create('marketShareEntry', {
+    physicianId: physician.id,
+    productId: sampleId('corvanta'),
+    cycleId: phone.all('cycle')[0].id,
+    ownRx: 30,
+    categoryRx: 120,
+  });
+  await phone.sync();
+  await as('manager').change('marketShareEntry', id, { ownRx: 10, categoryRx: 50 });
+  clock.advance(1000);
+
+  phone.dispatch(update('marketShareEntry', id, { ownRx: 40, categoryRx: 120 }));
+  await phone.sync();
+  expect(phone.get('marketShareEntry', id)).toMatchObject({ ownRx: 40, categoryRx: 120 });
+});
+
 test('typing makes one change, until that change may have been sent', async () => {
   const { physician, phone, today } = await inTheField();
   const visitId = await phone.dispatch(VisitActions.checkInWith(physician.id, today()));
@@ -243,25 +235,6 @@ test('typing makes one change, until that change may have been sent', async () =
     'Bri',
     'Bring',
   ]);
-});
-
-test('after a restore, an approval waits for the order that another phone has yet to resend', async () => {
-  const { backend, store, physician, phone } = await inTheField();
-  const manager = await signedInPhone(backend, 'manager');
-  const types = ['orderRequest', 'feedEntry', 'receipt', 'issuedStamp', 'clock'];
-  const backup = await Promise.all(types.map(type => store.find(type, {})));
-  const orderId = phone.dispatch(create('orderRequest', orderFor(physician.id)));
-  await phone.sync();
-  await manager.sync();
-  manager.dispatch(update('orderRequest', orderId, { status: 'approved' }));
-  await manager.sync();
-
-  await Promise.all(
-    types.map((type, index) => store.remove(type, {}).then(() => store.save(type, backup[index])))
-  );
-  for (const device of [manager, phone, manager, manager]) await device.sync();
-  expect(await store.find('orderRequest', {})).toMatchObject([{ status: 'approved' }]);
-  expect(manager.select(selectRefusals)).toEqual([]);
 });
 
 test('the phone drops what ages out, and keeps what is unfinished', async () => {

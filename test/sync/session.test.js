@@ -6,13 +6,12 @@ import { RecordActions } from '../../src/actions';
 import { selectOutbox } from '../../src/selectors';
 import { startBackend } from '../support/backend.js';
 import { afterTest } from '../support/cleanup.js';
-import { createPhone, signedInPhone } from '../support/phone.js';
-import { physicianFields, submittedVisitFields } from '../support/records.js';
+import { eventually } from '../support/eventually.js';
+import { createPhone, inTheField } from '../support/phone.js';
+import { submittedVisitFields } from '../support/records.js';
 
 const withQueuedVisit = async (phoneOptions, serverOptions) => {
-  const backend = await startBackend(serverOptions);
-  const physician = await backend.as('rep').create('physician', physicianFields());
-  const phone = await signedInPhone(backend, 'rep', phoneOptions);
+  const { backend, physician, phone } = await inTheField(serverOptions, phoneOptions);
   if (phoneOptions?.isAutomatic) phone.connection.turn(false);
   phone.dispatch(RecordActions.create('visit', submittedVisitFields(physician)));
   return {
@@ -22,6 +21,9 @@ const withQueuedVisit = async (phoneOptions, serverOptions) => {
     visits: () => backend.store.find('visit', {}),
   };
 };
+
+const textOnDisk = phone =>
+  [...phone.services.openStorage(`user-${sampleId('rep')}`).rows.values()].join();
 
 test('after a 503 on reconnect, the phone tries again by itself well within 30 s', async () => {
   const { phone, visits } = await withQueuedVisit({ isAutomatic: true });
@@ -79,19 +81,56 @@ test("the next user neither sees nor sends the last one's work, which waits for 
 test('deactivation wipes the copies and the unlock, and keeps the outbox', async () => {
   const { as, phone, phase, visits } = await withQueuedVisit();
   await as('admin').change('user', sampleId('rep'), { active: false });
-  const { save } = phone.workspace();
   await phone.sync();
-  await save();
+  await eventually(() => expect(phone.session.getState().account.token).toBeUndefined());
   await phone.restart();
   expect(phase()).toBe('signedOut');
-  expect(
-    [...phone.services.openStorage(`user-${sampleId('rep')}`).rows.values()].join()
-  ).not.toContain('Haddad');
+  expect(textOnDisk(phone)).not.toContain('Haddad');
 
   await as('admin').change('user', sampleId('rep'), { active: true });
   await phone.signIn('rep');
   await phone.sync();
   expect(await visits()).toHaveLength(1);
+});
+
+test('someone deactivated while signed out has their copies wiped when they try to sign in', async () => {
+  const { as, phone, visits } = await withQueuedVisit();
+  await phone.session.signOut();
+  await phone.signIn('manager');
+  await phone.session.signOut();
+  await as('admin').change('user', sampleId('rep'), { active: false });
+  expect(textOnDisk(phone)).toContain('Haddad');
+
+  await expect(phone.signIn('rep')).rejects.toMatchObject({ code: 'deactivated' });
+  expect(textOnDisk(phone)).not.toContain('Haddad');
+
+  await as('admin').change('user', sampleId('rep'), { active: true });
+  await phone.signIn('rep');
+  await phone.sync();
+  expect(await visits()).toHaveLength(1);
+});
+
+test('two sign-ins at once make one', async () => {
+  const phone = createPhone(await startBackend());
+  await Promise.all([phone.signIn('rep'), phone.signIn('rep')]);
+  expect(phone.link.requests).toMatchObject([{ route: 'POST /auth/login' }]);
+});
+
+test('work that ends after sign-out is kept, but never overwrites that of the next sign-in', async () => {
+  const { phone } = await withQueuedVisit();
+  const earlier = phone.workspace();
+  const addPharmacy = ({ store, save }, name) => {
+    store.dispatch(RecordActions.create('pharmacy', { name }));
+    return save();
+  };
+  await phone.session.signOut();
+  await addPharmacy(earlier, 'Late');
+  await phone.signIn('rep');
+  await addPharmacy(phone.workspace(), 'Next');
+  await addPharmacy(earlier, 'Too late');
+
+  await phone.restart();
+  expect(phone.all('pharmacy')).toMatchObject([{ name: 'Late' }, { name: 'Next' }]);
 });
 
 test('an app that is too old is told so, and keeps its outbox', async () => {

@@ -3,7 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import { Problem, ensure } from '@dayround/domain';
 
 // Parsed, 5 MB of `[[[` or `{},{},` would take a hundred times its size.
-export const JSON_LIMITS = { depth: 16, values: 200000 };
+const JSON_LIMITS = { depth: 16, values: 200000 };
 
 const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
   Buffer.from('"\\,[]{}');
