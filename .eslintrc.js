@@ -33,7 +33,6 @@ module.exports = {
     ],
     // The plugin's resolver predates package `exports`. The bundlers and Node check these.
     'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
-    'import/export': 'off',
     'import/extensions': 'off',
     'import/prefer-default-export': 'off',
     // Database statements and sync pages have to run one after another.

@@ -1,5 +1,8 @@
 import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
+import memoize from 'lodash/memoize.js';
+
+import { digest } from '../digest.js';
 
 // SQL for the store's general operations. Names come from the schema, and values are always bound.
 
@@ -17,6 +20,12 @@ const typedFields = columns => columns.map(({ field, sqlType }) => `"${field}" $
 
 const ofParent = list =>
   `${list.name} item WHERE item.company_id = main.company_id AND item.${list.parentColumn} = main.id`;
+
+const nameOf = memoize(text => digest(text));
+
+// Parsed and planned once per connection. Only for statements whose best plan never changes: one
+// made for a search while its table was small would stay in use as the table grew.
+const prepared = ({ text, values }) => ({ name: nameOf(text), text, values });
 
 const statement = write => {
   const values = [];
@@ -59,7 +68,7 @@ const sqlTypeAt = (table, path) => {
   return columns.find(column => column.field === (itemField ?? field)).sqlType;
 };
 
-export const selectRows = (table, where, { newestFirstBy, limit, fields, eachOf } = {}) =>
+const search = (table, where, { newestFirstBy, limit, fields, eachOf } = {}) =>
   statement(bind => {
     const wanted = ({ field }) => !fields || fields.includes(field);
     const asked = mapValues(eachOf?.[0], (value, path) => (value === null ? null : path));
@@ -73,6 +82,11 @@ export const selectRows = (table, where, { newestFirstBy, limit, fields, eachOf 
     const columns = Object.keys(asked).map(path => `"${path}" ${sqlTypeAt(table, path)}`);
     return `SELECT found.* FROM json_to_recordset(${bind(JSON.stringify(eachOf))}) AS asked (${columns}), LATERAL (${select}) found`;
   });
+
+export const selectRows = (table, where, options) =>
+  typeof where.id === 'string'
+    ? prepared(search(table, where, options))
+    : search(table, where, options);
 
 export const deleteRows = (table, where) =>
   statement(bind => `DELETE FROM ${table.name} main WHERE ${conditions(table, where, bind)}`);
@@ -94,13 +108,14 @@ const rowsAsJson = (table, rows) => {
   );
 };
 
-const insert = (table, rows, onConflict) => ({
-  text: `
+const insert = (table, rows, onConflict) =>
+  prepared({
+    text: `
     INSERT INTO ${table.name} AS main (${names(table.columns)})
     SELECT * FROM json_to_recordset($1) AS given (${typedFields(table.columns)})
     ${onConflict ? `ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE SET ${onConflict}` : ''}`,
-  values: [rowsAsJson(table, rows)],
-});
+    values: [rowsAsJson(table, rows)],
+  });
 
 const emptyList = rows => list => ({
   text: `DELETE FROM ${list.name} WHERE company_id = $1 AND ${list.parentColumn} = ANY($2)`,
@@ -111,13 +126,13 @@ const fillList = rows => list => {
   const items = rows.flatMap(row =>
     row[list.field].map((item, position) => ({ ...item, parentId: row.id, position }))
   );
-  return {
+  return prepared({
     text: `
       INSERT INTO ${list.name} (company_id, ${list.parentColumn}, position, ${names(list.columns)})
       SELECT $1, * FROM json_to_recordset($2)
         AS given ("parentId" uuid, position integer, ${typedFields(list.columns)})`,
     values: [rows[0].companyId, JSON.stringify(items)],
-  };
+  });
 };
 
 /** The statements that store one company's rows, however many there are. */
