@@ -14,7 +14,7 @@ import { readJsonBodies } from './http/jsonBodies.js';
 import { limitRate } from './http/rateLimit.js';
 import { createRequestLog } from './http/requestLog.js';
 import { limitUploads } from './http/uploadLimit.js';
-import { createValidatorCompiler } from './http/validation.js';
+import { compileValidator } from './http/validation.js';
 import { importsRoutes } from './imports/routes.js';
 import { liveRoutes } from './live/routes.js';
 import { messagesRoutes } from './messages/routes.js';
@@ -63,7 +63,7 @@ export const buildServer = ({
   const services = createServices({ store, mail, clock, publicUrl, log: app.log });
   app.decorate('services', services);
 
-  app.setValidatorCompiler(createValidatorCompiler());
+  app.setValidatorCompiler(compileValidator);
   readJsonBodies(app);
   app.setErrorHandler(answerError);
   app.register(helmet);

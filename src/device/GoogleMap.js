@@ -20,7 +20,7 @@ const regionOf = frame => ({
  * The map copies a marker's view into a bitmap. Copying too soon leaves it blank and copying for
  * ever drains the battery, so it copies for a moment. A pin that changes its look needs a new key.
  */
-const Pin = ({ lat, lng, name, label, color, onPress }) => {
+const Pin = ({ lat, lng, name, label, color, zIndex, onPress }) => {
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsDrawn(true), DRAWN_MS);
@@ -31,6 +31,7 @@ const Pin = ({ lat, lng, name, label, color, onPress }) => {
     <Marker
       coordinate={coordinateOf({ lat, lng })}
       anchor={CENTRED}
+      zIndex={zIndex}
       tracksViewChanges={!isDrawn}
       accessibilityLabel={name}
       onPress={onPress}
@@ -46,6 +47,7 @@ Pin.propTypes = {
   name: PropTypes.string,
   label: PropTypes.string,
   color: PropTypes.string,
+  zIndex: PropTypes.number.isRequired,
   onPress: PropTypes.func.isRequired,
 };
 
@@ -99,10 +101,11 @@ export const GoogleMap = ({ frame, pins, lines, circle, isInteractive, onPress, 
           geodesic
         />
       ))}
-      {pins.map(pin => (
+      {pins.map((pin, index) => (
         <Pin
           key={`${pin.id} ${pin.label} ${pin.color}`}
           {...pin}
+          zIndex={index}
           onPress={() => onPinPress?.(pin.id)}
         />
       ))}

@@ -29,6 +29,7 @@ test('a pin is redrawn only for a moment after it appears or changes', () => {
   expect(marker()).toMatchObject({
     coordinate: { latitude: 30.01, longitude: 31.02 },
     tracksViewChanges: true,
+    zIndex: 0,
   });
   pass(500);
   expect(marker().tracksViewChanges).toBe(false);

@@ -43,9 +43,11 @@ export const asPhone = page => {
     },
     /** Fails on any serious or critical violation that axe finds in what is on screen. */
     checkAccess: async () => {
-      await page.evaluate(axe.source);
+      if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
       const violations = async () =>
-        (await page.evaluate(() => window.axe.run(document.body))).violations
+        (
+          await page.evaluate(() => window.axe.run(document.body, { resultTypes: ['violations'] }))
+        ).violations
           .filter(({ impact }) => ['serious', 'critical'].includes(impact))
           .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
       await expect.poll(violations).toEqual([]);

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import memoize from 'lodash/memoize.js';
 
 import { createLink } from '../../dev/backend/link.js';
@@ -10,6 +12,7 @@ import { selectAll, selectRecord } from '../../src/selectors';
 import { openWorkspace } from '../../src/Workspace';
 import { startBackend } from './backend.js';
 import { afterTest } from './cleanup.js';
+import { eventually } from './eventually.js';
 import { createFileServices } from './fileServices.js';
 import { createLiveServices } from './liveServices.js';
 import { createPickerServices } from './pickerServices.js';
@@ -76,6 +79,9 @@ export const createPhone = (backend, { isAutomatic = false, ...overrides } = {})
     },
     restart: async () => {
       await workspace()?.close();
+      // A sign-in that has just been refused is forgotten last, after any wipe.
+      if (phone.session.getState().notice)
+        await eventually(() => assert(!phone.session.getState().account.token));
       phone.session = launch();
       await phone.session.start();
     },
