@@ -26,8 +26,12 @@ body {
   display: flex;
   height: 100%;
 }
-#phone :is(input, textarea) {
+/* The focus ring goes round the field's frame, which also holds its icons. */
+body :is(input, textarea) {
   outline: none;
+}
+body :has(> :is(input, textarea):focus) {
+  outline: auto;
 }
 textarea {
   field-sizing: content;

@@ -67,13 +67,8 @@ const submit =
     );
   };
 
-const move = (visit, plannedDate) => (dispatch, getState) =>
-  dispatch(
-    RecordActions.update('visit', visit.id, {
-      plannedDate,
-      position: endOfDayPosition(getState(), plannedDate),
-    })
-  );
+/** Undoes the removal of a New visit. */
+const putBack = visit => RecordActions.create('visit', pick(visit, IDENTITY));
 
 const recordNotMet =
   (visit, reason, plannedDate) =>
@@ -88,4 +83,12 @@ const recordNotMet =
 const review = (visitId, flagReview, reviewNote = null) =>
   RecordActions.update('visit', visitId, { flagReview, reviewNote });
 
-export const VisitActions = { checkIn, checkInWith, saveDraft, submit, move, recordNotMet, review };
+export const VisitActions = {
+  checkIn,
+  checkInWith,
+  saveDraft,
+  submit,
+  putBack,
+  recordNotMet,
+  review,
+};

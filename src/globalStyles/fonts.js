@@ -10,3 +10,6 @@ export const TYPE = {
   secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   tag: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
 };
+
+// The phone's text size goes up to 3.6 times, which leaves no page between header and footer.
+export const LARGEST_SCALES = { scrolling: 2, fixed: 1.2 };

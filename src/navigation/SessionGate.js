@@ -7,6 +7,7 @@ import { layoutStyles } from '../globalStyles';
 import { useSelected, useSession } from '../hooks';
 import { FirstSyncPage, StorageFailedPage, UnlockPage } from '../pages';
 import { selectIsReady } from '../selectors';
+import { LockedContext } from '../widgets';
 import { Navigator, SignedOutNavigator } from './Navigator';
 
 const SyncedNavigator = () => (useSelected(selectIsReady) ? <Navigator /> : <FirstSyncPage />);
@@ -37,7 +38,9 @@ export const SessionGate = () => {
     <Provider store={workspace.store}>
       <QueryClientProvider client={workspace.queryClient}>
         <View style={[layoutStyles.fill, isLocked && localStyles.hidden]}>
-          <SyncedNavigator />
+          <LockedContext value={isLocked}>
+            <SyncedNavigator />
+          </LockedContext>
         </View>
         {isLocked && <UnlockPage />}
       </QueryClientProvider>

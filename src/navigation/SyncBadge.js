@@ -47,6 +47,7 @@ export const SyncBadge = () => {
     >
       <Type
         variant="secondary"
+        isFixed
         tone={tone === 'success' ? undefined : tone}
         style={localStyles.text}
       >

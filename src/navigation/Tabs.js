@@ -68,7 +68,7 @@ export const Tabs = () => {
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: localStyles.badge,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: localStyles.label,
+        tabBarLabelStyle: [localStyles.label, role === 'admin' && localStyles.oneOfSix],
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -94,4 +94,5 @@ const localStyles = StyleSheet.create({
     marginHorizontal: -5,
     maxWidth: 120,
   },
+  oneOfSix: { fontSize: 10 },
 });

@@ -30,12 +30,12 @@ export const TopBar = ({ title, subtitle, onBack }) => {
         )}
         <Column gap={0} fills>
           {Boolean(title) && (
-            <Type variant="title" role="heading" lines={2}>
+            <Type variant="title" isFixed role="heading" lines={2}>
               {title}
             </Type>
           )}
           {Boolean(subtitle) && (
-            <Type variant="secondary" lines={2}>
+            <Type variant="secondary" isFixed lines={2}>
               {subtitle}
             </Type>
           )}

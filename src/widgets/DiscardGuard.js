@@ -2,8 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 
-import { generalStrings } from '../localization';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /** Asks before its page is left while a `useForm` form has unsaved input. */
 export const DiscardGuard = ({ form }) => {
@@ -15,11 +14,7 @@ export const DiscardGuard = ({ form }) => {
 
   return (
     leaving && (
-      <ConfirmSheet
-        title={generalStrings.discardTitle}
-        message={generalStrings.discardMessage}
-        confirmLabel={generalStrings.discard}
-        cancelLabel={generalStrings.keepEditing}
+      <DiscardSheet
         onConfirm={() => navigation.dispatch(leaving)}
         onClose={() => setLeaving(null)}
       />

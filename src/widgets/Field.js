@@ -1,20 +1,32 @@
 import PropTypes from 'prop-types';
+import { useContext, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Column } from './Column';
+import { layoutStyles } from '../globalStyles';
+import { RevealErrorContext } from './FormScroll';
 import { Type } from './Type';
 
 /** Puts a label above an input and its error below it. */
-export const Field = ({ label, error, fills = false, children }) => (
-  <Column gap={2} fills={fills}>
-    {Boolean(label) && <Type variant="secondary">{label}</Type>}
-    {children}
-    {Boolean(error) && (
-      <Type variant="secondary" tone="danger" role="alert">
-        {error}
-      </Type>
-    )}
-  </Column>
-);
+export const Field = ({ label, error, fills = false, children }) => {
+  const view = useRef(null);
+  const revealError = useContext(RevealErrorContext);
+  const hasError = Boolean(error);
+  useEffect(() => {
+    if (hasError) revealError(view.current);
+  }, [hasError, revealError]);
+
+  return (
+    <View ref={view} style={[localStyles.field, fills && layoutStyles.fill]}>
+      {Boolean(label) && <Type variant="secondary">{label}</Type>}
+      {children}
+      {hasError && (
+        <Type variant="secondary" tone="danger" role="alert">
+          {error}
+        </Type>
+      )}
+    </View>
+  );
+};
 
 Field.propTypes = {
   label: PropTypes.string,
@@ -22,3 +34,5 @@ Field.propTypes = {
   fills: PropTypes.bool,
   children: PropTypes.node,
 };
+
+const localStyles = StyleSheet.create({ field: { gap: 2 } });

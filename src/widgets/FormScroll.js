@@ -1,28 +1,39 @@
+import debounce from 'lodash/debounce';
 import PropTypes from 'prop-types';
-import { useEffect, useRef } from 'react';
+import { createContext, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
-const ROOM_FOR_ERROR = 32;
+const MARGIN = 32;
+const ONE_SUBMIT_MS = 100;
 
-/** A ScrollView that keeps the focused field in sight when the keyboard takes its room. */
+/** Holds a function that a Field calls with its view when it gets an error. */
+export const RevealErrorContext = createContext(() => {});
+
+/** A ScrollView that brings into sight the field that the keyboard hides, or the first with an error. */
 export const FormScroll = ({ children, ...scrollProps }) => {
   const scroll = useRef(null);
   const shown = useRef({ top: 0, height: 0 }).current;
 
+  // A field that is not inside this view is not measured.
+  const reveal = useCallback(
+    field =>
+      field?.measureLayout(scroll.current.getInnerViewRef(), (_left, top, _width, height) => {
+        const y = Math.min(top, Math.max(shown.top, top + height + MARGIN - shown.height));
+        if (y !== shown.top) scroll.current?.scrollTo({ y });
+      }),
+    [shown]
+  );
+  const revealFirst = useMemo(
+    () => debounce(reveal, ONE_SUBMIT_MS, { leading: true, trailing: false }),
+    [reveal]
+  );
+
   useEffect(() => {
-    const reveal = (_left, top, _width, height) => {
-      const y = top + height + ROOM_FOR_ERROR - shown.height;
-      if (y > shown.top) scroll.current.scrollTo({ y });
-    };
-    // A field that is not inside this view is not measured.
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        scroll.current.getInnerViewRef(),
-        reveal
-      )
+      reveal(TextInput.State.currentlyFocusedInput())
     );
     return () => subscription.remove();
-  }, [shown]);
+  }, [reveal]);
 
   return (
     <ScrollView
@@ -33,7 +44,7 @@ export const FormScroll = ({ children, ...scrollProps }) => {
       onLayout={({ nativeEvent }) => Object.assign(shown, { height: nativeEvent.layout.height })}
       {...scrollProps}
     >
-      {children}
+      <RevealErrorContext value={revealFirst}>{children}</RevealErrorContext>
     </ScrollView>
   );
 };

@@ -1,9 +1,8 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { COLORS, TOUCH_SIZE, TYPE } from '../globalStyles';
+import { COLORS, LARGEST_SCALES, TOUCH_SIZE, TYPE } from '../globalStyles';
 import { styleProp } from './propTypes';
-import { LARGEST_TEXT_SCALE } from './Type';
 
 /** The bare box that fields type into. Other props go to TextInput. */
 export const Input = ({ variant = 'body', multiline = false, style, ...inputProps }) => {
@@ -12,7 +11,7 @@ export const Input = ({ variant = 'body', multiline = false, style, ...inputProp
   return (
     <TextInput
       multiline={multiline}
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={LARGEST_SCALES.scrolling}
       placeholderTextColor={COLORS.secondary}
       style={[font, localStyles.input, multiline && { lineHeight, verticalAlign: 'top' }, style]}
       {...inputProps}

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, GAP, SMALL_GAP, layoutStyles } from '../globalStyles';
+import { COLORS, GAP, SMALL_GAP } from '../globalStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
@@ -13,6 +13,7 @@ export const ListRow = ({
   title,
   subtitle,
   hasChevron = false,
+  isChosen = false,
   onPress,
   children,
 }) => {
@@ -20,7 +21,7 @@ export const ListRow = ({
   const content = (
     <>
       {leading}
-      <View style={layoutStyles.fill}>
+      <View style={localStyles.words}>
         <Type variant="heading" lines={2}>
           {title}
         </Type>
@@ -31,11 +32,12 @@ export const ListRow = ({
         )}
       </View>
       {children}
+      {isChosen && <Icon name="check" color={COLORS.accent} />}
       {hasChevron && <Icon name="chevron-right" size={18} />}
     </>
   );
   return onPress ? (
-    <Touchable style={style} onPress={() => onPress()}>
+    <Touchable accessibilityState={{ selected: isChosen }} style={style} onPress={() => onPress()}>
       {content}
     </Touchable>
   ) : (
@@ -49,6 +51,7 @@ ListRow.propTypes = {
   title: PropTypes.string.isRequired,
   subtitle: PropTypes.string,
   hasChevron: PropTypes.bool,
+  isChosen: PropTypes.bool,
   onPress: PropTypes.func,
   children: PropTypes.node,
 };
@@ -63,5 +66,6 @@ const localStyles = StyleSheet.create({
     paddingVertical: SMALL_GAP,
     backgroundColor: COLORS.card,
   },
+  words: { flex: 1, minWidth: '40%' },
   striped: { backgroundColor: COLORS.zebra },
 });

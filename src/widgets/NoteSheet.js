@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { FormSheet } from './FormSheet';
 import { TextField } from './TextField';
 
 /** Takes the note that goes with a decision. If `onConfirm(note)` throws, it shows why and stays. */
@@ -19,7 +19,8 @@ export const NoteSheet = ({ title, label, confirmLabel, onConfirm, onClose }) =>
     }
   };
   return (
-    <Sheet
+    <FormSheet
+      isDirty={Boolean(note.trim())}
       title={title}
       onClose={onClose}
       actions={<Button label={confirmLabel} kind="filled" fills onPress={confirm} />}
@@ -32,7 +33,7 @@ export const NoteSheet = ({ title, label, confirmLabel, onConfirm, onClose }) =>
         maxLength={LIMITS.commentLength}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

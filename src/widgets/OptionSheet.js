@@ -1,12 +1,10 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 
-import { COLORS } from '../globalStyles';
 import { generalStrings } from '../localization';
 import { createSearch } from '../utilities';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { optionsProp } from './propTypes';
 import { RowList } from './RowList';
@@ -29,9 +27,14 @@ export const OptionSheet = ({ title, options, value, onPick, onClose }) => {
     onPick(id);
   };
   const renderRow = ({ id, name, detail }, index) => (
-    <ListRow key={id} index={index} title={name} subtitle={detail} onPress={() => pick(id)}>
-      {id === value && <Icon name="check" color={COLORS.accent} />}
-    </ListRow>
+    <ListRow
+      key={id}
+      index={index}
+      title={name}
+      subtitle={detail}
+      isChosen={id === value}
+      onPress={() => pick(id)}
+    />
   );
 
   return (

@@ -54,7 +54,7 @@ PageFrame.propTypes = {
 
 const localStyles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
-  toolbar: { paddingHorizontal: GUTTER, paddingTop: GAP },
+  toolbar: { paddingHorizontal: GUTTER, paddingTop: GAP, paddingBottom: 4 },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingVertical: GAP },
   footer: { backgroundColor: COLORS.card, borderTopColor: COLORS.line, borderTopWidth: 1 },
   actions: { paddingHorizontal: GUTTER, paddingVertical: 10 },

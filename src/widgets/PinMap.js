@@ -10,7 +10,7 @@ import { pointProp } from './propTypes';
 /**
  * A map that frames its `pins` (`{ id, lat, lng, name, label?, color? }`), or the `focus` points.
  * `lines` are `{ id, points, color }`, and `circle` is `{ lat, lng, radiusM }`. Without a `height`
- * it fills its parent.
+ * it fills its parent. Later pins are drawn over earlier ones.
  */
 export const PinMap = ({
   label,
@@ -24,7 +24,7 @@ export const PinMap = ({
   onPinPress,
 }) => {
   const { MapView } = useContext(ServicesContext);
-  const { lat, lng, latSpan, lngSpan } = frameAround(focus);
+  const { lat, lng, latSpan, lngSpan } = frameAround(focus, height);
   const frame = useMemo(() => ({ lat, lng, latSpan, lngSpan }), [lat, lng, latSpan, lngSpan]);
   return (
     <View

@@ -5,20 +5,16 @@ import { COLORS, layoutStyles } from '../globalStyles';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
 
-/** One of a few `options`, each `{ id, name }`, side by side. */
+/** One of a few `options`, each `{ id, name }`, side by side for as long as they fit. */
 export const SegmentBar = ({ label, options, value, onChange }) => (
   <View role="radiogroup" aria-label={label} style={[layoutStyles.outlined, localStyles.bar]}>
-    {options.map(({ id, name }, index) => (
+    {options.map(({ id, name }) => (
       <Touchable
         key={id}
         role="radio"
         aria-checked={id === value}
         onPress={() => onChange(id)}
-        style={[
-          localStyles.segment,
-          index > 0 && localStyles.divided,
-          id === value && localStyles.chosen,
-        ]}
+        style={[localStyles.segment, id === value && localStyles.chosen]}
       >
         <Type
           variant={id === value ? 'strong' : 'body'}
@@ -43,9 +39,16 @@ SegmentBar.propTypes = {
 };
 
 const localStyles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderColor: COLORS.accent, overflow: 'hidden' },
-  segment: { flex: 1, padding: 2 },
-  divided: { borderLeftWidth: 1, borderLeftColor: COLORS.accent },
+  // The lines between segments are the bar's own colour, showing through the gaps.
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    backgroundColor: COLORS.accent,
+    borderColor: COLORS.accent,
+    overflow: 'hidden',
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', padding: 2, backgroundColor: COLORS.card },
   chosen: { backgroundColor: COLORS.accent },
   chosenText: { color: COLORS.onFill },
 });

@@ -1,10 +1,9 @@
 import PropTypes from 'prop-types';
-import { useContext, useLayoutEffect } from 'react';
+import { createContext, useContext, useLayoutEffect } from 'react';
 import { Easing, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import ModalBox from 'react-native-modalbox';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SessionContext } from '../context';
 import { COLORS, GAP, GUTTER, TOUCH_SIZE, layoutStyles } from '../globalStyles';
 import { generalStrings } from '../localization';
 import { FormScroll } from './FormScroll';
@@ -14,6 +13,9 @@ import { SheetLayer } from './SheetLayer';
 import { ToastOutlet } from './Toast';
 import { Type } from './Type';
 
+/** True for the pages behind the lock, whose sheets would otherwise show over it. */
+export const LockedContext = createContext(false);
+
 /**
  * Slides up over the page for as long as it is mounted, with `actions` at its foot. With `scrolls`
  * off it takes the full height, for a list that scrolls by itself. On iOS the system's pickers open
@@ -21,11 +23,11 @@ import { Type } from './Type';
  */
 export const Sheet = ({ title, actions, scrolls = true, onClose, children }) => {
   const insets = useSafeAreaInsets();
-  const { phase } = useContext(SessionContext);
+  const isLocked = useContext(LockedContext);
   // KeyboardAvoidingView does not notice a keyboard that is already up.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
-  if (phase === 'locked') return null;
+  if (isLocked) return null;
   return (
     <SheetLayer label={title} onBack={onClose}>
       <ModalBox
@@ -81,7 +83,7 @@ export const Sheet = ({ title, actions, scrolls = true, onClose, children }) => 
                 </Row>
               )}
             </View>
-            <ToastOutlet />
+            <ToastOutlet isAtTop />
           </View>
         </KeyboardAvoidingView>
       </ModalBox>

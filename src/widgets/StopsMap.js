@@ -28,7 +28,7 @@ const labelOfNumbers = numbers => {
 
 /** How much ground one mark covers on a map that frames the `points`. */
 const markSpanM = (points, height) => {
-  const { lat, lng, latSpan, lngSpan } = frameAround(points);
+  const { lat, lng, latSpan, lngSpan } = frameAround(points, height);
   const tallM = 2 * haversineM({ lat, lng }, { lat: lat + latSpan / 2, lng });
   const wideM = 2 * haversineM({ lat, lng }, { lat, lng: lng + lngSpan / 2 });
   return MARK_SIZE * Math.max(tallM / height, wideM / NARROWEST_MAP);

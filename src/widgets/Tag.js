@@ -18,6 +18,7 @@ Tag.propTypes = { label: PropTypes.string.isRequired, tone: toneProp };
 
 const localStyles = StyleSheet.create({
   tag: {
+    flexShrink: 1,
     minWidth: 24,
     alignItems: 'center',
     paddingHorizontal: 7,

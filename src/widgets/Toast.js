@@ -42,11 +42,11 @@ export const ToastProvider = ({ children }) => {
 
 ToastProvider.propTypes = { children: PropTypes.node };
 
-/** Where a toast is drawn. A sheet covers the page, so each has one, and the newest is used. */
-export const ToastOutlet = () => {
+/** Where a toast is drawn. A sheet covers the page, so each has one above it. The newest is used. */
+export const ToastOutlet = ({ isAtTop = false }) => {
   const { toast, setToast, outlets, setOutlets } = useContext(OutletContext);
   const id = useId();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     setOutlets(others => [...others, id]);
@@ -62,7 +62,7 @@ export const ToastOutlet = () => {
     <View
       style={[
         localStyles.place,
-        { bottom: bottom + CLEAR_OF_FOOTER },
+        isAtTop ? { top: top + GAP } : { bottom: bottom + CLEAR_OF_FOOTER },
         !toast.action && localStyles.passive,
       ]}
     >
@@ -81,6 +81,8 @@ export const ToastOutlet = () => {
     </View>
   );
 };
+
+ToastOutlet.propTypes = { isAtTop: PropTypes.bool };
 
 const localStyles = StyleSheet.create({
   place: { position: 'absolute', left: GUTTER, right: GUTTER },

@@ -1,19 +1,17 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, Text } from 'react-native';
 
-import { COLORS, TONES, TYPE, layoutStyles } from '../globalStyles';
+import { COLORS, LARGEST_SCALES, TONES, TYPE, layoutStyles } from '../globalStyles';
 import { styleProp, toneProp } from './propTypes';
 
-// iOS goes up to 3.6, which leaves no page between the header and the footer.
-export const LARGEST_TEXT_SCALE = 2;
-
-/** All text. `fills` takes the free width of a Row. */
+/** All text. `fills` takes the free width of a Row, and `isFixed` is for what never scrolls away. */
 export const Type = ({
   variant = 'body',
   tone,
   lines,
   fills = false,
   isCentred = false,
+  isFixed = false,
   role,
   style,
   children,
@@ -21,7 +19,7 @@ export const Type = ({
   <Text
     role={role}
     numberOfLines={lines}
-    maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+    maxFontSizeMultiplier={isFixed ? LARGEST_SCALES.fixed : LARGEST_SCALES.scrolling}
     style={[
       TYPE[variant],
       { color: TONES[tone]?.color ?? (variant === 'secondary' ? COLORS.secondary : COLORS.text) },
@@ -40,6 +38,7 @@ Type.propTypes = {
   lines: PropTypes.number,
   fills: PropTypes.bool,
   isCentred: PropTypes.bool,
+  isFixed: PropTypes.bool,
   role: PropTypes.string,
   style: styleProp,
   children: PropTypes.node,

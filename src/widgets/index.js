@@ -11,6 +11,7 @@ export * from './EmailField';
 export * from './EmptyState';
 export * from './Field';
 export * from './FirstFew';
+export * from './FormSheet';
 export * from './GoneState';
 export * from './Icon';
 export * from './IconAction';

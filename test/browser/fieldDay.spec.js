@@ -1,3 +1,4 @@
+import { PIN_NEEDED } from '@dayround/domain';
 import axios from 'axios';
 
 import { PASSWORD, cyclesAround, emailOf, sampleId } from '../../dev/sample/company.js';
@@ -7,7 +8,7 @@ import { startServerProcess } from '../support/serverProcess.js';
 test('check 1: a first physician, added by GPS, is in the list and on the map', async ({
   openPhone,
 }) => {
-  const phone = await openPhone('newrep');
+  const phone = await openPhone('newrep', { viewport: { width: 360, height: 640 } });
   await phone.openTab('Physicians');
   await expect(phone.text('No physicians yet — add your first')).toBeVisible();
 
@@ -15,6 +16,8 @@ test('check 1: a first physician, added by GPS, is in the list and on the map', 
   await phone.field('Name').fill('Dr Zoë Quintero');
   await phone.field('Specialty').fill('Cardiology');
   await phone.tap('A', 'radio');
+  await phone.tap('Save');
+  await expect(phone.text(PIN_NEEDED)).toBeInViewport();
   await phone.tap('Use my location');
   await phone.checkAccess();
   await phone.tap('Save');
@@ -23,6 +26,7 @@ test('check 1: a first physician, added by GPS, is in the list and on the map', 
   await phone.checkAccess();
   await phone.tap('Show the map');
   await expect(phone.page.getByRole('img', { name: 'Dr Zoë Quintero' })).toBeVisible();
+  await phone.checkAccess();
 });
 
 test('check 3: a report made offline in four taps reaches PostgreSQL by itself', async ({

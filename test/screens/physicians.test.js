@@ -174,7 +174,7 @@ test('older history comes from the server, as soon as that can be reached', asyn
   await expectText(/^This history is kept on the server\. The server cannot be reached/);
 
   await setOnline(phone, true);
-  await tap('Lena Fischer · Corvanta');
+  await tap('Corvanta');
   await expectText('Call in spring');
   expect(phone.all('visit')).toEqual([]);
 });

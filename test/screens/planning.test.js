@@ -83,6 +83,8 @@ test('in a cycle that is too short, frequency comes first; a sent plan can be wi
   await tapDay(1);
   await tap('Remove Dr 1');
   await expectStored('day', [0, 2].map(dayOfNextCycle));
+  await tap('Undo');
+  await expectStored('day', [0, 1, 2].map(dayOfNextCycle));
 });
 
 test('an approved plan is repaired after a question, and cannot drop below a frequency', async () => {
@@ -144,7 +146,7 @@ test('Not met offers the day that already goes to the same hospital', async () =
   await openApp(backend, 'rep');
   await tap('Check in');
   await tap('Not met');
-  await expectText('Best day · 1 visit · adds 0 m');
+  await expectText('Best day · 1 visit · on the way');
   await tap(/^Move to/);
   await expectStored(
     'day',

@@ -1,10 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
 
-import { SessionContext } from '../../src/context';
 import { PageFrame, RowList, Select, ToastProvider } from '../../src/widgets';
 
-const SESSION = { phase: 'open' };
 const AREAS = Array.from({ length: 40 }, (_, index) => ({ id: `${index}`, name: `Area ${index}` }));
 
 // Android's Modal sees to this itself, but Jest's stand-in for it does not.
@@ -12,11 +10,9 @@ if (Platform.OS === 'ios') {
   test('a long list in a sheet scrolls by itself, though it was opened from inside a list', async () => {
     const select = <Select label="Area" options={AREAS} onChange={() => {}} />;
     render(
-      <SessionContext value={SESSION}>
-        <ToastProvider>
-          <RowList items={[]} renderRow={() => null} header={select} />
-        </ToastProvider>
-      </SessionContext>
+      <ToastProvider>
+        <RowList items={[]} renderRow={() => null} header={select} />
+      </ToastProvider>
     );
     fireEvent.press(screen.getByRole('button'));
     await screen.findByText('Area 0');

@@ -65,6 +65,14 @@ test.each([
   await expectStored({ flag: 'far', flagReasons: [reason], flagNote: 'Met in the car park' });
 });
 
+test('a report in its first 3 minutes is told that it is early, not that it will be flagged', async () => {
+  await openDayWithOneVisit();
+  await tap('Check in');
+  await rate('Corvanta', 3);
+  expect(screen.getByText('Under 3 minutes so far. Submitting now flags it.')).toBeOnTheScreen();
+  expect(screen.queryByText(/will be flagged/)).toBeNull();
+});
+
 test('a product tapped off by mistake comes back with its rating', async () => {
   await openDayWithOneVisit();
   await tap('Check in');

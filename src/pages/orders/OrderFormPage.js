@@ -58,10 +58,11 @@ export const OrderFormPage = () => {
           onToggle={form.toggleProduct}
         />
       </Field>
-      {lines.map(({ productId }, index) => (
+      {lines.map(({ productId, qty }, index) => (
         <NumberField
           key={productId}
           label={fill(orderStrings.quantityOf, { name: productNameOf(productId) })}
+          autoFocus={qty === null}
           {...form.field(`lines.${index}.qty`)}
         />
       ))}

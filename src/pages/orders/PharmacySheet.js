@@ -7,7 +7,7 @@ import { useForm, useSelected } from '../../hooks';
 import { orderStrings, physicianStrings } from '../../localization';
 import { selectPharmacyOptions } from '../../selectors';
 import { foldText, trimValues } from '../../utilities';
-import { Card, Field, ListRow, Sheet, SubmitButton, TextField } from '../../widgets';
+import { Card, Field, FormSheet, ListRow, SubmitButton, TextField } from '../../widgets';
 import { SuggestingField } from '../physicians/SuggestingField';
 
 /** Adds a pharmacy and picks it. One that already has the name is offered first. */
@@ -29,7 +29,8 @@ export const PharmacySheet = ({ onPick, onClose }) => {
 
   const label = namesakes.length ? physicianStrings.addAnyway : orderStrings.savePharmacy;
   return (
-    <Sheet
+    <FormSheet
+      isDirty={form.dirty}
       title={orderStrings.addPharmacy}
       onClose={onClose}
       actions={<SubmitButton form={form} label={label} />}
@@ -52,7 +53,7 @@ export const PharmacySheet = ({ onPick, onClose }) => {
       )}
       <SuggestingField field="area" {...form.field('area')} />
       <TextField label={physicianStrings.phone} inputMode="tel" {...form.field('phone')} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

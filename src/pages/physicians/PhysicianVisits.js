@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import PropTypes from 'prop-types';
 
-import { useIsMissed, useNameOf, useToday } from '../../hooks';
+import { useIsMissed, useNameOf, useSelected, useToday } from '../../hooks';
 import { physicianStrings } from '../../localization';
+import { selectMe } from '../../selectors';
 import { formatDay, formatFullDay, joinParts } from '../../utilities';
 import { ListRow, ShortList, VisitTags, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -12,6 +13,7 @@ import { FeedbackTrend } from './FeedbackTrend';
 /** The feedback trend, planned visits and visit history among `visits`, which come newest first. */
 export const PhysicianVisits = ({ visits }) => {
   const navigation = useNavigation();
+  const me = useSelected(selectMe);
   const today = useToday();
   const isMissed = useIsMissed();
   const productNameOf = useNameOf('product');
@@ -25,7 +27,7 @@ export const PhysicianVisits = ({ visits }) => {
       index={index}
       title={(coming.includes(visit) ? formatDay : formatFullDay)(visit.day)}
       subtitle={joinParts(
-        userNameOf(visit.repId),
+        visit.repId !== me.id && userNameOf(visit.repId),
         visit.products.map(({ productId }) => productNameOf(productId)).join(', ')
       )}
       onPress={() => navigation.navigate(ROUTES.VISIT, { visitId: visit.id })}

@@ -18,9 +18,11 @@ export const ClassCounters = ({ counts }) => (
       >
         <Row gap={6}>
           <Tag label={name} />
-          <Type variant="strong">
+          <Type variant="strong" isFixed>
             {`${planned} `}
-            <Type variant="secondary">{fill(planStrings.ofRequired, { required })}</Type>
+            <Type variant="secondary" isFixed>
+              {fill(planStrings.ofRequired, { required })}
+            </Type>
           </Type>
         </Row>
         <Meter

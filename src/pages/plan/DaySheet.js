@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useDispatch } from 'react-redux';
 
-import { PlanActions } from '../../actions';
-import { useAttempt, useSelected } from '../../hooks';
-import { counted, fill, navStrings, planStrings } from '../../localization';
+import { PlanActions, VisitActions } from '../../actions';
+import { useAttempt, useSelected, useToast } from '../../hooks';
+import { counted, fill, generalStrings, navStrings, planStrings } from '../../localization';
 import { selectMe, selectStopsOn } from '../../selectors';
 import { formatDay, formatEstimate } from '../../utilities';
 import { Button, Card, EmptyState, IconAction, Row, Section, Sheet, StopRow } from '../../widgets';
@@ -20,7 +20,16 @@ export const DaySheet = ({ plan, day, onMove, onClose }) => {
   const navigation = useNavigation();
   const isMine = useSelected(selectMe).id === plan.repId;
   const stops = useSelected(selectStopsOn, plan.repId, day);
-  const [remove] = useAttempt(id => dispatch(PlanActions.removeVisits([id])));
+  const toast = useToast();
+
+  const [putBack] = useAttempt(visit => dispatch(VisitActions.putBack(visit)));
+  const [remove] = useAttempt(visit => {
+    dispatch(PlanActions.removeVisits([visit.id]));
+    toast({
+      message: planStrings.removed,
+      action: { label: generalStrings.undo, onPress: () => putBack(visit) },
+    });
+  });
 
   const move = visit => {
     onClose();
@@ -30,7 +39,7 @@ export const DaySheet = ({ plan, day, onMove, onClose }) => {
     onClose();
     navigation.navigate(ROUTES.ROUTE, { day });
   };
-  const editButtonsOf = ({ id, visit, physician }) => {
+  const editButtonsOf = ({ visit, physician }) => {
     const labelled = template => fill(template, { name: physician?.name ?? visit.physicianName });
     return (
       <Row gap={0}>
@@ -42,7 +51,7 @@ export const DaySheet = ({ plan, day, onMove, onClose }) => {
         <IconAction
           icon="trash-2"
           label={labelled(planStrings.removeVisit)}
-          onPress={() => remove(id)}
+          onPress={() => remove(visit)}
         />
       </Row>
     );

@@ -1,8 +1,8 @@
 import { isInCycle } from '@dayround/domain';
 import PropTypes from 'prop-types';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SMALL_GAP, TOUCH_SIZE, layoutStyles } from '../../globalStyles';
+import { COLORS, SMALL_GAP, layoutStyles } from '../../globalStyles';
 import { useToday } from '../../hooks';
 import { fill, planStrings } from '../../localization';
 import { formatShortDay } from '../../utilities';
@@ -26,7 +26,6 @@ export const PlanCalendar = ({
   children,
 }) => {
   const today = useToday();
-  const height = 1 + TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale);
   const days = page.weeks.flat().filter(day => isInCycle(plan.cycle, day));
   const startsMonth = day => day.slice(0, 7) !== days[days.indexOf(day) - 1]?.slice(0, 7);
 
@@ -40,11 +39,11 @@ export const PlanCalendar = ({
       />
     );
   return (
-    <Column gap={SMALL_GAP} style={localStyles.clearOfList}>
+    <Column gap={SMALL_GAP}>
       <Row gap={0}>
         <View style={layoutStyles.fill}>
           {cyclePicker || (
-            <Type variant="heading">
+            <Type variant="heading" isFixed>
               {fill(planStrings.period, {
                 from: formatShortDay(days[0]),
                 to: formatShortDay(days.at(-1)),
@@ -60,14 +59,14 @@ export const PlanCalendar = ({
       <Card isFlush>
         <Row gap={0} style={localStyles.weekdays}>
           {page.weeks[0].map(day => (
-            <Type key={day} variant="secondary" lines={1} fills isCentred>
+            <Type key={day} variant="secondary" isFixed lines={1} fills isCentred>
               {formatWeekday(day)}
             </Type>
           ))}
         </Row>
         <View ref={gridRef} collapsable={false}>
           {page.weeks.map(week => (
-            <View key={week[0]} style={[localStyles.week, { height }]}>
+            <View key={week[0]} style={[localStyles.week, { height: page.weekHeight }]}>
               {week.map((day, column) => (
                 <View key={day} style={[layoutStyles.fill, column > 0 && localStyles.divided]}>
                   {days.includes(day) && (
@@ -95,6 +94,7 @@ PlanCalendar.propTypes = {
   plan: planProp.isRequired,
   page: PropTypes.shape({
     weeks: PropTypes.arrayOf(PropTypes.arrayOf(PropTypes.string)),
+    weekHeight: PropTypes.number,
     index: PropTypes.number,
     count: PropTypes.number,
     turnTo: PropTypes.func,
@@ -108,7 +108,6 @@ PlanCalendar.propTypes = {
 };
 
 const localStyles = StyleSheet.create({
-  clearOfList: { paddingBottom: 4 },
   weekdays: { paddingVertical: 3, backgroundColor: COLORS.zebra },
   week: { flexDirection: 'row', borderTopColor: COLORS.line, borderTopWidth: 1 },
   divided: { borderLeftColor: COLORS.line, borderLeftWidth: 1 },

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 
+import { usePullToSync } from '../../hooks';
 import { counted, planStrings } from '../../localization';
 import { formatEstimate, joinParts } from '../../utilities';
 import { Column, Icon, Row, RowList, Section, Type } from '../../widgets';
@@ -16,6 +17,7 @@ export const PlanList = ({ plan, notice, action, renderRow = renderShortfall }) 
       items={shortfalls}
       keyExtractor={keyOfShortfall}
       renderRow={renderRow}
+      refreshControl={usePullToSync()}
       initialNumToRender={8}
       header={
         <>

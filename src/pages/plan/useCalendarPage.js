@@ -5,7 +5,7 @@ import union from 'lodash/union';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { TOUCH_SIZE } from '../../globalStyles';
+import { LARGEST_SCALES, TOUCH_SIZE } from '../../globalStyles';
 import { useSelected, useToday } from '../../hooks';
 import { selectCompany } from '../../selectors';
 
@@ -20,7 +20,8 @@ export const useCalendarPage = ({ cycle, stopsByDay }) => {
   const today = useToday();
   const { workingDays } = useSelected(selectCompany);
   const { height, fontScale } = useWindowDimensions();
-  const weeksThatFit = clamp(Math.floor((height * SHARE_OF_SCREEN) / TOUCH_SIZE / fontScale), 2, 6);
+  const weekHeight = 1 + TOUCH_SIZE * clamp(fontScale, 1, LARGEST_SCALES.fixed);
+  const weeksThatFit = clamp(Math.floor((height * SHARE_OF_SCREEN) / weekHeight), 2, 6);
   const [turnedTo, setTurnedTo] = useState(null);
 
   const pages = useMemo(() => {
@@ -38,5 +39,5 @@ export const useCalendarPage = ({ cycle, stopsByDay }) => {
 
   const todaysIndex = pages.findIndex(weeks => weeks.flat().includes(today));
   const index = clamp(turnedTo ?? todaysIndex, 0, pages.length - 1);
-  return { weeks: pages[index], index, count: pages.length, turnTo: setTurnedTo };
+  return { weeks: pages[index], weekHeight, index, count: pages.length, turnTo: setTurnedTo };
 };

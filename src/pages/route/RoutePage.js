@@ -11,7 +11,7 @@ import { GAP, GUTTER, layoutStyles } from '../../globalStyles';
 import { useAttempt, useHeader, useLocate, useParams, useSelected, useToday } from '../../hooks';
 import { counted, navStrings, planStrings, routeStrings } from '../../localization';
 import { selectMe, selectStartOn, selectStopsOn } from '../../selectors';
-import { Button, Chip, EmptyState, Notice, PageFrame } from '../../widgets';
+import { Button, Chip, Column, EmptyState, Notice, PageFrame } from '../../widgets';
 import { ROUTES } from '../routes';
 import { DayPicker } from './DayPicker';
 import { RouteOverview } from './RouteOverview';
@@ -58,11 +58,13 @@ export const RoutePage = () => {
       actions={
         route.ahead.length > 0 && (
           <>
-            <Chip
-              label={routeStrings.fromHere}
-              isOn={Boolean(here) || isLocating}
-              onPress={here ? () => startFrom(null) : locate}
-            />
+            <Column fills>
+              <Chip
+                label={routeStrings.fromHere}
+                isOn={Boolean(here) || isLocating}
+                onPress={here ? () => startFrom(null) : locate}
+              />
+            </Column>
             <Button
               label={routeStrings.optimise}
               icon="route"

@@ -5,10 +5,11 @@ import { useHeader, usePullToSync, useSelected, useToday } from '../../hooks';
 import { fill, navStrings, todayStrings } from '../../localization';
 import { selectMe, selectStartOn, selectStopsOn } from '../../selectors';
 import { formatDay, formatEstimate, joinParts } from '../../utilities';
-import { Card, EmptyState, Notice, PageFrame, Section, StopRow, StopsMap } from '../../widgets';
+import { Card, Notice, PageFrame, Section, StopRow, StopsMap } from '../../widgets';
 import { ROUTES } from '../routes';
 import { Outcomes } from '../team/Outcomes';
 import { NextVisit } from './NextVisit';
+import { NoVisits } from './NoVisits';
 import { OverdueVisits } from './OverdueVisits';
 import { PlanDecisions } from './PlanDecisions';
 import { Shortcuts } from './Shortcuts';
@@ -64,13 +65,7 @@ export const TodayPage = () => {
               onPress={() => openVisit(stop.id)}
             />
           ))}
-          {!stops.length && (
-            <EmptyState
-              icon="sun"
-              title={todayStrings.noVisits}
-              message={todayStrings.noVisitsHint}
-            />
-          )}
+          {!stops.length && <NoVisits />}
         </Card>
       </Section>
       <Outcomes />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { VisitActions } from '../../actions';
@@ -6,15 +5,14 @@ import { useSelected, useToday } from '../../hooks';
 import { todayStrings } from '../../localization';
 import { selectPhysicianOptions } from '../../selectors';
 import { Button, OptionSheet } from '../../widgets';
-import { ROUTES } from '../routes';
 import { useCheckIn } from '../visit/useCheckIn';
 
 export const UnplannedVisitButton = () => {
-  const navigation = useNavigation();
   const today = useToday();
   const options = useSelected(selectPhysicianOptions);
   const [isPicking, setIsPicking] = useState(false);
   const [checkIn, isCheckingIn] = useCheckIn(VisitActions.checkInWith);
+  if (!options.length) return null;
 
   return (
     <>
@@ -23,9 +21,7 @@ export const UnplannedVisitButton = () => {
         icon="plus"
         kind="plain"
         isBusy={isCheckingIn}
-        onPress={() =>
-          options.length ? setIsPicking(true) : navigation.navigate(ROUTES.PHYSICIANS)
-        }
+        onPress={() => setIsPicking(true)}
       />
       {isPicking && (
         <OptionSheet

@@ -1,16 +1,27 @@
 import { NOT_MET_REASONS, addDays } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
-import sortBy from 'lodash/sortBy';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { PlanActions, VisitActions } from '../../actions';
+import { COLORS } from '../../globalStyles';
 import { useAttempt, useToast, useToday } from '../../hooks';
 import { counted, fill, planStrings, visitStrings } from '../../localization';
 import { selectNewDays } from '../../selectors';
 import { formatDay, formatDistance, joinParts } from '../../utilities';
-import { Button, Field, Notice, SegmentBar, Select, Sheet, recordProp } from '../../widgets';
+import {
+  Button,
+  Card,
+  Field,
+  FirstFew,
+  Icon,
+  ListRow,
+  Notice,
+  SegmentBar,
+  Sheet,
+  recordProp,
+} from '../../widgets';
 
 const REASONS = NOT_MET_REASONS.map(id => ({ id, name: visitStrings.notMetReasons[id] }));
 
@@ -21,8 +32,11 @@ const optionOf = ({ day, load, addedM, isClose, isCrowded }, rank) => ({
   detail: joinParts(
     rank === 0 && planStrings.bestDay,
     counted(planStrings.visits, load),
-    fill(planStrings.addsDistance, { distance: formatDistance(addedM) }),
-    isClose && planStrings.closeToAnother
+    addedM < 1
+      ? planStrings.onTheWay
+      : fill(planStrings.addsDistance, { distance: formatDistance(addedM) }),
+    isClose && planStrings.closeToAnother,
+    isCrowded && planStrings.fullDay
   ),
 });
 
@@ -49,6 +63,19 @@ export const MoveVisitSheet = ({ visit, isNotMet = false, onClose }) => {
     toast({ message: fill(visitStrings.moved, { day: chosen.name }) });
   });
 
+  const renderDay = ({ id, name, detail, warns }, index) => (
+    <ListRow
+      key={id}
+      index={index}
+      title={name}
+      subtitle={detail}
+      isChosen={id === day}
+      onPress={() => setDay(id)}
+    >
+      {warns && <Icon name="triangle-alert" color={COLORS.warning} />}
+    </ListRow>
+  );
+
   const title = isNotMet ? visitStrings.notMet : visitStrings.moveTitle;
   if (!chosen) {
     return (
@@ -71,6 +98,7 @@ export const MoveVisitSheet = ({ visit, isNotMet = false, onClose }) => {
         />
       }
     >
+      {visit.products.length > 0 && <Notice tone="warning" message={visitStrings.notMetClears} />}
       {isNotMet && (
         <Field label={visitStrings.notMetWhy}>
           <SegmentBar
@@ -81,14 +109,11 @@ export const MoveVisitSheet = ({ visit, isNotMet = false, onClose }) => {
           />
         </Field>
       )}
-      <Select
-        label={visitStrings.newDay}
-        options={sortBy(ranked, 'id')}
-        value={day}
-        onChange={setDay}
-      />
-      <Notice tone={chosen.warns ? 'warning' : 'info'} message={chosen.detail} />
-      {visit.products.length > 0 && <Notice tone="warning" message={visitStrings.notMetClears} />}
+      <Field label={visitStrings.newDay}>
+        <Card isFlush>
+          <FirstFew items={ranked} renderItem={renderDay} />
+        </Card>
+      </Field>
     </Sheet>
   );
 };

@@ -9,6 +9,14 @@ const RATINGS = [1, 2, 3, 4, 5].map(id => ({ id, name: String(id) }));
 /** What was done and heard about one product. `onChange` gets the fields that changed. */
 export const ProductReport = ({ name, entry, onChange }) => (
   <Card title={name}>
+    <Field label={visitStrings.feedback}>
+      <SegmentBar
+        label={fill(visitStrings.feedbackFor, { name })}
+        options={RATINGS}
+        value={entry.rating}
+        onChange={rating => onChange({ rating })}
+      />
+    </Field>
     <Row gap={10}>
       <Counter
         label={visitStrings.minutes}
@@ -23,14 +31,6 @@ export const ProductReport = ({ name, entry, onChange }) => (
         onChange={samples => onChange({ samples })}
       />
     </Row>
-    <Field label={visitStrings.feedback}>
-      <SegmentBar
-        label={fill(visitStrings.feedbackFor, { name })}
-        options={RATINGS}
-        value={entry.rating}
-        onChange={rating => onChange({ rating })}
-      />
-    </Field>
     <TextField
       label={fill(visitStrings.commentFor, { name })}
       placeholder={visitStrings.comment}

@@ -3,7 +3,16 @@ import { LIMITS } from '@dayround/domain';
 import { SMALL_GAP } from '../../globalStyles';
 import { useNameOf } from '../../hooks';
 import { fill, visitStrings } from '../../localization';
-import { Button, Column, Notice, PageFrame, Section, TextField, recordProp } from '../../widgets';
+import {
+  Button,
+  Column,
+  Notice,
+  PageFrame,
+  Section,
+  TextField,
+  Type,
+  recordProp,
+} from '../../widgets';
 import { MoveVisitButton } from './MoveVisitButton';
 import { ProductChips } from './ProductChips';
 import { ProductReport } from './ProductReport';
@@ -16,17 +25,23 @@ import { VisitSummary } from './VisitSummary';
 export const ReportForm = ({ visit }) => {
   const form = useReportForm(visit);
   const productNameOf = useNameOf('product');
-  const reasons = useFlagForecast(visit);
+  const { reasons, isEarly } = useFlagForecast(visit);
   const { entries, nextSteps, flagNote } = form.values;
   const [error] = Object.values(form.errors);
+  const isReady = !error && entries.some(({ rating }) => rating);
 
   return (
     <PageFrame
       actions={
         <Column gap={SMALL_GAP} fills>
           {error && <Notice tone="danger" message={error} />}
-          {!error && Boolean(reasons) && entries.length > 0 && (
+          {isReady && Boolean(reasons) && (
             <Notice tone="warning" message={fill(visitStrings.willBeFlagged, { reasons })} />
+          )}
+          {isReady && !reasons && isEarly && (
+            <Type variant="secondary" tone="warning" role="status" isCentred>
+              {visitStrings.tooEarly}
+            </Type>
           )}
           <Button label={visitStrings.submit} kind="filled" onPress={form.submitForm} />
         </Column>
@@ -58,7 +73,7 @@ export const ReportForm = ({ visit }) => {
         value={nextSteps}
         onChange={text => form.change({ nextSteps: text })}
       />
-      {Boolean(reasons || flagNote) && (
+      {Boolean(reasons || isEarly || flagNote) && (
         <TextField
           label={visitStrings.flagNote}
           multiline

@@ -12,8 +12,8 @@ export const VisitMap = ({ visit, physician, extraPins = [], height = 110 }) => 
   const color = visit.distanceM > FAR_M ? COLORS.danger : COLORS.info;
   const pins = [
     ...extraPins,
-    pin && { ...pin, id: 'pin', name: visit.physicianName, label: physician?.class },
     checkIn && { ...checkIn, id: 'checkIn', name: visitStrings.checkInPin, color },
+    pin && { ...pin, id: 'pin', name: visit.physicianName, label: physician?.class },
   ].filter(Boolean);
 
   return (
