@@ -1,4 +1,12 @@
-import { addDays, createRandom, dayIn, derivedId } from '@dayround/domain';
+import {
+  MINUTE_MS,
+  addDays,
+  createRandom,
+  dayIn,
+  derivedId,
+  eachDay,
+  toIso,
+} from '@dayround/domain';
 import sortBy from 'lodash/sortBy.js';
 
 import { COMPANY, PEOPLE, TERRITORIES, cyclesAround, sampleId } from './company.js';
@@ -6,16 +14,21 @@ import { addConversation } from './conversation.js';
 import { inventPharmacies, inventPhysicians } from './customers.js';
 import { actAs, foundSampleCompany } from './foundCompany.js';
 import { inventMarketShare, inventOrders, inventTargets } from './trade.js';
-import { planVisits, reportVisit, timeOn } from './visits.js';
+import { isWorkday, planVisits, reportVisit, timeOn } from './visits.js';
 
 const PHYSICIAN_COUNTS = { rep: 72, rep2: 60, otherrep: 40 };
 
-// This physician of rep2 has moved, so every check-in is at one spot away from the pin.
-const MISPLACED_ID = sampleId('physician 100');
+// One physician of rep2 has moved, so every check-in is at one spot away from the pin. It is the
+// latest to be visited, which puts the offer to move the pin at the head of the manager's queue.
+const findMovedId = (physicians, cycle, today) =>
+  sortBy(planVisits({ physicians, cycle, today }), 'day').findLast(
+    ({ day, physician }) => day < today && physician.class === 'A'
+  ).physician.id;
 
-const oddityOf = ({ physician }, index) => {
-  if (physician.id === MISPLACED_ID)
+const oddityOf = ({ physician, day }, index, { movedId, lastWorkday }) => {
+  if (physician.id === movedId)
     return { metresOff: 505 + (index % 20), flagNote: 'The clinic has moved up the road.' };
+  if (day >= lastWorkday) return {};
   if (index % 41 === 17) return { minutes: 2, flagNote: 'Called to the ward after two minutes.' };
   return index % 53 === 29 ? { metresOff: 1400 } : {};
 };
@@ -45,9 +58,12 @@ const workCycle = async (services, rep, cycleId, cycle) => {
   const planned = await sendPlan(services, rep, cycleId, cycle, 'approved');
   await actAs(services, 'admin', inventTargets(sampleId(account), cycleId, planned.length));
 
+  // The sample sign-in's own day is left for whoever tries the app.
+  const until = account === 'rep' ? timeOn(today, 0, timeZone) : toIso(services.clock.now());
   const reports = planned
-    .filter(({ day }, index) => day < today && index % 31 !== 20)
-    .map((visit, index) => reportVisit(visit, { timeZone, random, ...oddityOf(visit, index) }));
+    .filter(({ physician }, index) => physician.id === rep.movedId || index % 31 !== 20)
+    .map((visit, index) => reportVisit(visit, { timeZone, random, ...oddityOf(visit, index, rep) }))
+    .filter(({ at }) => at < until);
   const visits = await actAs(services, account, reports);
   const orders = await actAs(services, account, inventOrders(visits, pharmacies, random));
   await actAs(
@@ -68,7 +84,8 @@ const workCycle = async (services, rep, cycleId, cycle) => {
       day < addDays(today, -days);
   await actAs(services, PEOPLE[account].manager, [
     ...visits
-      .filter(({ flagReview }) => flagReview && cycle.end < today)
+      .filter(({ flagReview }) => flagReview)
+      .filter(olderThan(10))
       .map(visit =>
         decide(
           'visit',
@@ -94,6 +111,7 @@ export const loadSample = async (
 ) => {
   await foundSampleCompany(services, timeZone);
   const today = dayIn(services.clock.now(), timeZone);
+  const lastWorkday = eachDay(addDays(today, -3), addDays(today, -1)).findLast(isWorkday);
   const cycles = cyclesAround(today);
   const at = timeOn(addDays(cycles.lastCycle.start, -7), 10, timeZone);
 
@@ -113,14 +131,15 @@ export const loadSample = async (
       ...creations('pharmacy', pharmacies),
     ]);
 
-    const rep = { account, physicians, pharmacies, timeZone, today, random };
+    const movedId = account === 'rep2' && findMovedId(physicians, cycles.thisCycle, today);
+    const rep = { account, physicians, pharmacies, movedId, timeZone, today, lastWorkday, random };
     await workCycle(services, rep, sampleId('lastCycle'), cycles.lastCycle);
     await workCycle(services, rep, sampleId('thisCycle'), cycles.thisCycle);
     if (account === 'rep2') await sendPlan(services, rep, sampleId('nextCycle'), cycles.nextCycle);
     await services.store.update(
       'account',
       { companyId: COMPANY.id, id: sampleId(account) },
-      { lastSyncAt: timeOn(addDays(today, -1), 18 + index / 3, timeZone) }
+      { lastSyncAt: toIso(services.clock.now() - (4 + 13 * index) * MINUTE_MS) }
     );
   }
   await addConversation(services, { today, timeZone });

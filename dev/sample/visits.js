@@ -25,12 +25,14 @@ const NEXT_STEPS = [
 
 export const pickFrom = (values, random) => values[Math.floor(random() * values.length)];
 
+export const isWorkday = day => weekdayOf(day) <= 5;
+
 export const timeOn = (day, hour, timeZone) =>
   toIso(Date.parse(endOfDay(day, timeZone)) + 1 - DAY_MS + Math.round(hour * 60) * MINUTE_MS);
 
 /** A cycle's visits, dealt down the list as by hand, with some today whatever the weekday. */
 export const planVisits = ({ physicians, cycle, planId, today }) => {
-  const days = eachDay(cycle.start, cycle.end).filter(day => weekdayOf(day) <= 5 || day === today);
+  const days = eachDay(cycle.start, cycle.end).filter(day => isWorkday(day) || day === today);
   const visits = Object.entries(groupBy(physicians, 'class')).flatMap(([name, ofClass]) =>
     ofClass.flatMap((physician, index) =>
       range(FREQUENCY[name]).map(round => ({
