@@ -1,6 +1,7 @@
 import { DEFINITIONS, isCarriedBy } from '@dayround/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sortByName } from '../utilities';
 import { selectViewer } from './company';
 import { selectAll, selectRecord, selectTable, selectWhere } from './records';
 import { selectOutbox } from './sync';
@@ -25,6 +26,22 @@ export const selectRepOptions = createSelector(
       name,
       detail: territories.get(territoryId)?.name,
     }))
+);
+
+/** `(state, chosenId)`: the territories on offer, and the chosen one even if it is retired. */
+export const selectTerritoryOptions = createSelector(
+  [state => selectAll(state, 'territory'), (_, chosenId) => chosenId],
+  (territories, chosenId) =>
+    sortByName(territories.filter(({ id, retired }) => id === chosenId || !retired))
+);
+
+/** `(state, chosenId)`: the same for the people whom someone can report to. */
+export const selectManagerOptions = createSelector(
+  [state => selectAll(state, 'user'), (_, chosenId) => chosenId],
+  (users, chosenId) =>
+    sortByName(
+      users.filter(({ id, active, role }) => id === chosenId || (active && role !== 'rep'))
+    )
 );
 
 const hasAgedOff = (state, cycleId) =>

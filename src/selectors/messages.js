@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import takeRightWhile from 'lodash/takeRightWhile';
 import uniqBy from 'lodash/uniqBy';
 
-import { fill, messageStrings } from '../localization';
+import { fill, messageStrings, teamStrings } from '../localization';
 import { NO_VALUE, sortByName } from '../utilities';
 import { selectViewer } from './company';
 import { selectAll, selectTable } from './records';
@@ -79,7 +79,7 @@ export const selectMessagePreview = (state, { senderId, managerId, text }) => {
 export const selectThreadTitle = (state, { userId, managerId }) => {
   if (managerId === state.userId) return messageStrings.myTeam;
   const name = nameOf(state, managerId ?? userId);
-  return managerId ? fill(messageStrings.teamOf, { name }) : name;
+  return managerId ? fill(teamStrings.teamOf, { name }) : name;
 };
 
 const selectTeamThreads = createSelector(

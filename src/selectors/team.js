@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 import union from 'lodash/union';
 
+import { sortByName } from '../utilities';
 import { selectCycles, selectOverseenReps, selectViewer } from './company';
 import { selectAll, selectTable, selectWhere } from './records';
 import { selectCursor } from './sync';
@@ -25,6 +26,12 @@ export const selectRepsUnder = createSelector(
     return reps.filter(rep => rep.active && (rep.id === headId || team.has(rep)));
   }
 );
+
+/** Those whom anyone reports to, among the user and the people overseen. */
+export const selectTeamHeads = createSelector([selectViewer], ({ people }) => {
+  const managerIds = new Set(people.map(({ managerId }) => managerId));
+  return sortByName(people.filter(({ id }) => managerIds.has(id)));
+});
 
 const decidable = (records, viewer) => records.filter(({ repId }) => viewer.oversees(repId));
 

@@ -36,6 +36,11 @@ test("a manager traces an ended cycle's missed visits", async ({ openPhone }) =>
   await expect(phone.text(/^From the server/)).toBeVisible();
   await phone.checkAccess();
 
+  await phone.tap('Read the comments');
+  await expect(phone.text(/^the average of/)).toBeVisible();
+  await phone.checkAccess();
+  await phone.tap('Back');
+
   await phone.tap(/^Missed: [1-9]/);
   await phone
     .button(/Lena Fischer Missed/)

@@ -2,6 +2,7 @@ import { expect, test } from '../support/browser.js';
 
 test("check 4: a visit from 500 m away is flagged far, and is in the manager's list", async ({
   openPhone,
+  backend,
 }) => {
   const rep = await openPhone('rep');
   await rep.setGps('500 m from it');
@@ -24,6 +25,20 @@ test("check 4: a visit from 500 m away is flagged far, and is in the manager's l
   await manager.field('Note for Lena Fischer').fill('Fine this once');
   await manager.checkAccess();
   await manager.page.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+
+  // Next in the queue is the sample company's physician whose clinic has moved.
+  await manager.tap('Move the pin here');
+  await manager.checkAccess();
+  await manager.tap('Move and accept');
+  await manager.tap('Accepted', 'radio');
+  await manager.checkAccess();
+  await manager.tap('Back');
+
+  const [{ id, lat, lng }] = await backend.store.find('physician', { name: 'Dr Jonas Weber' });
+  await backend.as('rep').change('physician', id, { lat: lat + 0.01, lng });
+  await manager.tap(/^Moved pins/);
+  await expect(manager.text('Lena Fischer moved the pin 1.1 km.')).toBeVisible();
+  await manager.checkAccess();
   await manager.tap('Back');
   await manager.tap(/^Lena Fischer 1 of/);
   await manager.checkAccess();

@@ -43,8 +43,12 @@ test('an admin imports an untidy list, exports it and imports that unchanged', a
   await phone.checkAccess();
 
   await chooseFile(phone, csvFile(LIST));
+  await phone.tap('Preview');
+  await expect(phone.text('Still needed: Class, Representative.')).toBeVisible();
+  await phone.tap('Back');
+  await phone.checkAccess();
   await choose(/^Class .*Needed$/, 'Default: No default', 'B');
-  await choose(/^Representative .*Needed$/, 'Default: No default', 'Iris Moreau');
+  await choose(/^Representative .*Needed$/, 'Default: No default', /^Iris Moreau/);
   await choose('Phone', 'Column: No column', /^Contacto/);
   await phone.tap(/^Phone From “Contacto”/);
   await phone.checkAccess();
@@ -64,6 +68,7 @@ test('an admin imports an untidy list, exports it and imports that unchanged', a
   await phone.setOffline(false);
   await phone.tap('Import 5 rows');
   await expect(phone.text('Import finished')).toBeVisible();
+  await phone.checkAccess();
   expect(await imported()).toContainEqual(
     expect.objectContaining({ name: 'José Peña', class: 'B', phone: '0915550101', lat: 40.3057 })
   );

@@ -161,7 +161,7 @@ describe('in a company too large for the phone to carry', () => {
 
     await tap('Set targets');
     await tap(/^For/);
-    await tap(/^Marta Ibáñez's team/);
+    await tap(/^Marta Ibáñez’s team/);
     await tap(/^Product/);
     await tap('Corvanta');
     await type('Visit target', '40');

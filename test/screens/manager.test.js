@@ -78,14 +78,14 @@ test('an admin over more than 15 territories picks a team, and keeps it while of
   await expectText(/You oversee more than 15 territories/);
 
   await tap(/^Team:/);
-  await tap("Marta Ibáñez's team");
+  await tap('Marta Ibáñez’s team');
   expect((await rowOf('Orders & requests')).getByText('1')).toBeOnTheScreen();
 
   await setOnline(phone, false);
   await tap(/^Team:/);
-  await tap("Daniel Achebe's team");
+  await tap('Daniel Achebe’s team');
   await expectText(/The team could not be fetched/);
-  expect(await screen.findByLabelText("Team: Marta Ibáñez's team")).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Team: Marta Ibáñez’s team')).toBeOnTheScreen();
 });
 
 test('a flagged visit shows every reason, and its representative is told of the rejection', async () => {

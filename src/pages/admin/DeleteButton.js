@@ -5,8 +5,7 @@ import { RecordActions } from '../../actions';
 import { useAttempt, useToast } from '../../hooks';
 import { adminStrings, fill, generalStrings } from '../../localization';
 import { selectCarriesWholeCycle, selectCycles, selectRecord } from '../../selectors';
-import { recordProp } from '../../widgets';
-import { ConfirmButton } from './ConfirmButton';
+import { ConfirmButton, recordProp } from '../../widgets';
 
 const outcomeIn = (state, type, id) => {
   if (selectRecord(state, type, id))

@@ -3,9 +3,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { COLORS, GAP } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
 import { formatDecimal, formatNumber } from '../../utilities';
-import { Card, Row, Touchable, Type } from '../../widgets';
+import { Card, FirstFew, Row, Touchable, Type } from '../../widgets';
 import { cardPropTypes } from './propTypes';
-import { ShortList } from './ShortList';
 import { lineNameOf, spoken } from './wording';
 
 const LEAST_WIDTH = 48;
@@ -78,7 +77,7 @@ export const ProductLineCard = ({ figures, productId, onExplain }) => {
             </Type>
           ))}
         </Row>
-        <ShortList items={rows} shownAtFirst={12} renderItem={renderRow} />
+        <FirstFew items={rows} shownAtFirst={12} renderItem={renderRow} />
       </View>
     </Card>
   );

@@ -56,7 +56,7 @@ export const ReachCard = ({ figures: { coverage, classes }, productId, onExplain
           ))}
         </Column>
       </Row>
-      <Type variant="secondary" tone="info" isCentred>
+      <Type variant="secondary" isCentred>
         {productId ? dashboardStrings.everyProduct : dashboardStrings.hint}
       </Type>
     </Card>

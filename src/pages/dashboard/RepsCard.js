@@ -2,10 +2,9 @@ import sortBy from 'lodash/sortBy';
 
 import { useNameOf } from '../../hooks';
 import { dashboardStrings } from '../../localization';
-import { Card } from '../../widgets';
+import { Card, FirstFew } from '../../widgets';
 import { MeterRow } from './MeterRow';
 import { cardPropTypes } from './propTypes';
-import { ShortList } from './ShortList';
 import { fillFraction } from './wording';
 
 /** A team's coverage by representative, the lowest first. */
@@ -30,7 +29,11 @@ export const RepsCard = ({ figures: { coverageByRep }, onExplain }) => {
   );
   return (
     <Card title={dashboardStrings.repsTitle}>
-      <ShortList items={sortBy(reps, 'coverage.ratio', 'name')} renderItem={renderRep} />
+      <FirstFew
+        shownAtFirst={6}
+        items={sortBy(reps, 'coverage.ratio', 'name')}
+        renderItem={renderRep}
+      />
     </Card>
   );
 };

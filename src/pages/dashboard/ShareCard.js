@@ -3,10 +3,9 @@ import sortBy from 'lodash/sortBy';
 import { useNameOf } from '../../hooks';
 import { counted, dashboardStrings, fill } from '../../localization';
 import { formatDecimal } from '../../utilities';
-import { Card } from '../../widgets';
+import { Card, FirstFew } from '../../widgets';
 import { MeterRow } from './MeterRow';
 import { cardPropTypes } from './propTypes';
-import { ShortList } from './ShortList';
 
 // Anything less would be shown as 0.0 points.
 const LEAST_CHANGE = 0.0005;
@@ -40,7 +39,8 @@ export const ShareCard = ({ figures: { products, previousCycleId }, onExplain })
   );
   return (
     <Card title={dashboardStrings.figures.share}>
-      <ShortList
+      <FirstFew
+        shownAtFirst={6}
         items={sortBy(products, ({ share }) => !share.physicians)}
         renderItem={renderProduct}
       />

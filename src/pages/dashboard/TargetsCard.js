@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 import { GUTTER, layoutStyles } from '../../globalStyles';
 import { dashboardStrings, fill } from '../../localization';
 import { formatNumber, formatPercent } from '../../utilities';
-import { Card, Column, Row, Type } from '../../widgets';
+import { Card, Column, FirstFew, Row, Type } from '../../widgets';
 import { MeterRow } from './MeterRow';
 import { cardPropTypes } from './propTypes';
-import { ShortList } from './ShortList';
 import { fillFraction } from './wording';
 
 const TARGETS = [
@@ -68,7 +67,8 @@ export const TargetsCard = ({ figures, onExplain }) => {
 
   return (
     <Card title={dashboardStrings.targetsTitle}>
-      <ShortList
+      <FirstFew
+        shownAtFirst={6}
         items={sortBy(products, product => !hasTarget(product))}
         renderItem={renderProduct}
       />

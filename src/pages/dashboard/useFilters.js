@@ -4,21 +4,20 @@ import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 
 import { useSelected, useToday } from '../../hooks';
-import { dashboardStrings, fill } from '../../localization';
-import { selectAll, selectCycles, selectViewer } from '../../selectors';
-import { formatFullDay, formatShortDay, sortByName } from '../../utilities';
-import { scopeNameOf } from './wording';
+import { adminStrings, dashboardStrings } from '../../localization';
+import {
+  selectAll,
+  selectCycles,
+  selectOverseenReps,
+  selectTeamHeads,
+  selectViewer,
+} from '../../selectors';
+import { sortByName } from '../../utilities';
+import { daysOf, scopeNameOf } from './wording';
 
 const cycleChoice = cycles => ({
   label: dashboardStrings.cycle,
-  options: [...cycles].reverse().map(({ id, name, start, end }) => ({
-    id,
-    name,
-    detail: fill(dashboardStrings.cycleDays, {
-      start: formatShortDay(start),
-      end: formatFullDay(end),
-    }),
-  })),
+  options: [...cycles].reverse().map(cycle => ({ ...cycle, detail: daysOf(cycle) })),
 });
 
 const allOrOneOf = (label, allName, options) => ({
@@ -26,18 +25,15 @@ const allOrOneOf = (label, allName, options) => ({
   options: [{ id: null, name: allName }, ...options],
 });
 
-const personChoice = ({ user, people, isAdmin }) => {
-  const managerIds = new Set(people.map(({ managerId }) => managerId));
-  const listed = people.filter(
-    ({ id, role }) => (isAdmin || id !== user.id) && (role === 'rep' || managerIds.has(id))
-  );
+const personChoice = ({ user, isAdmin }, heads, reps) => {
+  const listed = [...heads.filter(({ id }) => isAdmin || id !== user.id), ...reps];
   return allOrOneOf(
     dashboardStrings.team,
     isAdmin ? dashboardStrings.wholeCompany : dashboardStrings.wholeTeam,
-    sortBy(sortByName(listed), [({ active }) => !active, 'role']).map(person => ({
+    sortBy(listed, ({ active }) => !active).map(person => ({
       id: person.id,
       name: scopeNameOf(person),
-      detail: person.active ? undefined : dashboardStrings.deactivated,
+      detail: person.active ? undefined : adminStrings.deactivated,
     }))
   );
 };
@@ -51,7 +47,7 @@ const productChoice = products =>
       .map(({ id, name, line, retired }) => ({
         id,
         name,
-        detail: retired ? dashboardStrings.retired : line,
+        detail: retired ? adminStrings.retired : line,
       }))
   );
 
@@ -60,16 +56,18 @@ export const useFilters = (firstPicks = {}) => {
   const today = useToday();
   const cycles = useSelected(selectCycles);
   const viewer = useSelected(selectViewer);
+  const heads = useSelected(selectTeamHeads);
+  const reps = useSelected(selectOverseenReps);
   const products = useSelected(selectAll, 'product');
   const [picked, setPicked] = useState(firstPicks);
 
   const choices = useMemo(
     () => ({
       cycleId: cycleChoice(cycles),
-      ...(viewer.user.role !== 'rep' && { repId: personChoice(viewer) }),
+      ...(viewer.user.role !== 'rep' && { repId: personChoice(viewer, heads, reps) }),
       productId: productChoice(products),
     }),
-    [cycles, viewer, products]
+    [cycles, viewer, heads, reps, products]
   );
   // A pick lapses when what it names is deleted or leaves the team.
   const filters = mapValues(

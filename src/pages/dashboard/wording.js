@@ -1,7 +1,7 @@
 import { isCounted } from '@dayround/domain';
 
-import { dashboardStrings, fill } from '../../localization';
-import { formatNumber, formatPercent, formatShortDay } from '../../utilities';
+import { dashboardStrings, fill, teamStrings } from '../../localization';
+import { formatFullDay, formatNumber, formatPercent, formatShortDay } from '../../utilities';
 
 /** Fills a string's `{part}`, `{whole}` and `{ratio}` from a figure. */
 export const fillFraction = (template, { part, whole, ratio }) =>
@@ -20,7 +20,10 @@ export const classNameOf = name => fill(dashboardStrings.className, { name });
 export const lineNameOf = line => line || dashboardStrings.noLine;
 
 export const scopeNameOf = ({ name, role }) =>
-  role === 'rep' ? name : fill(dashboardStrings.teamOf, { name });
+  role === 'rep' ? name : fill(teamStrings.teamOf, { name });
+
+export const daysOf = ({ start, end }) =>
+  fill(dashboardStrings.cycleDays, { start: formatShortDay(start), end: formatFullDay(end) });
 
 export const weekNameOf = start => fill(dashboardStrings.weekOf, { day: formatShortDay(start) });
 

@@ -1,14 +1,13 @@
 import { visitsRelyingOn } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { TeamActions } from '../../actions';
 import { useAttempt, useSelected, useToast } from '../../hooks';
 import { counted, fill, flagStrings } from '../../localization';
 import { selectVisitsTo } from '../../selectors';
-import { Button, ConfirmSheet, Notice, Row, recordProp } from '../../widgets';
+import { Button, ConfirmButton, Notice, Row, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 
 /** Keeps or undoes a representative's move of a pin, saying first what relies on it. */
@@ -17,7 +16,6 @@ export const PinMoveButtons = ({ move, physician, disabled }) => {
   const toast = useToast();
   const { navigate } = useNavigation();
   const relying = visitsRelyingOn(move, useSelected(selectVisitsTo, physician.id));
-  const [isAsking, setIsAsking] = useState(false);
   const [decide] = useAttempt((action, message) => {
     dispatch(action(move));
     toast({ message });
@@ -36,7 +34,14 @@ export const PinMoveButtons = ({ move, physician, disabled }) => {
         </Notice>
       )}
       <Row gap={10}>
-        <Button label={flagStrings.undo} fills onPress={() => setIsAsking(true)} />
+        <ConfirmButton
+          label={flagStrings.undo}
+          fills
+          title={fill(flagStrings.undoTitle, physician)}
+          message={flagStrings.undoMessage}
+          confirmLabel={flagStrings.putBack}
+          onConfirm={() => decide(TeamActions.undoPinMove, flagStrings.moveDecided.rejected)}
+        />
         <Button
           label={flagStrings.keep}
           kind="filled"
@@ -45,15 +50,6 @@ export const PinMoveButtons = ({ move, physician, disabled }) => {
           onPress={() => decide(TeamActions.keepPinMove, flagStrings.moveDecided.accepted)}
         />
       </Row>
-      {isAsking && (
-        <ConfirmSheet
-          title={fill(flagStrings.undoTitle, physician)}
-          message={flagStrings.undoMessage}
-          confirmLabel={flagStrings.putBack}
-          onConfirm={() => decide(TeamActions.undoPinMove, flagStrings.moveDecided.rejected)}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
     </>
   );
 };

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useHeader, useParams } from '../../hooks';
@@ -12,6 +13,8 @@ export const ImportPage = () => {
   const [type, setType] = useState(useParams().type ?? 'physician');
   const job = useImport(type);
   useHeader(importStrings.import, importStrings.types[type]);
+  // Back from the preview keeps the file and the choices made for its columns.
+  usePreventRemove(job.step === 'preview' && !job.running, () => job.goTo('columns'));
 
   if (job.running) return <ImportProgress {...job.running} />;
   if (job.step === 'file') return <FileStep type={type} job={job} onChangeType={setType} />;

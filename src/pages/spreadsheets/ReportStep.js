@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import PropTypes from 'prop-types';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { counted, fill, importStrings } from '../../localization';
 import { formatNumber, joinParts } from '../../utilities';
@@ -19,9 +20,11 @@ const COUNT_TONES = {
   skipped: 'danger',
 };
 
+const namesOf = fields => fields.map(field => importStrings.fields[field]).join(', ');
+
 const noteOfUpdate = ({ line, name, fields }) => ({
   line,
-  message: joinParts(name, fields.map(field => importStrings.fields[field]).join(', ')),
+  message: joinParts(name, namesOf(fields)),
 });
 
 /** What an import would do, or what it did. */
@@ -69,9 +72,9 @@ export const ReportStep = ({ type, job }) => {
       {!report.preview && <Notice tone="success" message={importStrings.finished} />}
       {report.preview && !job.failure && <Notice message={importStrings.nothingSaved} />}
       <Card>
-        <Row>
+        <Row wraps>
           {Object.entries(COUNT_TONES).map(([outcome, tone]) => (
-            <Column key={outcome} gap={0} fills>
+            <Column key={outcome} gap={0} style={localStyles.count}>
               <Type variant="title" tone={report[outcome] ? tone : undefined} isCentred>
                 {formatNumber(report[outcome])}
               </Type>
@@ -84,6 +87,12 @@ export const ReportStep = ({ type, job }) => {
       </Card>
       {type === 'user' && report.created > 0 && (
         <Type variant="secondary">{counted(importStrings.invites, report.created)}</Type>
+      )}
+      {report.preview && report.needed.length > 0 && (
+        <Notice
+          tone="warning"
+          message={fill(importStrings.stillNeeded, { fields: namesOf(report.needed) })}
+        />
       )}
       {report.skipped > 0 && <Type variant="secondary">{importStrings.fixSkipped}</Type>}
       {problems.length === SPREADSHEET_LIMITS.listedRows && (
@@ -128,3 +137,5 @@ export const ReportStep = ({ type, job }) => {
 };
 
 ReportStep.propTypes = { type: PropTypes.string.isRequired, job: jobProp.isRequired };
+
+const localStyles = StyleSheet.create({ count: { flexGrow: 1 } });

@@ -2,21 +2,24 @@ import { DEFINITIONS } from '@dayround/domain';
 
 import { useSelected } from '../../hooks';
 import { importStrings } from '../../localization';
-import { selectAll, selectCycles, selectOverseenReps, selectOwnProducts } from '../../selectors';
-import { sortByName } from '../../utilities';
+import {
+  selectCycles,
+  selectManagerOptions,
+  selectOwnProducts,
+  selectRepOptions,
+  selectTerritoryOptions,
+} from '../../selectors';
 
 const asOption = value => ({ id: String(value), name: importStrings.values[value] ?? value });
 
 /** Returns a function from a field to the defaults that it can take, or to undefined if it is typed. */
 export const useDefaultOptions = type => {
-  const users = useSelected(selectAll, 'user');
-  const territories = useSelected(selectAll, 'territory');
-  const reps = useSelected(selectOverseenReps).filter(({ active }) => active);
+  const reps = useSelected(selectRepOptions);
   const records = {
     ownerRepId: reps,
     repId: reps,
-    managerId: sortByName(users.filter(({ role, active }) => role !== 'rep' && active)),
-    territoryId: sortByName(territories.filter(({ retired }) => !retired)),
+    managerId: useSelected(selectManagerOptions),
+    territoryId: useSelected(selectTerritoryOptions),
     productId: useSelected(selectOwnProducts),
     cycleId: useSelected(selectCycles),
   };

@@ -7,9 +7,8 @@ import { useNameOf, useSelected, useToday } from '../../hooks';
 import { flagStrings, orderStrings, teamStrings } from '../../localization';
 import { selectLocal, selectOutcomes } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { Button, ListRow, Tag } from '../../widgets';
+import { Button, ListRow, ShortList, Tag } from '../../widgets';
 import { STATUS_TONES, describeKind, titleOf } from '../orders/wording';
-import { ShortList } from '../records/ShortList';
 import { ROUTES } from '../routes';
 import { REVIEW_TONES } from '../visit/wording';
 

@@ -4,7 +4,15 @@ import map from 'lodash/map';
 import { useState } from 'react';
 
 import { layoutStyles } from '../../globalStyles';
-import { useHeader, useNameOf, useParams, usePullToSync, useSelected, useToday } from '../../hooks';
+import {
+  useHeader,
+  useIsMissed,
+  useNameOf,
+  useParams,
+  usePullToSync,
+  useSelected,
+  useToday,
+} from '../../hooks';
 import { navStrings, teamStrings } from '../../localization';
 import { selectFirstCarriedDay, selectStopsOn, selectCycleOn } from '../../selectors';
 import { formatDay, joinParts } from '../../utilities';
@@ -20,7 +28,6 @@ import {
   Type,
 } from '../../widgets';
 import { ROUTES } from '../routes';
-import { useIsMissed } from '../visit/useIsMissed';
 import { progressOf } from './progress';
 import { useLastSyncs } from './useLastSyncs';
 

@@ -1,4 +1,5 @@
 import { LIMITS } from '@dayround/domain';
+import { useNavigation } from '@react-navigation/native';
 import intersection from 'lodash/intersection';
 import PropTypes from 'prop-types';
 
@@ -9,14 +10,18 @@ import {
   selectCoverageByRep,
   selectCycleOn,
   selectRepsUnder,
+  selectViewer,
 } from '../../selectors';
-import { Card, EmptyState, Notice } from '../../widgets';
+import { Button, Card, EmptyState, Notice } from '../../widgets';
+import { ROUTES } from '../routes';
 import { RepRow } from './RepRow';
 import { useLastSyncs } from './useLastSyncs';
 
 /** A row for each representative under `headId` whose records this phone carries. */
 export const RepList = ({ headId }) => {
+  const { navigate } = useNavigation();
   const today = useToday();
+  const { isAdmin } = useSelected(selectViewer);
   const team = useSelected(selectRepsUnder, headId);
   const reps = intersection(team, useSelected(selectCarriedReps));
   const coverage = useSelected(selectCoverageByRep, today, useSelected(selectCycleOn, today)?.id);
@@ -43,7 +48,19 @@ export const RepList = ({ headId }) => {
           />
         ))}
         {!team.length && (
-          <EmptyState icon="users" title={teamStrings.noReps} message={teamStrings.noRepsHint} />
+          <EmptyState
+            icon="users"
+            title={teamStrings.noReps}
+            message={isAdmin ? undefined : teamStrings.noRepsHint}
+          >
+            {isAdmin && (
+              <Button
+                label={teamStrings.setUp}
+                kind="filled"
+                onPress={() => navigate(ROUTES.ADMIN)}
+              />
+            )}
+          </EmptyState>
         )}
       </Card>
     </>

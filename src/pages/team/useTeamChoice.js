@@ -1,25 +1,29 @@
 import { ensure } from '@dayround/domain';
-import { useMemo } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
 import { useDispatch } from 'react-redux';
 
 import { LocalActions } from '../../actions';
 import { useAttempt, useSelected, useSession } from '../../hooks';
 import { fill, teamStrings } from '../../localization';
-import { CARRIED_TEAM, selectCarriedTeamId, selectViewer } from '../../selectors';
-import { sortByName } from '../../utilities';
+import {
+  CARRIED_TEAM,
+  selectCarriedTeamId,
+  selectOverseenReps,
+  selectTeamHeads,
+  selectViewer,
+} from '../../selectors';
 
-const optionsFor = ({ user, isAdmin, people, mustPickTeam }) => {
-  const managerIds = new Set(people.map(({ managerId }) => managerId));
-  const teams = sortByName(people.filter(({ id }) => managerIds.has(id))).map(manager => ({
-    id: manager.id,
-    name: fill(teamStrings.teamOf, manager),
-  }));
-  if (mustPickTeam) return [...teams, ...sortByName(people.filter(({ role }) => role === 'rep'))];
-  return [
-    { id: null, name: teamStrings.everyone },
-    ...teams.filter(({ id }) => isAdmin || id !== user.id),
-  ];
-};
+const selectOptions = createSelector(
+  [selectViewer, selectTeamHeads, selectOverseenReps],
+  ({ user, isAdmin, mustPickTeam }, heads, reps) => {
+    const teams = heads.map(head => ({ id: head.id, name: fill(teamStrings.teamOf, head) }));
+    if (mustPickTeam) return [...teams, ...reps];
+    return [
+      { id: null, name: teamStrings.everyone },
+      ...teams.filter(({ id }) => isAdmin || id !== user.id),
+    ];
+  }
+);
 
 /**
  * Whose team Today shows: `headId` among `options`. Where the phone cannot carry everyone, `choose`
@@ -30,7 +34,7 @@ export const useTeamChoice = () => {
   const { sync } = useSession().workspace;
   const viewer = useSelected(selectViewer);
   const keptId = useSelected(selectCarriedTeamId);
-  const options = useMemo(() => optionsFor(viewer), [viewer]);
+  const options = useSelected(selectOptions);
   const headId = options.find(({ id }) => id === keptId)?.id ?? null;
 
   const fetchTeam = async () => {

@@ -1,19 +1,20 @@
 import { CLASSES, DEFINITIONS, LIMITS, addDays, daysBetween, isInCycle } from '@dayround/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { adminStrings, fill } from '../../../localization';
+import { adminStrings } from '../../../localization';
 import { selectCycles } from '../../../selectors';
-import { formatFullDay, formatShortDay, joinParts } from '../../../utilities';
+import { joinParts } from '../../../utilities';
 import { Counter, Row, Section } from '../../../widgets';
+import { classNameOf, daysOf } from '../../dashboard/wording';
 import { DayField } from '../DayField';
 import { formProp } from '../formProp';
 
 const FIRST_CYCLE_DAYS = 28;
 
-const describe = ({ start, end, requiredFreq }) =>
+const describe = cycle =>
   joinParts(
-    fill(adminStrings.dayRange, { start: formatShortDay(start), end: formatFullDay(end) }),
-    CLASSES.map(name => `${name}×${requiredFreq[name]}`).join(' ')
+    daysOf(cycle),
+    CLASSES.map(name => `${name}×${cycle.requiredFreq[name]}`).join('\u00a0')
   );
 
 const selectRows = createSelector([selectCycles, (_, today) => today], (records, today) =>
@@ -45,7 +46,7 @@ const CycleFields = ({ form }) => (
       {CLASSES.map(name => (
         <Row key={name}>
           <Counter
-            label={fill(adminStrings.class, { name })}
+            label={classNameOf(name)}
             max={LIMITS.visitsPerCycle}
             {...form.field(`requiredFreq.${name}`)}
           />

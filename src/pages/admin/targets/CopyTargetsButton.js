@@ -5,8 +5,7 @@ import { AdminActions } from '../../../actions';
 import { useAttempt, useSelected, useToast } from '../../../hooks';
 import { adminStrings, counted, fill } from '../../../localization';
 import { selectCarriesWholeCycle, selectCycles, selectTable } from '../../../selectors';
-import { recordProp } from '../../../widgets';
-import { ConfirmButton } from '../ConfirmButton';
+import { ConfirmButton, recordProp } from '../../../widgets';
 
 export const CopyTargetsButton = ({ cycle }) => {
   const { dispatch, getState } = useStore();

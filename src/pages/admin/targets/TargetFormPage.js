@@ -6,6 +6,7 @@ import { adminStrings, counted, fill, generalStrings } from '../../../localizati
 import { selectOwnProducts } from '../../../selectors';
 import { joinParts } from '../../../utilities';
 import {
+  ConfirmButton,
   DiscardGuard,
   Notice,
   NumberField,
@@ -13,7 +14,7 @@ import {
   Select,
   SubmitButton,
 } from '../../../widgets';
-import { ConfirmButton } from '../ConfirmButton';
+import { AddFirst } from '../AddFirst';
 import { useLeave } from '../useLeave';
 import { useCycleTargets } from './useCycleTargets';
 import { useTargetForm } from './useTargetForm';
@@ -36,6 +37,10 @@ export const TargetFormPage = () => {
     leave();
   });
   if (isLeaving) return null;
+  if (!target && !form.groups.length)
+    return <AddFirst kind="users" title={adminStrings.targetsNeed.users} />;
+  if (!target && !products.length)
+    return <AddFirst kind="products" title={adminStrings.targetsNeed.products} />;
 
   return (
     <PageFrame actions={<SubmitButton form={form} />}>

@@ -5,7 +5,7 @@ import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 
 import { useNameOf } from '../../../hooks';
-import { adminStrings, counted } from '../../../localization';
+import { adminStrings, counted, dashboardStrings } from '../../../localization';
 import { foldText, joinParts } from '../../../utilities';
 import { Button, EmptyState, Notice, Waiting, recordProp } from '../../../widgets';
 import { ADMIN_ROUTES } from '../routes';
@@ -15,7 +15,7 @@ import { useCycleTargets } from './useCycleTargets';
 
 // Thousands of targets share a few numbers, and formatting one is a native call on a phone.
 const visitsText = memoize(count => counted(adminStrings.visitCount, count));
-const unitsText = memoize(count => counted(adminStrings.unitCount, count));
+const unitsText = memoize(count => counted(dashboardStrings.unitCount, count));
 
 const rowsFor = (targets, userNameOf, productNameOf) => {
   const fold = memoize(foldText);

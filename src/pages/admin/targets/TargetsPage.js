@@ -1,16 +1,14 @@
 import { cycleAfter, cycleOn } from '@dayround/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useHeader, useSelected, useToday } from '../../../hooks';
 import { adminStrings } from '../../../localization';
 import { selectCycles } from '../../../selectors';
-import { Button, EmptyState, Row, Select } from '../../../widgets';
-import { ADMIN_ROUTES } from '../routes';
+import { Row, Select } from '../../../widgets';
+import { AddFirst } from '../AddFirst';
 import { TargetList } from './TargetList';
 
 export const TargetsPage = () => {
-  const navigation = useNavigation();
   const today = useToday();
   const cycles = useSelected(selectCycles);
   const [chosenId, setChosenId] = useState(null);
@@ -21,17 +19,7 @@ export const TargetsPage = () => {
     cycles.at(-1);
   useHeader(adminStrings.targets);
 
-  if (!cycle) {
-    return (
-      <EmptyState icon="calendar-days" title={adminStrings.targetsNeedCycle}>
-        <Button
-          label={adminStrings.kinds.cycles.add}
-          icon="plus"
-          onPress={() => navigation.navigate(ADMIN_ROUTES.FORM, { kind: 'cycles' })}
-        />
-      </EmptyState>
-    );
-  }
+  if (!cycle) return <AddFirst kind="cycles" title={adminStrings.targetsNeed.cycles} />;
 
   const filter = (
     <Row>

@@ -7,6 +7,7 @@ import { useForm, useHeader, useNameOf, useParams, useSelected, useToast } from 
 import { adminStrings, fill } from '../../../localization';
 import { selectRepOptions } from '../../../selectors';
 import { Notice, PageFrame, Select, SubmitButton } from '../../../widgets';
+import { AddFirst } from '../AddFirst';
 
 export const HandoverPage = () => {
   const { repId } = useParams();
@@ -28,6 +29,15 @@ export const HandoverPage = () => {
     },
   });
 
+  if (!successors.length) {
+    return (
+      <AddFirst
+        kind="users"
+        title={adminStrings.noSuccessor}
+        message={adminStrings.noSuccessorHint}
+      />
+    );
+  }
   return (
     <PageFrame actions={<SubmitButton form={form} label={adminStrings.handOver} />}>
       <Select label={adminStrings.successor} options={successors} {...form.field('toRepId')} />

@@ -1,1 +1,0 @@
-export { EmailField } from '../../widgets';

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+
+import { adminStrings } from '../../localization';
+import { Button, EmptyState, PageFrame } from '../../widgets';
+import { SETUP_KINDS } from './kinds';
+import { ADMIN_ROUTES } from './routes';
+
+/** Stands in for a page that needs a record of a `kind` first. Other props go to EmptyState. */
+export const AddFirst = ({ kind, ...words }) => {
+  const navigation = useNavigation();
+  return (
+    <PageFrame>
+      <EmptyState icon={SETUP_KINDS[kind].icon} {...words}>
+        <Button
+          label={adminStrings.kinds[kind].add}
+          icon="plus"
+          onPress={() => navigation.push(ADMIN_ROUTES.FORM, { kind })}
+        />
+      </EmptyState>
+    </PageFrame>
+  );
+};
+
+AddFirst.propTypes = { kind: PropTypes.oneOf(Object.keys(SETUP_KINDS)).isRequired };

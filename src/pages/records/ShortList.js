@@ -1,1 +1,0 @@
-export { ShortList } from '../../widgets';

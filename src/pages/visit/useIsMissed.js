@@ -1,1 +1,0 @@
-export { useIsMissed } from '../../hooks';
