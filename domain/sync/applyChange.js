@@ -5,6 +5,7 @@ import { toIso } from '../dates.js';
 import { isDerivedId } from '../ids.js';
 import { ensure, ensureValid } from '../problems.js';
 import { DEFINITIONS, canSee, idForNew } from '../records/definitions.js';
+import { withHistory } from '../rules/history.js';
 import { ensureNoErrors, ensureSchema } from '../validation.js';
 import { mergeFields, writeTimeOf } from './mergeFields.js';
 import { ensureReferences, referredRecord, typesReferringTo } from './references.js';
@@ -85,7 +86,13 @@ const removeRecord = (context, change, { id, stored }) => {
     return;
   }
   world.remove(type, id);
-  if (retire) world.put('deletedRecord', { id, companyId: stored.companyId, type, record: stored });
+  if (!retire) return;
+  // Kept as retired from now on, so that coming back rewrites no ended cycle.
+  const record = withHistory({ ...stored, ...retire }, stored, ['archived'], {
+    ...context,
+    at: context.now,
+  });
+  world.put('deletedRecord', { id, companyId: stored.companyId, type, record });
 };
 
 /** Runs one change through the rules, leaving `context.world` untouched. See `startBatch`. */

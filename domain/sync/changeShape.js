@@ -9,6 +9,7 @@ export const changeSchema = shape(
     recordId: { ...id, title: 'Record id' },
     at: { ...time, description: "When it was made, by the device's clock" },
     after: { ...time, description: 'The `updatedAt` of the copy that was edited' },
+    syncedAt: { ...time, description: "The device's last sync before it, by the server's clock" },
     fields: { type: 'object', default: {} },
     remove: boolean,
   },

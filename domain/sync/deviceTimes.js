@@ -20,12 +20,29 @@ export const shiftChange = (change, shiftMs, fieldShiftMs = shiftMs) => {
   return shifted;
 };
 
+// A change dated before its phone's previous sync was made on a clock that had been turned back.
+const liftToLastSync = (changes, shiftMs, nowMs) => {
+  const recordLifts = new Map();
+  return changes.map(change => {
+    const atMs = Date.parse(change.at) + shiftMs;
+    const behindMs = clockCorrection(atMs, Date.parse(change.syncedAt));
+    const liftMs = Math.min(
+      Math.max(behindMs, recordLifts.get(change.recordId) ?? 0),
+      nowMs - atMs
+    );
+    if (liftMs <= 0) return change;
+    recordLifts.set(change.recordId, liftMs);
+    return shiftChange(change, liftMs);
+  });
+};
+
 /**
  * Brings one push's times onto the server's clock. Nothing ends up later than `nowMs`, and the
  * times of one record move back together, so that a visit keeps its length.
  */
-export const correctDeviceTimes = (changes, sentAt, nowMs) => {
+export const correctDeviceTimes = (sent, sentAt, nowMs) => {
   const shiftMs = clockCorrection(Date.parse(sentAt), nowMs);
+  const changes = liftToLastSync(sent, shiftMs, nowMs);
   const cappedShift = time => Math.min(shiftMs, nowMs - Date.parse(time));
 
   const recordShifts = new Map();

@@ -28,7 +28,7 @@ export const referredRecord = (world, type, id) => {
         })
       : new Problem('notYours');
   }
-  const revived = { ...deleted.record, ...retire };
+  const revived = deleted.record;
   world.remove('deletedRecord', id);
   world.put(type, revived);
   firmReferencesOf(type).forEach(reference =>

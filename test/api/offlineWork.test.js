@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, newId, toIso } from '@dayround/domain';
+import { DAY_MS, MINUTE_MS, newId, toIso, valueAt } from '@dayround/domain';
 
 import { sampleId } from '../../dev/sample/company.js';
 import { STORES } from '../support/backend.js';
@@ -34,7 +34,9 @@ describe('work done offline is kept', () => {
     const { as, store, physician, submit } = await withPhysician();
     await as('manager').remove('physician', physician.id);
     expect((await submit()).status).toBe(200);
-    expect(await store.find('physician', {})).toMatchObject([{ id: physician.id, archived: true }]);
+    const [revived] = await store.find('physician', { id: physician.id });
+    expect(revived.archived).toBe(true);
+    expect(valueAt(revived, 'archived', toIso(Date.now() - DAY_MS))).toBe(false);
   });
 
   test('when the successor has already made the same planned visit', async () => {

@@ -33,3 +33,20 @@ test('a phone with a wrong clock measures a visit rightly across two pushes', as
   await phone.sync();
   expect(phone.get('visit', visitId)).toMatchObject(expected);
 });
+
+test("turning the clock back offline does not spread one day's visits over several", async () => {
+  const { clock, store, physician, phone, today } = await inTheField();
+  for (const daysBack of [6, 3]) {
+    phone.services.clock.aheadMs = -daysBack * DAY_MS;
+    const visitId = await phone.dispatch(VisitActions.checkInWith(physician.id, today()));
+    clock.advance(5.5 * MINUTE_MS);
+    phone.dispatch(VisitActions.submit(visitId, reportOn()));
+  }
+  phone.services.clock.aheadMs = 0;
+  await phone.sync();
+
+  expect(await store.find('visit', {})).toMatchObject([
+    { day: today(), durationMin: 5, flag: 'none' },
+    { day: today(), durationMin: 5, flag: 'duplicate' },
+  ]);
+});
