@@ -39,6 +39,9 @@ const TOPICS = [
   exportsRoutes,
 ];
 
+// Fastify would otherwise search every loaded module for each plugin's name.
+const named = plugin => Object.assign(plugin, { [Symbol.for('fastify.display-name')]: plugin.name });
+
 // Long enough for a 20 MB import on a slow link.
 const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
@@ -75,6 +78,6 @@ export const buildServer = ({
   guardRoutes(app, services, limitRate(app, requestsPerMinute));
   limitUploads(app);
 
-  TOPICS.forEach(routes => app.register(routes, { services }));
+  TOPICS.forEach(routes => app.register(named(routes), { services }));
   return app;
 };

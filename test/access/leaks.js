@@ -1,5 +1,5 @@
 import { TERRITORY_SECRET, THREAD_SECRET, id } from './cast.js';
-import { SIGHTS } from './recordTable.js';
+import { SIGHTS } from './recordCases.js';
 
 const WORDS = { doctor: TERRITORY_SECRET, pairMessage: THREAD_SECRET };
 

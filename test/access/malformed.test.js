@@ -12,7 +12,7 @@ import union from 'lodash/union.js';
 import { listRoutes } from '../../dev/backend/listRoutes.js';
 import { STORES, startBackend } from '../support/backend.js';
 import { id, startWithCast } from './cast.js';
-import { ACTIONS, changeFor } from './recordTable.js';
+import { ACTIONS, changeFor } from './recordCases.js';
 import { ROUTE_TABLE, requestFor } from './routeTable.js';
 
 // Raise it for a longer hunt: MALFORMED_RUNS=1000 npm run test:node -- --testPathPattern malformed

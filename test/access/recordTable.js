@@ -19,7 +19,7 @@ import {
 } from './cast.js';
 
 export const NEW = null;
-const REMOVE = null;
+export const REMOVE = null;
 
 const NOW = toIso(Date.now());
 const LONG_AGO = '2001-01-01T00:00:00.000Z';
@@ -248,24 +248,3 @@ export const RECORD_TABLE = {
     serverOwned: { userId: id('newrep') },
   },
 };
-
-const rowsOf = part =>
-  Object.entries(RECORD_TABLE).flatMap(([type, rules]) =>
-    Object.entries(rules[part]).map(([name, rule]) => ({ type, name, rule }))
-  );
-
-export const SIGHTS = rowsOf('seen').map(({ type, name, rule }) => ({ type, name, who: rule }));
-
-export const ACTIONS = rowsOf('actions').map(({ type, name, rule: [who, record, fields] }) => ({
-  label: `${type}: ${name}`,
-  type,
-  who,
-  record,
-  fields,
-}));
-
-export const changeFor = ({ type, record, fields }, extraFields) => ({
-  type,
-  ...(record !== NEW && { recordId: id(record) }),
-  ...(fields === REMOVE ? { remove: true } : { fields: { ...extraFields, ...fields } }),
-});

@@ -9,7 +9,8 @@ import { STORES } from '../support/backend.js';
 import { northOfClinic, submittedVisitFields } from '../support/records.js';
 import { EVERYONE, id, startWithCast } from './cast.js';
 import { leaksTo } from './leaks.js';
-import { ACTIONS, NEW, RECORD_TABLE, SIGHTS, changeFor } from './recordTable.js';
+import { ACTIONS, SIGHTS, changeFor } from './recordCases.js';
+import { NEW, RECORD_TABLE } from './recordTable.js';
 
 const storedRows = async (store, types) =>
   Promise.all(types.map(async type => [type, await store.find(type, { companyId: COMPANY.id })]));

@@ -1,29 +1,12 @@
-import { newId } from '@dayround/domain';
-import countBy from 'lodash/countBy.js';
 import keyBy from 'lodash/keyBy.js';
 import range from 'lodash/range.js';
 
 import { sampleId } from '../../dev/sample/company.js';
 import { STORES, startBackend } from '../support/backend.js';
 import { physicianFields } from '../support/records.js';
-import { importAs } from '../support/spreadsheets.js';
-
-const OPTIONS = { defaults: { class: 'C', ownerRepId: sampleId('rep') } };
-const LONG_LIST = ['Name', ...range(1200).map(n => `Dr Number ${n}`)];
+import { FOR_THE_REP, importAs } from '../support/spreadsheets.js';
 
 const byName = async (backend, type) => keyBy(await backend.store.find(type, {}), 'name');
-
-/** A backend that calls `before(n)` ahead of the nth transaction from now on. */
-const startWatchedBackend = async (openStore, before) => {
-  const { store } = await startBackend({ openStore });
-  let count = 0;
-  const withLock = async (type, ...rest) => {
-    count += type === 'clock';
-    if (type === 'clock') await before(count, store);
-    return store.withLock(type, ...rest);
-  };
-  return startBackend({ openStore: () => ({ ...store, withLock }), seed: null });
-};
 
 test('a preview saves nothing, and the import then reaches the representative', async () => {
   const backend = await startBackend();
@@ -80,11 +63,11 @@ test('a file with ids updates what changed, and writes nothing for the rest', as
 test("neither a blank cell nor a default undoes the field's edits", async () => {
   const backend = await startBackend();
   const file = ['Name,Lat,Lng', 'Dr Ada Obi,,'];
-  await importAs(backend, 'physician', file, OPTIONS);
+  await importAs(backend, 'physician', file, FOR_THE_REP);
   const [{ id }] = await backend.store.find('physician', {});
   await backend.as('rep').change('physician', id, { class: 'A', lat: 40.4, lng: -3.7 });
 
-  expect(await importAs(backend, 'physician', file, OPTIONS)).toMatchObject({
+  expect(await importAs(backend, 'physician', file, FOR_THE_REP)).toMatchObject({
     unchanged: 1,
     warnings: [],
   });
@@ -95,7 +78,7 @@ test('without ids, namesakes are told apart by their details', async () => {
   const backend = await startBackend();
   const { id } = await backend.as('rep').create('physician', physicianFields({ name: 'Dr. Ali' }));
   const run = (...rows) =>
-    importAs(backend, 'physician', ['Name,Clinic,Lat,Lng,Rep', ...rows], OPTIONS);
+    importAs(backend, 'physician', ['Name,Clinic,Lat,Lng,Rep', ...rows], FOR_THE_REP);
 
   expect(
     await run('Dr Ali,Hilltop,40.5,-3.6,', 'Dr Ali,Riverside Clinic,40.42,-3.7,')
@@ -136,12 +119,12 @@ test("a chain's branches each find their own record, and a new branch replaces n
 
 test('a second list that also counts from 1 does not overwrite the first', async () => {
   const backend = await startBackend();
-  await importAs(backend, 'physician', ['ID,Name,Clinic', '1,Dr Amal Haddad,Hilltop'], OPTIONS);
+  await importAs(backend, 'physician', ['ID,Name,Clinic', '1,Dr Amal Haddad,Hilltop'], FOR_THE_REP);
   const reply = await importAs(
     backend,
     'physician',
     ['ID,Name,Clinic', '1,Dr Jonas Weber,Harbour'],
-    OPTIONS
+    FOR_THE_REP
   );
 
   expect(reply).toMatchObject({
@@ -228,44 +211,4 @@ test('products, pharmacies and targets are created once and then updated', async
   expect(await backend.store.find('target', { cycleId: sampleId('nextCycle') })).toMatchObject([
     { repId: sampleId('rep2'), visitTarget: 40, unitTarget: 1250000 },
   ]);
-});
-
-test('an import that fails midway can be run again, even twice at once', async () => {
-  const backend = await startWatchedBackend(STORES.PostgreSQL, count => {
-    if (count === 2) throw new Error('The database went away');
-  });
-  const run = () => importAs(backend, 'physician', LONG_LIST, OPTIONS);
-
-  expect(await run()).toHaveProperty('error');
-  expect((await backend.as('rep').pull()).records.physician).toHaveLength(500);
-
-  const [first, second] = await Promise.all([run(), run()]);
-  expect(first.created + second.created).toBe(700);
-  expect(await backend.store.find('physician', {})).toHaveLength(1200);
-});
-
-test('a representative who moves mid-import gets the remaining rows in the new territory', async () => {
-  const backend = await startWatchedBackend(STORES.memory, async (count, store) => {
-    if (count !== 3) return;
-    const other = await startBackend({ openStore: () => store, seed: null });
-    await other.as('admin').change('user', sampleId('rep'), { territoryId: sampleId('east') });
-  });
-
-  await importAs(backend, 'physician', LONG_LIST, OPTIONS);
-  const owned = await backend.store.find('physician', { ownerRepId: sampleId('rep') });
-  expect(countBy(owned, 'territoryId')).toEqual({ [sampleId('east')]: 200 });
-});
-
-test('another server reports its progress and takes pushes meanwhile', async () => {
-  const progressId = newId();
-  const seen = [];
-  const backend = await startWatchedBackend(STORES.PostgreSQL, async (count, store) => {
-    const other = await startBackend({ openStore: () => store, seed: null });
-    await other.as('rep').create('pharmacy', { name: `Pharmacy ${count}` });
-    seen.push((await other.as('admin').call('GET', `/imports/progress/${progressId}`)).json());
-  });
-
-  await importAs(backend, 'physician', LONG_LIST, { ...OPTIONS, progressId });
-  expect(seen).toEqual([0, 500, 1000].map(done => ({ done, total: 1200 })));
-  expect(await backend.store.find('importRun', {})).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 
+import { stopWorkers } from '../../server/src/imports/inWorker.js';
 import { cleanUp } from './cleanup.js';
 
 const complaints = [];
@@ -12,3 +13,5 @@ afterEach(async () => {
   await cleanUp();
   expect(complaints.splice(0)).toEqual([]);
 });
+
+afterAll(stopWorkers);

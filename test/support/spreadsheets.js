@@ -1,3 +1,8 @@
+import { sampleId } from '../../dev/sample/company.js';
+
+/** Import options that make a bare list of names the sample representative's physicians. */
+export const FOR_THE_REP = { defaults: { class: 'C', ownerRepId: sampleId('rep') } };
+
 /** The multipart body of `POST /imports/<type>`. */
 export const importForm = (content, options = {}) => {
   const form = new FormData();

@@ -15,7 +15,7 @@ export const identify = async ({ store, clock: time, setupAt }, kind, token, car
   ensure(companyId, 'signInNeeded');
   const [session, [clock]] = await Promise.all([
     findToken(store, kind, token),
-    store.find('clock', { companyId }),
+    store.find('clock', { companyId, id: companyId }),
   ]);
   ensure(session, 'signInNeeded');
   const setup = await setupAt(store, clock);

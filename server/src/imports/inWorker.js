@@ -12,6 +12,9 @@ const pool = once(
     })
 );
 
+/** Ends the threads, which otherwise stay for a while in case more work comes. */
+export const stopWorkers = () => pool().destroy();
+
 const isOverwhelmed = error =>
   error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.name === 'AbortError';
 
