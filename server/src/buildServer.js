@@ -40,7 +40,8 @@ const TOPICS = [
 ];
 
 // Fastify would otherwise search every loaded module for each plugin's name.
-const named = plugin => Object.assign(plugin, { [Symbol.for('fastify.display-name')]: plugin.name });
+const named = plugin =>
+  Object.assign(plugin, { [Symbol.for('fastify.display-name')]: plugin.name });
 
 // Long enough for a 20 MB import on a slow link.
 const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;

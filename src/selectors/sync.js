@@ -32,9 +32,9 @@ export const selectOutbox = createSelector([state => state.database.outbox], out
   partition(Array.from(outbox.values()), 'isResent').flat()
 );
 
-/** One change for each record that has any waiting. */
+/** One change for each record that has any waiting. To the user, a thread is part of its first message. */
 export const selectUnsynced = createSelector([selectOutbox], changes =>
-  uniqBy(changes, 'recordId')
+  uniqBy(changes, 'recordId').filter(({ type }) => type !== 'thread')
 );
 
 export const selectRefusals = createSelector([state => state.database.refused], refused =>

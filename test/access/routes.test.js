@@ -4,7 +4,8 @@ import zipObject from 'lodash/zipObject.js';
 
 import { listRoutes } from '../../dev/backend/listRoutes.js';
 import { createMemoryStore } from '../../dev/backend/memoryStore.js';
-import { COMPANY, PASSWORD, emailOf } from '../../dev/sample/company.js';
+import { COMPANY } from '../../dev/sample/company.js';
+import { visitorAt } from '../support/accounts.js';
 import { STORES } from '../support/backend.js';
 import { id, startWithCast } from './cast.js';
 import { leaksTo } from './leaks.js';
@@ -18,10 +19,10 @@ const textOf = ({ headers, rawPayload, body }) =>
     : body;
 
 const tokensOfStrangers = async ({ app, as }) => {
-  const post = async (url, body) => (await app.inject({ method: 'POST', url, body })).json();
-  const signIn = account => post('/auth/login', { email: emailOf(account), password: PASSWORD });
+  const visitor = visitorAt({ app });
+  const signIn = async account => (await visitor.signIn(account)).json();
   const [live, revoked, deactivated] = await Promise.all(['admin', 'admin', 'newrep'].map(signIn));
-  await post('/auth/logout', { refreshToken: revoked.refreshToken });
+  await visitor.post('/auth/logout', { refreshToken: revoked.refreshToken });
   await as('admin').change('user', id('newrep'), { role: 'admin', active: false });
   const madeUp = `${COMPANY.id}.${'a'.repeat(43)}`;
   return zipObject(STRANGERS, [null, madeUp, live.refreshToken, revoked.token, deactivated.token]);

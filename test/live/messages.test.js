@@ -10,6 +10,7 @@ import {
   selectThreads,
   selectUnreadCount,
   selectUnreadIn,
+  selectUnsynced,
   threadIdFor,
 } from '../../src/selectors';
 import { STORES, startBackend } from '../support/backend.js';
@@ -106,4 +107,10 @@ test.each([
     expect((await client.call('GET', url)).statusCode).toBe(404);
   }
   expect(await backend.store.find('message', {})).toMatchObject([{ text: 'Between us' }]);
+});
+
+test('a first message counts as one unsynced record', async () => {
+  const phone = await signedInPhone(await startBackend(), 'rep');
+  phone.dispatch(MessageActions.send(to('manager'), 'Hello'));
+  expect(phone.select(selectUnsynced)).toMatchObject([{ type: 'message' }]);
 });

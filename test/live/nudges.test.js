@@ -5,11 +5,12 @@ import { MINUTE_MS } from '@dayround/domain';
 import axios from 'axios';
 import { WebSocket } from 'ws';
 
-import { PASSWORD, emailOf, sampleId } from '../../dev/sample/company.js';
+import { sampleId } from '../../dev/sample/company.js';
 import { opened, socketsOver } from '../../dev/standIns/socket.js';
 import { createSwitch } from '../../dev/standIns/switch.js';
 import { MessageActions, RecordActions } from '../../src/actions';
 import { selectMessagesIn, threadIdFor } from '../../src/selectors';
+import { visitorAt } from '../support/accounts.js';
 import { STORES, startBackend } from '../support/backend.js';
 import { afterTest } from '../support/cleanup.js';
 import { eventually } from '../support/eventually.js';
@@ -25,12 +26,9 @@ const soon = expectation => eventually(expectation, 15000);
 
 const textsOn = phone => phone.all('message').map(({ text }) => text);
 
-const signedInSocket = async ({ app }, account) => {
-  const body = { email: emailOf(account), password: PASSWORD };
-  const { token, refreshToken } = (
-    await app.inject({ method: 'POST', url: '/auth/login', body })
-  ).json();
-  const socket = await injectSocket(app);
+const signedInSocket = async (backend, account) => {
+  const { token, refreshToken } = (await visitorAt(backend).signIn(account)).json();
+  const socket = await injectSocket(backend.app);
   socket.send(JSON.stringify({ token }));
   await once(socket, 'message');
   return { refreshToken, closeCode: once(socket, 'close').then(([code]) => code) };
