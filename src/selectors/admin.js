@@ -56,7 +56,7 @@ const selectSent = createSelector([state => state.database.sent], sent =>
 );
 
 /** When the server last acknowledged a change from this phone. */
-export const selectLastSentAt = state => selectSent(state).at(-1)?.at ?? 0;
+export const selectLastSentAt = state => selectSent(state).at(-1)?.stamp ?? '';
 
 const slotOf = ({ repId, productId }) => `${repId} ${productId}`;
 
@@ -93,9 +93,9 @@ export const selectCycleTargets = createSelector(
     selectOutbox,
   ],
   (cycleId, reading, onPhone, isAgedOff, viewer, sent, outbox) => {
-    const { targets = [], lastSentAt = 0 } = reading ?? {};
+    const { targets = [], lastSentAt = '' } = reading ?? {};
     const laterChanges = [
-      ...sent.filter(({ at }) => at > lastSentAt).map(({ change }) => change),
+      ...sent.filter(({ stamp }) => stamp > lastSentAt).map(({ change }) => change),
       ...outbox.map(change => ({ ...change, syncState: 'local' })),
     ];
     const isCarried = target => !isAgedOff && isCarriedBy(viewer, 'target', target);
