@@ -55,8 +55,8 @@ export const inventTargets = (repId, cycleId, visitCount) =>
       'target',
       { repId, productId, cycleId },
       {
-        visitTarget: 5 * Math.round((visitCount * [0.6, 0.4, 0.55][index]) / 5),
-        unitTarget: 20 * Math.round((visitCount * [3.2, 2, 2.6][index]) / 20),
+        visitTarget: 5 * Math.round((visitCount * [0.62, 0.42, 0.48][index]) / 5),
+        unitTarget: 20 * Math.round((visitCount * [4.4, 2.4, 2.9][index]) / 20),
       }
     )
   );

@@ -1,4 +1,12 @@
-import { DAY_MS, MINUTE_MS, eachDay, endOfDay, toIso, weekdayOf } from '@dayround/domain';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  eachDay,
+  endOfDay,
+  haversineM,
+  toIso,
+  weekdayOf,
+} from '@dayround/domain';
 import groupBy from 'lodash/groupBy.js';
 import range from 'lodash/range.js';
 
@@ -50,7 +58,7 @@ export const planVisits = ({ physicians, cycle, planId, today }) => {
   );
 };
 
-/** The change that reports a planned visit, made `metresOff` north of the pin. */
+/** The change that reports a planned visit, made `metresOff` east of the pin. */
 export const reportVisit = (
   { id, physician, day, fields },
   { timeZone, random, metresOff = random() * 70, minutes = 6 + random() * 14, flagNote }
@@ -66,8 +74,9 @@ export const reportVisit = (
       ...fields,
       state: 'submitted',
       checkInAt: timeOn(day, hour, timeZone),
-      checkInLat: physician.lat + metresOff / 111195,
-      checkInLng: physician.lng + (random() - 0.5) * 0.0004,
+      checkInLat: physician.lat + (random() - 0.5) * 0.0004,
+      checkInLng:
+        physician.lng + metresOff / haversineM(physician, { ...physician, lng: physician.lng + 1 }),
       checkInAccuracyM: Math.round(6 + random() * 20),
       submittedAt,
       products: productIds.map(productId => ({

@@ -9,7 +9,7 @@ import { fill, messageStrings, teamStrings } from '../localization';
 import { NO_VALUE, sortByName } from '../utilities';
 import { selectViewer } from './company';
 import { selectAll, selectTable } from './records';
-import { selectLocal, selectRefusals } from './sync';
+import { selectCursor, selectIsOffline, selectLocal, selectRefusals } from './sync';
 
 const NONE = [];
 // Sorts after every time.
@@ -133,3 +133,12 @@ export const messageDraftKey = threadId => `messageDraft/${threadId}`;
 
 export const selectMessageDraft = (state, threadId) =>
   selectLocal(state, messageDraftKey(threadId));
+
+/** `(state, threadId)`: offline, only an old thread tries the server and says what is missing. */
+export const selectAsksForOlder = (state, threadId) => {
+  const copy = state.database.thread.get(threadId);
+  return (
+    Boolean(copy) &&
+    (!selectIsOffline(state) || copy.updatedAt < selectCursor(state).keepFrom.recent)
+  );
+};

@@ -41,6 +41,12 @@ test("check 9: a post with a photo appears at the top of a teammate's feed", asy
   await teammate.tap('Photo 1 of 1');
   await expect.poll(() => widthOf(teammate.page.getByLabel('Photo 1 of 1').last())).toBe(1600);
   await teammate.checkAccess();
+
+  await teammate.tap('Back');
+  await author.button('Remove').first().click();
+  await author.checkAccess();
+  await author.tap('Remove post');
+  await expect(teammate.text(text)).toHaveCount(0);
 });
 
 test("a manager's offline message from a representative's row raises an alert that opens it", async ({
@@ -48,11 +54,15 @@ test("a manager's offline message from a representative's row raises an alert th
 }) => {
   const [manager, rep] = await Promise.all([openPhone('manager'), openPhone('rep2')]);
   await manager.setOffline(true);
+  await manager.tap(/^Message Lena Fischer/);
+  await expect(manager.text('renal dosing study')).toBeVisible();
+  await manager.checkAccess();
+  await expect(manager.text('need a connection')).toHaveCount(0);
+  await manager.tap('Back');
   await manager.tap(/^Message Omar Said/);
   await manager.field('Message').fill('Call me after your visit');
   await manager.tap('Send');
   await expect(manager.text(/Queued$/)).toBeVisible();
-  await manager.checkAccess();
   await manager.setOffline(false);
   await expect(manager.text(/Delivered$/)).toBeVisible();
 

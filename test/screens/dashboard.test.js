@@ -68,7 +68,7 @@ test('offline, a submitted visit changes the figures, which lead back to it', as
 
   await tap('Coverage: 25%, 1 of 4 active physicians');
   await tap('Left out 3', 'radio');
-  await tap('Awaiting review · 1', 'checkbox');
+  await tap('Awaiting review (1)', 'checkbox');
   await expectText('Dr Mei');
   expect(screen.queryByText('Dr Noor')).toBeNull();
 

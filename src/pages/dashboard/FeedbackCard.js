@@ -1,10 +1,11 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, TOUCH_SIZE } from '../../globalStyles';
 import { dashboardStrings, fill } from '../../localization';
 import { formatDecimal, formatNumber, formatShortDay } from '../../utilities';
 import { Button, Card, Row, Touchable, Type } from '../../widgets';
 import { cardPropTypes } from './propTypes';
+import { useTextScale } from './useTextScale';
 import { RatingBars } from './RatingBars';
 import { spoken, weekNameOf } from './wording';
 
@@ -36,7 +37,7 @@ const Legend = () => (
 /** How the ratings were spread in each week, with its average. */
 export const FeedbackCard = ({ figures: { weeks }, productId, onExplain }) => {
   // The rows lie over the chart, so both go by the size of the text.
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = useTextScale();
   const rowHeight = TOUCH_SIZE * scale;
   const explain = week => onExplain({ figure: 'ratings', productId, week });
 

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import PropTypes from 'prop-types';
 
 import { dashboardStrings } from '../../localization';
-import { formatNumber, joinParts } from '../../utilities';
+import { formatNumber } from '../../utilities';
 import { Chip, Row, SegmentBar } from '../../widgets';
 
 const sideOf = show => (show === 'counted' || isCounted(show) ? 'counted' : 'leftOut');
@@ -33,10 +33,7 @@ export const OutcomePicker = ({ figure, counts, show, onChange }) => {
           {outcomes.map(outcome => (
             <Chip
               key={outcome}
-              label={joinParts(
-                dashboardStrings.outcomes[outcome],
-                formatNumber(counts[outcome] ?? 0)
-              )}
+              label={`${dashboardStrings.outcomes[outcome]} (${formatNumber(counts[outcome] ?? 0)})`}
               isOn={outcome === show}
               onPress={() => onChange(outcome === show ? side : outcome)}
             />

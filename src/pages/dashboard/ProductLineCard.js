@@ -1,13 +1,14 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, GAP } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
 import { formatDecimal, formatNumber } from '../../utilities';
 import { Card, FirstFew, Row, Touchable, Type } from '../../widgets';
 import { cardPropTypes } from './propTypes';
+import { useTextScale } from './useTextScale';
 import { lineNameOf, spoken } from './wording';
 
-const LEAST_WIDTH = 48;
+const LEAST_WIDTH = 47;
 const DIGIT_WIDTH = 9;
 
 const COLUMNS = [
@@ -27,14 +28,14 @@ const rowsByLine = ({ lines, products }) =>
 
 /** Visits detailed, average rating, orders and units, by line and then by product. */
 export const ProductLineCard = ({ figures, productId, onExplain }) => {
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   const rows = productId ? figures.products.map(productRow) : rowsByLine(figures);
   // A number must not break, so where the columns leave a name no room they go below it.
   const columns = COLUMNS.map(column => {
     const longest = Math.max(
       ...figures.lines.map(line => column.format(line[column.field]).length)
     );
-    return { ...column, width: Math.max(LEAST_WIDTH, longest * DIGIT_WIDTH) * fontScale };
+    return { ...column, width: Math.max(LEAST_WIDTH, longest * DIGIT_WIDTH) * scale };
   });
 
   const renderRow = ({ name, subject, isLine = false, ...values }) => (
@@ -47,7 +48,7 @@ export const ProductLineCard = ({ figures, productId, onExplain }) => {
       <Type variant={isLine ? 'strong' : 'body'} style={localStyles.name}>
         {name}
       </Type>
-      <Row gap={0}>
+      <Row gap={0} wraps style={localStyles.numbers}>
         {columns.map(({ field, figure, format, width }) => (
           <Touchable
             key={field}
@@ -70,7 +71,7 @@ export const ProductLineCard = ({ figures, productId, onExplain }) => {
   return (
     <Card title={dashboardStrings.linesTitle}>
       <View style={localStyles.table}>
-        <Row gap={0} style={[localStyles.row, localStyles.headings]}>
+        <Row gap={0} wraps style={[localStyles.row, localStyles.headings]}>
           {columns.map(({ field, width }) => (
             <Type key={field} variant="secondary" style={[localStyles.number, { width }]}>
               {dashboardStrings.columns[field]}
@@ -91,5 +92,6 @@ const localStyles = StyleSheet.create({
   headings: { paddingBottom: 6 },
   line: { backgroundColor: COLORS.zebra },
   name: { flexGrow: 1, paddingVertical: 6 },
+  numbers: { flexShrink: 1, justifyContent: 'flex-end' },
   number: { textAlign: 'right' },
 });

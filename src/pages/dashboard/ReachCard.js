@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SMALL_GAP } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
@@ -7,14 +7,14 @@ import { Card, Column, Row, Touchable, Type } from '../../widgets';
 import { CoverageRing } from './CoverageRing';
 import { MeterRow } from './MeterRow';
 import { cardPropTypes } from './propTypes';
+import { useTextScale } from './useTextScale';
 import { classNameOf, fillFraction, spoken } from './wording';
 
 const RING_SIZE = 124;
 
 /** Coverage, and frequency attainment by class. */
 export const ReachCard = ({ figures: { coverage, classes }, productId, onExplain }) => {
-  // The ring grows with the words inside it.
-  const size = RING_SIZE * Math.min(useWindowDimensions().fontScale, 2);
+  const size = RING_SIZE * useTextScale();
   const percent = formatPercent(coverage.ratio);
   const working = coverage.whole
     ? fillFraction(dashboardStrings.workings.coverage, coverage)

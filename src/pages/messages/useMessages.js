@@ -2,7 +2,12 @@ import uniqBy from 'lodash/uniqBy';
 import { useMemo, useState } from 'react';
 
 import { useOlderRecords, useSelected } from '../../hooks';
-import { comesAfter, selectMessagesIn, selectRefusedMessagesIn } from '../../selectors';
+import {
+  comesAfter,
+  selectAsksForOlder,
+  selectMessagesIn,
+  selectRefusedMessagesIn,
+} from '../../selectors';
 
 const MESSAGES_PER_STEP = 100;
 
@@ -13,7 +18,7 @@ const MESSAGES_PER_STEP = 100;
 export const useMessages = threadId => {
   const carried = useSelected(selectMessagesIn, threadId);
   const refused = useSelected(selectRefusedMessagesIn, threadId);
-  const isOnServer = useSelected(state => state.database.thread.has(threadId));
+  const asksForOlder = useSelected(selectAsksForOlder, threadId);
   const older = useOlderRecords(`/threads/${threadId}/messages`);
   const [shownCount, setShownCount] = useState(MESSAGES_PER_STEP);
   const showsAllCarried = shownCount >= carried.length;
@@ -26,7 +31,7 @@ export const useMessages = threadId => {
 
   const showMore = () => {
     setShownCount(showsAllCarried ? Infinity : shownCount + MESSAGES_PER_STEP);
-    if (showsAllCarried && isOnServer && !older.hasFailed) older.loadMore();
+    if (showsAllCarried && asksForOlder && !older.hasFailed) older.loadMore();
   };
   return { messages, older, showMore };
 };
