@@ -6,6 +6,9 @@ const shared = { modulePathIgnorePatterns: ['<rootDir>/bench/node_modules', '<ro
 const node = {
   ...shared,
   displayName: 'node',
+  // Looking a global up through Jest's sandbox is many times slower than reading a local.
+  sandboxInjectedGlobals:
+    'Array Boolean DataView JSON Map Math Number Object Set String Symbol Uint8Array'.split(' '),
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/screens/', '<rootDir>/src/device/'],
   setupFilesAfterEnv: ['./test/support/jestSetup.js'],

@@ -14,6 +14,14 @@ export { expect };
 // Chromium's own notes of a request that failed, as requests do offline or when refused.
 const NETWORK_NOTE = /^(Failed to load resource|WebSocket connection to)/;
 
+const TARGETS =
+  'body :is([role=button], [role=radio], [role=checkbox], [role=tab], input, textarea):visible:not([aria-hidden=true] *)';
+
+const tooSmallToTap = targets =>
+  targets
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+    .map(({ outerHTML }) => outerHTML.slice(0, 200));
+
 /** Serves the built app in front of a server, and resolves to its address. */
 export const serveHost = async (serverUrl, mode) => {
   const host = await preview({ ...hostConfig({ serverUrl, mode }), logLevel: 'silent' });
@@ -41,7 +49,7 @@ export const asPhone = page => {
       await field('Password').fill(password);
       await button('Sign in').click();
     },
-    /** Fails on any serious or critical violation that axe finds in what is on screen. */
+    /** Fails on a serious or critical axe violation on screen, or a target under 44 points. */
     checkAccess: async () => {
       if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
       const violations = async () =>
@@ -51,6 +59,7 @@ export const asPhone = page => {
           .filter(({ impact }) => ['serious', 'critical'].includes(impact))
           .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
       await expect.poll(violations).toEqual([]);
+      await expect.poll(() => page.locator(TARGETS).evaluateAll(tooSmallToTap)).toEqual([]);
     },
   };
 };
