@@ -132,6 +132,20 @@ test('deactivating shows the last sync first, and the last admin stays one', asy
   await see('The last admin cannot be removed');
 });
 
+test('the form for targets asks for a product when there is none, and then carries on', async () => {
+  await openAdminTab(async backend => {
+    for (const product of ['corvanta', 'tensoril', 'lipexa'])
+      await backend.as('admin').change('product', sampleId(product), { retired: true });
+  });
+  await tap(/^Targets/);
+  await tap('Set targets');
+  await see('Targets need a product first');
+  await tap('Add product');
+  await type('Name', 'Lusavix');
+  await tap('Save');
+  await see('Visit target');
+});
+
 describe('in a company too large for the phone to carry', () => {
   const openTargets = () =>
     openAdminTab(async backend => {

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { COLORS, GAP, RADIUS, TONES, TYPE, layoutStyles } from '../../globalStyles';
+import { COLORS, GAP, LARGEST_SCALES, RADIUS, TONES, TYPE, layoutStyles } from '../../globalStyles';
 import { messageStrings } from '../../localization';
 import { formatTime, joinParts } from '../../utilities';
 import { Button, Icon, Row, Type, recordProp } from '../../widgets';
@@ -37,7 +37,7 @@ const Bubble = ({ message, isMine, sender }) => {
           {sender}
         </Type>
       )}
-      <Text selectable style={localStyles.text}>
+      <Text selectable maxFontSizeMultiplier={LARGEST_SCALES.scrolling} style={localStyles.text}>
         {message.text}
       </Text>
       <Row gap={4} style={localStyles.foot}>
