@@ -18,15 +18,17 @@ export const ListRow = ({
   children,
 }) => {
   const style = [localStyles.row, index % 2 === 1 && localStyles.striped];
+  // Words are cut short only where a tap leads to the rest.
+  const lines = onPress && 2;
   const content = (
     <>
       {leading}
       <View style={localStyles.words}>
-        <Type variant="heading" lines={2}>
+        <Type variant="heading" lines={lines}>
           {title}
         </Type>
         {Boolean(subtitle) && (
-          <Type variant="secondary" lines={2}>
+          <Type variant="secondary" lines={lines}>
             {subtitle}
           </Type>
         )}

@@ -127,7 +127,13 @@ test('days survive two round trips between a server in Cairo and a phone in Los 
   await phone.tap('4', 'radio');
   await phone.tap('Submit');
   await expect
-    .poll(() => backend.store.find('visit', { day: backend.today(), state: 'submitted' }))
+    .poll(() =>
+      backend.store.find('visit', {
+        repId: sampleId('rep'),
+        day: backend.today(),
+        state: 'submitted',
+      })
+    )
     .toMatchObject([{ plannedDate: backend.today(), planId: expect.any(String) }]);
 
   const api = axios.create({ baseURL: url, proxy: false });

@@ -16,14 +16,14 @@ test('a poll with nothing new renders nothing, until the time in the sync status
   showApp(phone, { wrapper: props => <Profiler id="app" onRender={onRender} {...props} /> });
   await screen.findByRole('button', { name: 'Check in' });
 
-  // The navigator may still be settling during the first poll or two.
-  await waitFor(async () => {
+  const rendersOfPollAfter = async ms => {
+    now += ms;
     onRender.mockClear();
     await act(phone.sync);
-    expect(onRender).not.toHaveBeenCalled();
-  });
-
-  now += MINUTE_MS;
-  await act(phone.sync);
-  expect(onRender).toHaveBeenCalled();
+    return onRender.mock.calls.length;
+  };
+  // The navigator settles on a timer, which may fall in any of the first polls.
+  await waitFor(async () =>
+    expect([await rendersOfPollAfter(0), await rendersOfPollAfter(MINUTE_MS)]).toEqual([0, 1])
+  );
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { PlanActions } from '../../actions';
-import { useAttempt, useToast } from '../../hooks';
+import { useAttempt } from '../../hooks';
 import { counted, fill, generalStrings, planStrings } from '../../localization';
 import { formatPercent } from '../../utilities';
 import { Button, Column, ConfirmSheet, Meter, Notice, RowList, Sheet, Type } from '../../widgets';
@@ -14,7 +14,6 @@ import { usePlanner } from './usePlanner';
 /** Plan for me, with its progress, and Send for approval. `onAdded` gets the new visits' ids. */
 export const PlanButtons = ({ plan, onAdded }) => {
   const dispatch = useDispatch();
-  const toast = useToast();
   const { cycle, shortfalls } = plan;
   const isApproved = plan.status === 'approved';
   const [isBlocked, setIsBlocked] = useState(false);
@@ -25,8 +24,7 @@ export const PlanButtons = ({ plan, onAdded }) => {
   const planner = usePlanner(plan, isApproved ? setProposed : add);
   const planForMe = () => {
     setIsBlocked(false);
-    if (shortfalls.length) planner.run();
-    else toast({ message: planStrings.nothingToPlan });
+    planner.run();
   };
   const [send] = useAttempt(() =>
     shortfalls.length
@@ -52,7 +50,7 @@ export const PlanButtons = ({ plan, onAdded }) => {
   );
   return (
     <>
-      {planButton}
+      {shortfalls.length > 0 && planButton}
       {!isApproved && <Button label={planStrings.send} kind="filled" fills onPress={send} />}
       {isBlocked && (
         <Sheet

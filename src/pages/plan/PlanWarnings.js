@@ -24,7 +24,7 @@ export const PlanWarnings = ({ warnings }) => {
     });
   const shown = showsAll ? warnings : warnings.slice(0, SHOWN_AT_FIRST);
   return (
-    <Notice tone="warning" message={shown.map(describe).join('\n')}>
+    <Notice tone="warning" message={shown.map(describe).join('\n\n')}>
       {warnings.length > SHOWN_AT_FIRST && (
         <Button
           label={

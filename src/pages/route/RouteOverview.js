@@ -19,10 +19,12 @@ export const RouteOverview = ({ stops, start, here, distanceM }) => (
       here={startPin('here', here)}
       height={210}
     />
-    <Column gap={0} isPadded>
-      <Type variant="heading">{joinParts(routeStrings.total, formatDriving(distanceM))}</Type>
-      <Type variant="secondary">{routeStrings.estimates}</Type>
-    </Column>
+    {distanceM > 0 && (
+      <Column gap={0} isPadded>
+        <Type variant="heading">{joinParts(routeStrings.total, formatDriving(distanceM))}</Type>
+        <Type variant="secondary">{routeStrings.estimates}</Type>
+      </Column>
+    )}
   </Card>
 );
 

@@ -34,12 +34,11 @@ export const AccountCard = () => {
           label={authStrings.signOut}
           fills
           title={authStrings.signOutTitle}
-          message={[
-            authStrings.signOutMessage,
-            unsyncedCount > 0 && counted(authStrings.signOutUnsynced, unsyncedCount),
-          ]
-            .filter(Boolean)
-            .join(' ')}
+          message={
+            unsyncedCount
+              ? `${authStrings.signOutMessage} ${counted(authStrings.signOutUnsynced, unsyncedCount)}`
+              : authStrings.signOutMessage
+          }
           onConfirm={signOut}
         />
       </Row>
