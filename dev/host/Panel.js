@@ -29,10 +29,10 @@ const checkbox = (label, setting, onChange) => (
 export const Panel = ({ session, controls: { connection, foreground, clock, gps, alerts } }) => {
   const [server, setServer] = useState({ aheadMs: 0 });
 
-  // Every tab follows the dev server's clock, but keeps any time that it let pass while offline.
+  // Every tab follows the dev server's clock.
   const follow = useCallback(
     ({ data }) => {
-      clock.advance(Math.max(0, data.aheadMs - clock.aheadMs));
+      clock.advance(data.aheadMs - clock.aheadMs);
       setServer(data);
     },
     [clock]

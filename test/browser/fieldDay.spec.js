@@ -1,4 +1,4 @@
-import { PIN_NEEDED } from '@dayround/domain';
+import { MINUTE_MS, PIN_NEEDED } from '@dayround/domain';
 import axios from 'axios';
 
 import { PASSWORD, cyclesAround, emailOf, sampleId } from '../../dev/sample/company.js';
@@ -41,7 +41,10 @@ test('check 3: a report made offline in four taps reaches PostgreSQL by itself',
   await phone.tap('Corvanta', 'checkbox');
   await phone.tap('4', 'radio');
   await phone.checkAccess();
+  // Offline, the panel reaches only the phone's clock.
+  backend.clock.advance(5 * MINUTE_MS);
   await phone.letFiveMinutesPass();
+  await expect(phone.text(/5\smin ago/)).toBeVisible();
   await phone.tap('Submit');
 
   const row = phone.button(/Submitted$/);
