@@ -46,7 +46,8 @@ const largestParts = (code, sources) => {
   // The source map lists a few preludes, and then the modules in the bundle's order.
   const modules = code.split(/^__d\(/m).slice(1);
   const paths = sources.slice(-modules.length);
-  const packageOf = path => /.*node_modules.(@[\w.-]+|victory|[\w.-]+)/.exec(path)?.[1] ?? 'Dayround';
+  const packageOf = path =>
+    /.*node_modules.(@[\w.-]+|victory|[\w.-]+)/.exec(path)?.[1] ?? 'Dayround';
   return _(modules)
     .map(({ length }, index) => ({ length, name: packageOf(paths[index]) }))
     .groupBy('name')

@@ -86,6 +86,14 @@ export const passVisitTo = (visit, repId) => ({
   formerRepIds: [...visit.formerRepIds, visit.repId].filter(id => id !== repId),
 });
 
+/** Removes a New visit. One that changed hands is remembered, as several phones may recreate it. */
+export const removeVisit = (world, visit) => {
+  const { id, companyId, formerRepIds } = visit;
+  world.remove('visit', id);
+  if (formerRepIds.length)
+    world.put('deletedRecord', { id, companyId, type: 'visit', record: visit });
+};
+
 /** Takes a customer's history to its new territory, and its coming visits to its new owner. */
 export const bringFollowers = (type, customer, previous, edit) => {
   const { world } = edit;
@@ -104,7 +112,7 @@ export const bringFollowers = (type, customer, previous, edit) => {
   upcomingVisitsTo(customer, edit)
     .filter(({ repId }) => repId === previous.ownerRepId || territoryId !== previous.territoryId)
     .forEach(visit => {
-      if (!ownerRepId) world.remove('visit', visit.id);
+      if (!ownerRepId) removeVisit(world, visit);
       else {
         const planId = successorPlanId(world, visit, ownerRepId);
         world.put('visit', { ...passVisitTo(visit, ownerRepId), planId });

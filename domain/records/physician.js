@@ -7,7 +7,13 @@ import { AUDIENCE } from '../rules/access.js';
 import { CLASSES } from '../rules/frequency.js';
 import { pinAt, withHistory } from '../rules/history.js';
 import { flagVisit, measureVisit } from '../rules/visits.js';
-import { PLACEMENT_FIELDS, bringFollowers, placeCustomer, upcomingVisitsTo } from './customers.js';
+import {
+  PLACEMENT_FIELDS,
+  bringFollowers,
+  placeCustomer,
+  removeVisit,
+  upcomingVisitsTo,
+} from './customers.js';
 import { anyRole, defineRecord } from './defineRecord.js';
 import {
   boolean,
@@ -99,7 +105,7 @@ export const physician = defineRecord({
     bringFollowers('physician', record, stored, edit);
     if (fields.undoPinMove) measureVisitsAgain(world, record);
     if (record.archived && !stored.archived) {
-      upcomingVisitsTo(record, edit).forEach(visit => world.remove('visit', visit.id));
+      upcomingVisitsTo(record, edit).forEach(visit => removeVisit(world, visit));
     }
   },
 

@@ -4,7 +4,7 @@ import { ensure, ensureValid } from '../problems.js';
 import { AUDIENCE, ensureAuthor } from '../rules/access.js';
 import { isInCycle } from '../rules/cycles.js';
 import { NOT_MET_REASONS } from '../rules/visits.js';
-import { ensureCalledOn, passVisitTo } from './customers.js';
+import { ensureCalledOn, passVisitTo, removeVisit } from './customers.js';
 import { ensureFrequencies } from './cyclePlan.js';
 import { anyRole, defineRecord, repeatedProductError } from './defineRecord.js';
 import * as field from './fields.js';
@@ -42,9 +42,12 @@ const begin = (visit, edit) => {
     ensure(physician.territoryId === edit.viewer.user.territoryId, 'notYours');
     ensureValid(!physician.archived, 'physicianId', `${physician.name} is archived`);
   }
+  const repId = edit.viewer.user.id;
+  const removed = physician.history.length ? edit.world.get('deletedRecord', visit.id) : null;
   return {
     ...visit,
-    repId: edit.viewer.user.id,
+    repId,
+    formerRepIds: removed?.type === 'visit' ? passVisitTo(removed.record, repId).formerRepIds : [],
     territoryId: physician.territoryId,
     physicianName: physician.name,
   };
@@ -193,7 +196,7 @@ export const visit = defineRecord({
     ensureAuthor(viewer, stored.repId);
     ensure(stored.state !== 'submitted', 'alreadySubmitted');
     ensure(stored.state === 'new', 'wrongState');
-    world.remove('visit', stored.id);
+    removeVisit(world, stored);
     ensureSentPlanHolds(world, stored);
   },
 });

@@ -7,3 +7,6 @@ export const ServicesContext = createContext(null);
 export const SessionContext = createContext(null);
 
 export const ToastContext = createContext(null);
+
+/** The tone that buttons take by default. A tinted ground sets the one that is legible on it. */
+export const ToneContext = createContext('accent');

@@ -5,6 +5,8 @@ import { SyncActions } from '../actions';
 const initialState = {
   isSyncing: false,
   isConnected: true,
+  // A sync that succeeds proves a connection, unless the network has spoken since it began.
+  hasNetworkChanged: false,
   failure: null,
   isSaveFailing: false,
   // The change that further typing may replace. Once a push may have carried it, it is final.
@@ -13,16 +15,21 @@ const initialState = {
 
 export const SyncReducer = createReducer(initialState, builder =>
   builder
-    .addCase(SyncActions.started, state => ({ ...state, isSyncing: true }))
+    .addCase(SyncActions.started, state => ({
+      ...state,
+      isSyncing: true,
+      hasNetworkChanged: false,
+    }))
     .addCase(SyncActions.finished, (state, { payload }) => ({
       ...state,
       isSyncing: false,
-      isConnected: state.isConnected || !payload,
+      isConnected: state.isConnected || (!payload && !state.hasNetworkChanged),
       failure: payload,
     }))
     .addCase(SyncActions.connectionChanged, (state, { payload }) => ({
       ...state,
       isConnected: payload,
+      hasNetworkChanged: true,
     }))
     .addCase(SyncActions.saveFailing, (state, { payload }) => ({
       ...state,

@@ -1,6 +1,8 @@
 import PropTypes from 'prop-types';
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { ToneContext } from '../context';
 import { COLORS, RADIUS, SMALL_GAP, TONES, layoutStyles } from '../globalStyles';
 import { generalStrings } from '../localization';
 import { Icon } from './Icon';
@@ -13,13 +15,14 @@ export const Button = ({
   label,
   icon,
   kind = 'outlined',
-  tone = 'accent',
+  tone,
   fills = false,
   isBusy = false,
   disabled = false,
   onPress,
 }) => {
-  const { color } = TONES[tone];
+  const defaultTone = useContext(ToneContext);
+  const { color } = TONES[tone ?? defaultTone];
   const ink = kind === 'filled' ? COLORS.onFill : color;
   const box = [
     localStyles.box,

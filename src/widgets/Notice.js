@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
+import { ToneContext } from '../context';
 import { RADIUS, SMALL_GAP, TONES } from '../globalStyles';
 import { Icon } from './Icon';
 import { Type } from './Type';
@@ -21,7 +22,7 @@ export const Notice = ({ message, tone = 'info', children }) => (
     <Icon name={ICONS[tone]} size={18} color={TONES[tone].color} />
     <View style={localStyles.body}>
       <Type style={localStyles.message}>{message}</Type>
-      {children}
+      <ToneContext value={tone}>{children}</ToneContext>
     </View>
   </View>
 );

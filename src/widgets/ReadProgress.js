@@ -15,7 +15,7 @@ export const readProp = PropTypes.shape({
 export const ReadProgress = ({ read, why }) =>
   read.error && !read.isFetching ? (
     <Notice tone="warning" message={`${why} ${read.error.message}`}>
-      <Button label={generalStrings.tryAgain} kind="plain" tone="warning" onPress={read.refetch} />
+      <Button label={generalStrings.tryAgain} kind="plain" onPress={read.refetch} />
     </Notice>
   ) : (
     <Waiting />

@@ -57,7 +57,9 @@ export const asPhone = page => {
           await page.evaluate(() => window.axe.run(document.body, { resultTypes: ['violations'] }))
         ).violations
           .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
+          .map(
+            ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`
+          );
       await expect.poll(violations).toEqual([]);
       await expect.poll(() => page.locator(TARGETS).evaluateAll(tooSmallToTap)).toEqual([]);
     },

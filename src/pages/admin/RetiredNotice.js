@@ -9,7 +9,7 @@ export const RetiredNotice = ({ type, record }) => {
   return (
     Boolean(record.retired) && (
       <Notice message={adminStrings.retiredNotice}>
-        <Button label={adminStrings.restore} kind="plain" tone="info" onPress={restore} />
+        <Button label={adminStrings.restore} kind="plain" onPress={restore} />
       </Notice>
     )
   );

@@ -28,7 +28,6 @@ export const PinMoveButtons = ({ move, physician, disabled }) => {
           <Button
             label={flagStrings.openProfile}
             kind="plain"
-            tone="info"
             onPress={() => navigate(ROUTES.PHYSICIAN, { physicianId: physician.id })}
           />
         </Notice>

@@ -29,12 +29,7 @@ export const DayOffField = ({ plan, day }) => {
       </Row>
       {isOff && waiting.length > 0 && (
         <Notice tone="warning" message={counted(planStrings.stillOnDayOff, waiting.length)}>
-          <Button
-            label={planStrings.moveToBestDays}
-            kind="plain"
-            tone="warning"
-            onPress={clearDay}
-          />
+          <Button label={planStrings.moveToBestDays} kind="plain" onPress={clearDay} />
         </Notice>
       )}
     </>

@@ -46,7 +46,7 @@ export const EditorNotice = ({ plan, addedIds }) => {
   return (
     <Notice tone={tone} message={warns ? `${summary} ${planStrings.noOtherWay}` : summary}>
       {plan.status !== 'approved' && (
-        <Button label={generalStrings.undo} icon="undo-2" kind="plain" tone={tone} onPress={undo} />
+        <Button label={generalStrings.undo} icon="undo-2" kind="plain" onPress={undo} />
       )}
     </Notice>
   );

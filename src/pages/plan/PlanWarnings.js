@@ -33,7 +33,6 @@ export const PlanWarnings = ({ warnings }) => {
               : fill(planStrings.showWarnings, { count: warnings.length })
           }
           kind="plain"
-          tone="warning"
           onPress={() => setShowsAll(!showsAll)}
         />
       )}

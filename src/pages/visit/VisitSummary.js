@@ -106,7 +106,6 @@ export const VisitSummary = ({ visit, isReadOnly = false }) => {
             <Button
               label={visitStrings.setPinHere}
               kind="plain"
-              tone="info"
               isBusy={isLocating}
               onPress={setPinHere}
             />

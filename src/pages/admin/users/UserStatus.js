@@ -13,7 +13,7 @@ export const UserStatus = ({ record: user }) => {
       user.role === 'rep' ? adminStrings.deactivatedRepNotice : adminStrings.deactivatedNotice;
     return (
       <Notice tone="warning" message={fill(notice, user)}>
-        <Button label={adminStrings.reactivate} kind="plain" tone="warning" onPress={reactivate} />
+        <Button label={adminStrings.reactivate} kind="plain" onPress={reactivate} />
       </Notice>
     );
   }
