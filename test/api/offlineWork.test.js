@@ -92,6 +92,23 @@ describe('work done offline is kept', () => {
     expect(await store.find('visit', {})).toMatchObject([{ id, state: 'submitted' }]);
   });
 
+  test.each([
+    ['rep', 'otherrep'],
+    ['otherrep', 'rep'],
+  ])(
+    'when %s and then %s recreate a visit that was handed over and removed',
+    async (...accounts) => {
+      const { as, store, physician, plan, submit } = await withPhysician();
+      const { id } = await plan();
+      await handOver(as);
+      await as('admin').remove('physician', physician.id);
+      for (const account of accounts) await submit({}, id, account);
+      expect(await store.find('visit', {})).toMatchObject(
+        accounts.map(account => ({ repId: sampleId(account), state: 'submitted' }))
+      );
+    }
+  );
+
   test('but not long after the handover, and no new visit can be planned', async () => {
     const { as, clock, plan, submit } = await withPhysician();
     await handOver(as);

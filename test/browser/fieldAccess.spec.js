@@ -1,4 +1,4 @@
-import { PASSWORD, emailOf } from '../../dev/sample/company.js';
+import { PASSWORD, emailOf, sampleId } from '../../dev/sample/company.js';
 import { expect, test } from '../support/browser.js';
 
 const SMALL_DARK_PHONE = { viewport: { width: 360, height: 640 }, colorScheme: 'dark' };
@@ -43,4 +43,31 @@ test("a representative's remaining screens pass the access checks", async ({
   await checkAfter('Unlock');
   await phone.tap('Sign in as someone else');
   await expect(phone.text('You will need a connection to sign in again.')).toBeVisible();
+});
+
+test('a stalled first sync and a refused change pass the access checks', async ({
+  backend,
+  openHost,
+}) => {
+  const phone = await openHost(backend.hostUrl, SMALL_DARK_PHONE);
+  const cutSync = () => phone.page.route('**/api/sync*', route => route.abort());
+  await cutSync();
+  await phone.signIn(emailOf('rep'), PASSWORD);
+  await expect(phone.text('The first sync needs a connection')).toBeVisible();
+  await phone.checkAccess();
+  await phone.page.unrouteAll();
+
+  await phone.openTab('Physicians');
+  await phone.tap(/Dr Amal Haddad/);
+  await phone.tap('Edit');
+  await phone.field('Clinic').fill('New wing');
+  await cutSync();
+  await phone.tap('Save');
+  await backend
+    .as('manager')
+    .change('physician', sampleId('physician 0'), { ownerRepId: sampleId('rep2') });
+  await phone.page.unrouteAll();
+  await phone.tap('Sync status: 1 refused');
+  await expect(phone.text('You entered: New wing')).toBeVisible();
+  await phone.checkAccess();
 });

@@ -2,7 +2,7 @@ import intersection from 'lodash/intersection.js';
 
 import { fold } from './reading/text.js';
 
-// Salesforce and Veeva issue 15-character ids that differ only in letter case.
+// Salesforce and Veeva have 15-character ids that differ only in letter case.
 const externalKey = id => (/^[a-z\d]{15}$/i.test(id) ? id : id.toLowerCase());
 
 const customer = {
