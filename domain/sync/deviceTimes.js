@@ -26,10 +26,9 @@ const liftToLastSync = (changes, shiftMs, nowMs) => {
   return changes.map(change => {
     const atMs = Date.parse(change.at) + shiftMs;
     const behindMs = clockCorrection(atMs, Date.parse(change.syncedAt));
-    const liftMs = Math.min(
-      Math.max(behindMs, recordLifts.get(change.recordId) ?? 0),
-      nowMs - atMs
-    );
+    // A submit moves with its check-in. A plain edit has no such tie.
+    const sharedMs = (deviceTimesIn(change).length && recordLifts.get(change.recordId)) ?? 0;
+    const liftMs = Math.min(Math.max(behindMs, sharedMs), nowMs - atMs);
     if (liftMs <= 0) return change;
     recordLifts.set(change.recordId, liftMs);
     return shiftChange(change, liftMs);

@@ -42,3 +42,15 @@ export const histories = fc.array(
   ),
   { maxLength: 60, size: 'max' }
 );
+
+const stepsIn = text =>
+  text.split(', ').map(step => {
+    const [phone, name, choice] = step.split(' ');
+    return { phone: Number(phone), name, choice: Number(choice) };
+  });
+
+/** Hard cases that chance finds only once in thousands of histories. */
+export const RARE_HISTORIES = [
+  '1 deletePhysician 0, 1 setClock 3, 1 editClinic 0, 0 editClinic 0',
+  '3 deletePhysician 2, 4 handOver 9, 2 report 0, 4 sync 0, 0 sync 0, 0 notMet 2, 3 sync 0',
+].map(stepsIn);

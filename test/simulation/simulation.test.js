@@ -6,7 +6,7 @@ import { SyncActions } from '../../src/actions';
 import * as reducing from '../../src/reducers/DatabaseReducer';
 import { afterTest } from '../support/cleanup.js';
 import { createActor } from './actor.js';
-import { histories } from './histories.js';
+import { RARE_HISTORIES, histories } from './histories.js';
 import { expectPromisesKept } from './promises.js';
 import { setStage } from './stage.js';
 
@@ -45,7 +45,12 @@ const simulate = async options => {
 };
 
 test('five phones lose nothing and agree with the server, whatever goes wrong', () =>
-  expect(simulate({ numRuns: Number(process.env.HISTORIES ?? 60) })).resolves.toBeUndefined());
+  expect(
+    simulate({
+      examples: RARE_HISTORIES.map(steps => [steps]),
+      numRuns: Number(process.env.HISTORIES ?? 60),
+    })
+  ).resolves.toBeUndefined());
 
 const sabotage = (module, name, wrap) => {
   const real = module[name];
