@@ -8,6 +8,7 @@ export const createSwitch = () => {
       isOn = value;
       listeners.forEach(listener => listener(isOn));
     },
+    forgetListeners: () => listeners.clear(),
     subscribe: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -82,6 +82,7 @@ export const createPhone = (backend, { isAutomatic = false, ...overrides } = {})
       // A sign-in that has just been refused is forgotten last, after any wipe.
       if (phone.session.getState().notice)
         await eventually(() => assert(!phone.session.getState().account.token));
+      foreground.forgetListeners();
       phone.session = launch();
       await phone.session.start();
     },
