@@ -76,7 +76,8 @@ const theLastWriterWins = async ({ store }, outcomes) => {
     'change.recordId'
   );
   for (const { id, clinic } of await store.find('physician', { id: Object.keys(edits) })) {
-    if (!edits[id].some(({ isTimeUnknown }) => isTimeUnknown))
+    // A phone's edits to a record keep their order, so one of unknown time can carry the rest.
+    if (!outcomes.some(({ change, isTimeUnknown }) => isTimeUnknown && change.recordId === id))
       expect(clinic).toBe(maxBy(edits[id], 'step').change.fields.clinic);
   }
 };
