@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SCREEN_TESTS = ['<rootDir>/test/screens/**/*.test.js', '<rootDir>/src/device/**/*.test.js'];
 const ES_MODULES = 'postgrator|react-localization';
 
@@ -43,4 +45,9 @@ const phone = platform => ({
   ],
 });
 
-module.exports = { testTimeout: 120000, projects: [node, phone('android'), phone('ios')] };
+module.exports = {
+  // Jest's own choice on two cores is a single worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  testTimeout: 120000,
+  projects: [node, phone('android'), phone('ios')],
+};
