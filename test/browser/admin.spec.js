@@ -63,9 +63,7 @@ const startCompany = async openHost => {
   return { store, acceptInvitation };
 };
 
-test('from an empty database, an invited representative reports on an imported physician', async ({
-  openHost,
-}) => {
+const reachFirstReport = async openHost => {
   const { store, acceptInvitation } = await startCompany(openHost);
   const admin = await acceptInvitation('ana@lusa.test');
   await admin.tap('Set up your company');
@@ -101,7 +99,13 @@ test('from an empty database, an invited representative reports on an imported p
   await rep.tap('Submit');
   await expect(rep.button(/Dr Inês Brandão.*Submitted/)).toBeVisible();
   await rep.untilSynced();
+  return { store, acceptInvitation, admin, rep };
+};
 
+test('from an empty database, an invited representative reports on an imported physician', async ({
+  openHost,
+}) => {
+  const { store } = await reachFirstReport(openHost);
   const [physician] = await store.find('physician', { name: 'Dr Inês Brandão' });
   expect(await store.find('visit', {})).toMatchObject([
     {
@@ -111,6 +115,34 @@ test('from an empty database, an invited representative reports on an imported p
       feedback: [{ rating: 5 }],
     },
   ]);
+});
+
+test('the imported territory is handed over to a newly invited representative', async ({
+  openHost,
+}) => {
+  const { acceptInvitation, admin, rep } = await reachFirstReport(openHost);
+  await admin.tap(/^Users/);
+  await admin.tap('Add user');
+  await admin.field('Name').fill('Eva Lima');
+  await admin.field('E-mail').fill('eva@lusa.test');
+  await admin.tap(/^Territory/);
+  await admin.tap('New territory');
+  await admin.field('Territory name').fill('Braga');
+  await admin.tap('Add territory');
+  await admin.tap('Save');
+
+  await admin.tap(/^Rui Matos/);
+  await admin.tap('Hand over');
+  await admin.tap(/^Successor/);
+  await admin.tap(/^Eva Lima/);
+  await admin.tap('Hand over');
+
+  await rep.openTab('Physicians');
+  await expect(rep.text('No physicians yet')).toBeVisible();
+  const successor = await acceptInvitation('eva@lusa.test');
+  await successor.openTab('Physicians');
+  await successor.tap(/Dr Inês Brandão/);
+  await expect(successor.button(/Rui Matos.*Submitted/)).toBeVisible();
 });
 
 test('a territory is handed over, with its history, to a successor', async ({ openPhone }) => {
