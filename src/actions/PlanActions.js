@@ -1,6 +1,7 @@
 import { ensure, insertStop, reorderStops } from '@dayround/domain';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
 import {
@@ -14,6 +15,7 @@ import {
 import { RecordActions } from './RecordActions';
 
 const NEW_VISIT = { state: 'new' };
+const PUT_BACK = ['physicianId', 'planId', 'plannedDate', 'position', 'nextSteps', 'flagNote'];
 
 /** Sets fields of the user's plan for a cycle, which this creates if need be. Returns its id. */
 const save = (cycle, fields) => (dispatch, getState) => {
@@ -83,15 +85,12 @@ const addPlanned = (cycle, planned) => (dispatch, getState) => {
   return dispatch(RecordActions.saveAll(edits)).filter((_, index) => !edits[index].id);
 };
 
-/** Removes those of the visits that are still New. */
-const removeVisits = ids => (dispatch, getState) =>
-  dispatch(
-    RecordActions.saveAll(
-      ids
-        .filter(id => selectRecord(getState(), 'visit', id)?.state === 'new')
-        .map(id => ({ type: 'visit', id, remove: true }))
-    )
-  );
+const removeVisits = visits =>
+  RecordActions.saveAll(visits.map(({ id }) => ({ type: 'visit', id, remove: true })));
+
+/** Undoes a removal. The visit keeps its id, by which its attempts and orders find it again. */
+const putBack = visit =>
+  RecordActions.saveAll([{ type: 'visit', id: visit.id, fields: pick(visit, PUT_BACK) }]);
 
 /** Moves a New visit to a day, into the place where it adds the least driving. */
 const moveVisit = (visitId, plannedDate) => (dispatch, getState) => {
@@ -138,6 +137,7 @@ export const PlanActions = {
   addVisit,
   addPlanned,
   removeVisits,
+  putBack,
   moveVisit,
   moveToBestDays,
   reorderDay,

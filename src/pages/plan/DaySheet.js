@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useDispatch } from 'react-redux';
 
-import { PlanActions, VisitActions } from '../../actions';
+import { PlanActions } from '../../actions';
 import { useAttempt, useSelected, useToast } from '../../hooks';
 import { counted, fill, generalStrings, navStrings, planStrings } from '../../localization';
 import { selectMe, selectStopsOn } from '../../selectors';
@@ -22,9 +22,9 @@ export const DaySheet = ({ plan, day, onMove, onClose }) => {
   const stops = useSelected(selectStopsOn, plan.repId, day);
   const toast = useToast();
 
-  const [putBack] = useAttempt(visit => dispatch(VisitActions.putBack(visit)));
+  const [putBack] = useAttempt(visit => dispatch(PlanActions.putBack(visit)));
   const [remove] = useAttempt(visit => {
-    dispatch(PlanActions.removeVisits([visit.id]));
+    dispatch(PlanActions.removeVisits([visit]));
     toast({
       message: planStrings.removed,
       action: { label: generalStrings.undo, onPress: () => putBack(visit) },

@@ -9,6 +9,8 @@ import { Button, Card, Notice, Type } from '../../widgets';
 import { ROUTES } from '../routes';
 import { planProp } from './planProp';
 
+const isUntried = ({ state, attempts }) => state === 'new' && !attempts.length;
+
 const concerns = (warning, { day, physicianId }) =>
   warning.kind === 'crowded'
     ? warning.day === day
@@ -18,7 +20,9 @@ const concerns = (warning, { day, physicianId }) =>
 export const EditorNotice = ({ plan, addedIds }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const [undo] = useAttempt(() => dispatch(PlanActions.removeVisits(addedIds)));
+  const ids = new Set(addedIds);
+  const added = plan.visits.filter(visit => ids.has(visit.id) && isUntried(visit));
+  const [undo] = useAttempt(() => dispatch(PlanActions.removeVisits(added)));
 
   if (plan.status === 'draft' && !plan.visits.some(({ planId }) => planId)) {
     return (
@@ -37,8 +41,6 @@ export const EditorNotice = ({ plan, addedIds }) => {
     );
   }
 
-  const ids = new Set(addedIds);
-  const added = plan.visits.filter(({ id, state }) => ids.has(id) && state === 'new');
   if (!added.length) return null;
   const warns = plan.warnings.some(warning => added.some(visit => concerns(warning, visit)));
   const summary = counted(planStrings.planned, added.length);
