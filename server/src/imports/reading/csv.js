@@ -1,34 +1,20 @@
-import { isUtf8 } from 'node:buffer';
-
 import { ensureValid } from '@dayround/domain';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import maxBy from 'lodash/maxBy.js';
 import Papa from 'papaparse';
 
+import { decode } from './decode.js';
 import { HEADER_SEARCH_ROWS, createRowList } from './rowList.js';
 
 const SAMPLE_LENGTH = 64 * 1024;
 const PARSED_AT_ONCE = 1024 * 1024;
 // The empty one is Papa Parse's own guess, which a title or decimal commas can mislead.
 const DELIMITERS = ['', ',', ';', '\t', '|'];
-// A list of names is too little to tell Latin-1 from its neighbours, so only other scripts count.
-const DISTINCT_ENCODINGS = /^(UTF-(16|32)|windows-125[1356]|KOI8)/;
 // How a CSV file makes Excel keep a cell as text: ="0123" or '+34.
 const KEPT_AS_TEXT = /^="(.*)"$|^'(?=[-+=@\d])/;
-const GARBLED = /[a-z][³¹£¥¯¿][a-z]|Ã[¡-¿]|\ufffd/;
 const UNREADABLE =
   "The file's format or encoding cannot be read. Save it as .xlsx or CSV UTF-8, with no password.";
 
 const unguarded = cell => (`='`.includes(cell[0]) ? cell.replace(KEPT_AS_TEXT, '$1') : cell);
-
-const decode = bytes => {
-  if (isUtf8(bytes) && !bytes.includes(0)) return iconv.decode(bytes, 'utf8');
-  const detected = chardet.detect(bytes.subarray(0, SAMPLE_LENGTH));
-  const text = iconv.decode(bytes, DISTINCT_ENCODINGS.test(detected) ? detected : 'windows-1252');
-  ensureValid(!GARBLED.test(text), 'file', UNREADABLE);
-  return text;
-};
 
 const delimiterOf = (text, countHeadings) => {
   const trials = DELIMITERS.map(delimiter =>
