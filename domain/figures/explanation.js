@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize.js';
 
 import { daysBetween } from '../dates.js';
+import { LIMITS } from '../limits.js';
 import { OUTCOMES, isCounted } from './outcomes.js';
 import { coverage, frequency, share } from './physicianListings.js';
 import { keyOfName } from './tallies.js';
@@ -14,16 +15,17 @@ export const FIGURES = Object.keys(LISTINGS);
 
 const SPARE_ROWS = 1000;
 
-const digits = number => String(number).padStart(3, '0');
-
-// Comments come first and what was left out goes by reason; then the newest, and then by name.
-const sortKeysIn = cycle => {
-  const ageOf = memoize(day => digits(daysBetween(day, cycle.end)));
-  return ({ id, outcome, comment, day, name }) => {
-    const group = `${comment ? 0 : 1}${isCounted(outcome) ? '' : digits(OUTCOMES.indexOf(outcome))}`;
-    return `${group}${day ? ageOf(day) : ''}${keyOfName(name ?? '')}\n${id}`;
+// Comments come first and what was left out goes by reason; then the newest.
+const ranksIn = cycle => {
+  const ageOf = memoize(day => (day ? daysBetween(day, cycle.end) : 0));
+  return ({ outcome, comment, day }) => {
+    const reason = isCounted(outcome) ? 0 : OUTCOMES.indexOf(outcome);
+    return ((comment ? 0 : OUTCOMES.length) + reason) * LIMITS.cycleDays + ageOf(day);
   };
 };
+
+const byRankAndName = (first, second) =>
+  first.rank - second.rank || (first.nameKey < second.nameKey ? -1 : 1);
 
 /**
  * A tally of what lies behind one `figure`, about a `class`, `productId`, `line` or `week`. It gives
@@ -35,15 +37,15 @@ export const startExplanation = (
   { figure, show = 'counted', offset = 0, limit = Infinity, ...subject }
 ) => {
   const end = offset + limit;
-  const sortKeyOf = sortKeysIn(frame.cycle);
+  const rankOf = ranksIn(frame.cycle);
   const counts = {};
   let shownCount = 0;
   let kept = [];
-  let lastKey = null;
+  let lastRank = Infinity;
 
   const dropLaterPages = () => {
-    kept = kept.sort((first, second) => (first.key < second.key ? -1 : 1)).slice(0, end);
-    lastKey = kept[end - 1]?.key;
+    kept = kept.sort(byRankAndName).slice(0, end);
+    lastRank = kept.at(-1)?.rank;
   };
 
   const list = (outcome, describe) => {
@@ -51,8 +53,9 @@ export const startExplanation = (
     if (show !== outcome && show !== (isCounted(outcome) ? 'counted' : 'leftOut')) return;
     shownCount += 1;
     const row = Object.assign(describe(), { outcome });
-    const key = sortKeyOf(row);
-    if (!lastKey || key < lastKey) kept.push({ key, row });
+    const rank = rankOf(row);
+    if (rank > lastRank) return;
+    kept.push({ row, rank, nameKey: `${keyOfName(row.name ?? '')}\n${row.id}` });
     if (kept.length > end + SPARE_ROWS) dropLaterPages();
   };
 

@@ -82,13 +82,10 @@ export const ratings = (frame, subject, list) => {
       const { rating, comment } = feedbackOn(visit, productId) ?? {};
       if (!rating) return;
       const outcome = ratingOutcome(rating, visitOutcome(visit, frame));
-      list(outcome, () => ({
-        ...visitRowOf(visit),
-        id: `${visit.id} ${productId}`,
-        productId,
-        rating,
-        comment: comment?.trim() ?? '',
-      }));
+      const id = `${visit.id} ${productId}`;
+      list(outcome, () =>
+        Object.assign(visitRowOf(visit), { id, productId, rating, comment: comment?.trim() ?? '' })
+      );
       if (!isCounted(outcome)) return;
       ratingSum += rating;
       count += 1;
