@@ -93,6 +93,7 @@ export const ROUTE_TABLE = {
   'GET /team/last-syncs': [
     { answers: OVERSEERS, query: { team: id('manager') }, shows: [id('rep'), ABOVE] },
   ],
+  'GET /team/waiting': [{ answers: OVERSEERS, shows: [id('rep'), ABOVE] }],
 
   'GET /news': [{ answers: EVERYONE, shows: [id('news'), COLLEAGUES] }],
   'PUT /news/:postId/photos/:id': [

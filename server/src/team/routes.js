@@ -1,33 +1,43 @@
 import { fields } from '@dayround/domain';
 
 import { historyRoutes } from './historyRoutes.js';
+import { countWaiting } from './waiting.js';
 
 const { id, shape } = fields;
 
-const options = {
-  config: { access: 'overseers' },
-  schema: {
-    summary: "When each person in the caller's team last synced",
-    querystring: shape(
-      { team: { ...id, description: 'Which team, for those who oversee over 15 territories' } },
-      []
-    ),
-  },
+const config = { access: 'overseers' };
+
+const lastSyncsSchema = {
+  summary: "When each person in the caller's team last synced",
+  querystring: shape(
+    { team: { ...id, description: 'Which team, for those who oversee over 15 territories' } },
+    []
+  ),
 };
+
+const waitingSchema = { summary: "How much of each person's work awaits the caller's decision" };
 
 export const teamRoutes = async (app, { services }) => {
   app.register(historyRoutes, { services });
 
-  app.get('/team/last-syncs', options, async ({ caller: { viewer } }) => {
-    const accounts = await services.store.find(
-      'account',
-      { companyId: viewer.company.id, id: viewer.carried.people.map(person => person.id) },
-      { fields: ['id', 'lastSyncAt'] }
-    );
-    return {
-      lastSyncAt: Object.fromEntries(
-        accounts.map(account => [account.id, account.lastSyncAt ?? null])
-      ),
-    };
-  });
+  app.get('/team/waiting', { config, schema: waitingSchema }, async ({ caller }) => ({
+    waiting: await countWaiting(services, caller),
+  }));
+
+  app.get(
+    '/team/last-syncs',
+    { config, schema: lastSyncsSchema },
+    async ({ caller: { viewer } }) => {
+      const accounts = await services.store.find(
+        'account',
+        { companyId: viewer.company.id, id: viewer.carried.people.map(person => person.id) },
+        { fields: ['id', 'lastSyncAt'] }
+      );
+      return {
+        lastSyncAt: Object.fromEntries(
+          accounts.map(account => [account.id, account.lastSyncAt ?? null])
+        ),
+      };
+    }
+  );
 };
