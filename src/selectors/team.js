@@ -3,10 +3,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 import union from 'lodash/union';
 
+import { fill, teamStrings } from '../localization';
 import { sortByName } from '../utilities';
 import { selectCycles, selectOverseenReps, selectViewer } from './company';
 import { selectAll, selectTable, selectWhere } from './records';
-import { selectCursor } from './sync';
+import { selectCarriedTeamId, selectCursor } from './sync';
 
 /** Finished field records from before this day are on the server only. */
 export const selectFirstCarriedDay = state => selectCursor(state).keepFrom?.cycles;
@@ -32,6 +33,20 @@ export const selectTeamHeads = createSelector([selectViewer], ({ people }) => {
   const managerIds = new Set(people.map(({ managerId }) => managerId));
   return sortByName(people.filter(({ id }) => managerIds.has(id)));
 });
+
+/** A representative's name, or for anyone else their team's. */
+export const scopeNameOf = ({ name, role }) =>
+  role === 'rep' ? name : fill(teamStrings.teamOf, { name });
+
+/** Whose records the phone carries, to stand beside a count. Undefined if it carries everyone's. */
+export const selectCarriedTeamName = createSelector(
+  [selectViewer, selectCarriedTeamId],
+  ({ mustPickTeam, people }, headId) => {
+    if (!mustPickTeam) return undefined;
+    const head = people.find(({ id }) => id === headId);
+    return head ? scopeNameOf(head) : teamStrings.noTeamChosen;
+  }
+);
 
 const decidable = (records, viewer) => records.filter(({ repId }) => viewer.oversees(repId));
 

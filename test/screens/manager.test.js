@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS, newId, toIso } from '@dayround/domain';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import range from 'lodash/range';
 
-import { sampleId } from '../../dev/sample/company.js';
+import { emailOf, sampleId } from '../../dev/sample/company.js';
 import { startBackend } from '../support/backend.js';
 import {
   CLINIC,
@@ -68,24 +68,52 @@ test("Today counts what waits, and opens a representative's day and visit", asyn
   await expectText('4 of 5');
 });
 
-test('an admin over more than 15 territories picks a team, and keeps it while offline', async () => {
+test('an admin over more than 15 territories finds the work of every team', async () => {
   const { backend, placeOrder } = await startTeam();
   await placeOrder(20);
+  for (const kind of ['samples', 'literature'])
+    await backend
+      .as('otherrep')
+      .create('orderRequest', { kind: 'request', type: kind, note: 'Ten' });
   await backend
     .as('admin')
     .push(range(12).map(() => ({ type: 'territory', fields: { name: newId() } })));
   const phone = await openApp(backend, 'admin');
   await expectText(/You oversee more than 15 territories/);
+  await expectText('Waiting for a decision · 3');
 
-  await tap(/^Team:/);
   await tap('Marta Ibáñez’s team');
+  await expectText('Inbox · Marta Ibáñez’s team');
   expect((await rowOf('Orders & requests')).getByText('1')).toBeOnTheScreen();
+  await expectText('Waiting in other teams · 2');
 
   await setOnline(phone, false);
-  await tap(/^Team:/);
   await tap('Daniel Achebe’s team');
   await expectText(/The team could not be fetched/);
   expect(await screen.findByLabelText('Team: Marta Ibáñez’s team')).toBeOnTheScreen();
+});
+
+test('work in a team too large to carry is listed under its author', async () => {
+  const { backend, placeOrder } = await startTeam();
+  await placeOrder(20);
+  const newcomerTo = id => [
+    { type: 'territory', recordId: id, fields: { name: id } },
+    {
+      type: 'user',
+      fields: {
+        name: id,
+        email: emailOf(id),
+        role: 'rep',
+        territoryId: id,
+        managerId: sampleId('manager'),
+      },
+    },
+  ];
+  await backend.as('admin').push(range(13).flatMap(() => newcomerTo(newId())));
+  await openApp(backend, 'manager');
+  await tap('Lena Fischer');
+  await expectText('Inbox · Lena Fischer');
+  expect((await rowOf('Orders & requests')).getByText('1')).toBeOnTheScreen();
 });
 
 test('a flagged visit shows every reason, and its representative is told of the rejection', async () => {

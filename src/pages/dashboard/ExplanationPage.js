@@ -2,14 +2,14 @@ import { useMemo, useState } from 'react';
 
 import { useHeader, useParams, usePullToSync, useSelected } from '../../hooks';
 import { dashboardStrings, generalStrings } from '../../localization';
-import { selectMe, selectRecord, selectViewer } from '../../selectors';
+import { scopeNameOf, selectMe, selectRecord, selectViewer } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { Button, EmptyState, GoneState, PageFrame, RowList, Waiting } from '../../widgets';
 import { ExplanationRow } from './ExplanationRow';
 import { OutcomePicker, countOn } from './OutcomePicker';
 import { ReadState } from './ReadState';
 import { useExplanation } from './useFigures';
-import { classNameOf, lineNameOf, scopeNameOf, weekNameOf } from './wording';
+import { classNameOf, lineNameOf, weekNameOf } from './wording';
 import { WorkingCard } from './WorkingCard';
 
 const pagingOf = ({ hasNextPage, isFetching, isError, fetchNextPage }) =>

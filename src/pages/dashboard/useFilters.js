@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useSelected, useToday } from '../../hooks';
 import { adminStrings, dashboardStrings } from '../../localization';
 import {
+  scopeNameOf,
   selectAll,
   selectCycles,
   selectOverseenReps,
@@ -13,7 +14,7 @@ import {
   selectViewer,
 } from '../../selectors';
 import { sortByName } from '../../utilities';
-import { daysOf, scopeNameOf } from './wording';
+import { daysOf } from './wording';
 
 const cycleChoice = cycles => ({
   label: dashboardStrings.cycle,

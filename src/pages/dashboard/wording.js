@@ -1,6 +1,6 @@
 import { isCounted } from '@dayround/domain';
 
-import { dashboardStrings, fill, teamStrings } from '../../localization';
+import { dashboardStrings, fill } from '../../localization';
 import { formatFullDay, formatNumber, formatPercent, formatShortDay } from '../../utilities';
 
 /** Fills a string's `{part}`, `{whole}` and `{ratio}` from a figure. */
@@ -18,9 +18,6 @@ export const spoken = (name, ...values) =>
 export const classNameOf = name => fill(dashboardStrings.className, { name });
 
 export const lineNameOf = line => line || dashboardStrings.noLine;
-
-export const scopeNameOf = ({ name, role }) =>
-  role === 'rep' ? name : fill(teamStrings.teamOf, { name });
 
 export const daysOf = ({ start, end }) =>
   fill(dashboardStrings.cycleDays, { start: formatShortDay(start), end: formatFullDay(end) });

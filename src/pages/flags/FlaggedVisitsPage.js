@@ -1,5 +1,7 @@
-import { useHeader, useParams, usePullToSync } from '../../hooks';
+import { useHeader, useParams, usePullToSync, useSelected } from '../../hooks';
 import { fill, flagStrings } from '../../localization';
+import { selectCarriedTeamName } from '../../selectors';
+import { formatNumber } from '../../utilities';
 import { Card, EmptyState, PageFrame, RowList, SegmentBar } from '../../widgets';
 import { FlaggedVisit } from './FlaggedVisit';
 import { MovedPin } from './MovedPin';
@@ -13,11 +15,14 @@ export const FlaggedVisitsPage = () => {
   const { review, changeReview, shown, others, show, isPaused } = useFlagQueue(useParams().visitId);
   const count = useEntries('open').length;
   const refreshControl = usePullToSync();
-  useHeader(flagStrings.title);
+  useHeader(flagStrings.title, useSelected(selectCarriedTeamName));
 
   const options = REVIEWS.map(id => ({
     id,
-    name: id === 'open' && count ? fill(flagStrings.openCount, { count }) : flagStrings.reviews[id],
+    name:
+      id === 'open' && count
+        ? fill(flagStrings.openCount, { count: formatNumber(count) })
+        : flagStrings.reviews[id],
   }));
   const header = shown ? (
     <Card isFlush>

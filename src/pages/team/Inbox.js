@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useNameOf, useSelected } from '../../hooks';
 import { flagStrings, orderStrings, teamStrings } from '../../localization';
 import {
+  selectCarriedTeamName,
   selectFlaggedVisits,
   selectOrdersToDecide,
   selectPinMoves,
@@ -20,6 +21,7 @@ export const Inbox = () => {
   const { navigate } = useNavigation();
   const userNameOf = useNameOf('user');
   const cycleNameOf = useNameOf('cycle');
+  const teamName = useSelected(selectCarriedTeamName);
   const plans = useSelected(selectPlansToDecide);
   const visits = useSelected(selectFlaggedVisits, 'open');
   const orders = useSelected(selectOrdersToDecide);
@@ -35,7 +37,7 @@ export const Inbox = () => {
   });
 
   return (
-    <Section title={teamStrings.inbox}>
+    <Section title={teamStrings.inbox} detail={teamName}>
       <Card isFlush>
         <InboxRow
           icon="calendar-days"
@@ -48,7 +50,7 @@ export const Inbox = () => {
           icon="flag"
           title={flagStrings.title}
           authorIds={map(visits, 'repId')}
-          onPress={() => navigate(ROUTES.FLAGGED_VISITS)}
+          onPress={() => navigate(ROUTES.FLAGGED_VISITS, { visitId: visits[0]?.id })}
         />
         <InboxRow
           index={2}

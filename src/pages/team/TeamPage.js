@@ -5,6 +5,7 @@ import { fill, navStrings, teamStrings } from '../../localization';
 import { formatDay } from '../../utilities';
 import { Notice, PageFrame, Section, Select, Waiting } from '../../widgets';
 import { Inbox } from './Inbox';
+import { OtherTeams } from './OtherTeams';
 import { RepList } from './RepList';
 import { useTeamChoice } from './useTeamChoice';
 
@@ -22,10 +23,14 @@ export const TeamPage = () => {
     <PageFrame refreshControl={refreshControl}>
       {mustPick && choice}
       {mustPick && !headId ? (
-        <Notice message={fill(teamStrings.pickTeam, { count: LIMITS.carriedTerritories })} />
+        <>
+          <Notice message={fill(teamStrings.pickTeam, { count: LIMITS.carriedTerritories })} />
+          <OtherTeams title={teamStrings.waitingAnywhere} onChoose={choose} />
+        </>
       ) : (
         <>
           <Inbox />
+          {mustPick && <OtherTeams title={teamStrings.waitingElsewhere} onChoose={choose} />}
           <Section title={teamStrings.representatives}>
             {!mustPick && choice}
             <RepList headId={headId} />

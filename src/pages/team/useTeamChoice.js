@@ -1,26 +1,31 @@
 import { ensure } from '@dayround/domain';
 import { createSelector } from '@reduxjs/toolkit';
+import union from 'lodash/union';
 import { useDispatch } from 'react-redux';
 
 import { LocalActions } from '../../actions';
 import { useAttempt, useSelected, useSession } from '../../hooks';
-import { fill, teamStrings } from '../../localization';
+import { teamStrings } from '../../localization';
 import {
   CARRIED_TEAM,
+  scopeNameOf,
   selectCarriedTeamId,
   selectOverseenReps,
   selectTeamHeads,
   selectViewer,
 } from '../../selectors';
 
+const optionOf = person => ({ id: person.id, name: scopeNameOf(person) });
+
 const selectOptions = createSelector(
-  [selectViewer, selectTeamHeads, selectOverseenReps],
-  ({ user, isAdmin, mustPickTeam }, heads, reps) => {
-    const teams = heads.map(head => ({ id: head.id, name: fill(teamStrings.teamOf, head) }));
-    if (mustPickTeam) return [...teams, ...reps];
+  [selectViewer, selectTeamHeads, selectOverseenReps, selectCarriedTeamId],
+  ({ user, people, isAdmin, mustPickTeam }, heads, reps, keptId) => {
+    // Someone promoted with work still waiting is neither a head nor a representative.
+    const kept = people.filter(({ id }) => id === keptId);
+    if (mustPickTeam) return union(heads, reps, kept).map(optionOf);
     return [
       { id: null, name: teamStrings.everyone },
-      ...teams.filter(({ id }) => isAdmin || id !== user.id),
+      ...heads.filter(({ id }) => isAdmin || id !== user.id).map(optionOf),
     ];
   }
 );

@@ -1,8 +1,8 @@
 import { managerIdsOf } from '@dayround/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { adminStrings, counted, fill, teamStrings } from '../../../localization';
-import { selectRepOptions, selectTable } from '../../../selectors';
+import { adminStrings, counted } from '../../../localization';
+import { scopeNameOf, selectRepOptions, selectTable } from '../../../selectors';
 import { sortByName } from '../../../utilities';
 
 const groupOf = (id, name, reps) => ({
@@ -21,7 +21,7 @@ export const selectTargetGroups = createSelector(
     const teams = sortByName(managers).map(manager =>
       groupOf(
         manager.id,
-        fill(teamStrings.teamOf, manager),
+        scopeNameOf(manager),
         reps.filter(({ id }) => managerIdsOf(userOf(id), userOf).includes(manager.id))
       )
     );
