@@ -1,7 +1,7 @@
 import 'react-native-get-random-values';
 
 import { APP_SENTRY_DSN, APP_SERVER_URL } from '@env';
-import { AppRegistry, Linking } from 'react-native';
+import { AppRegistry, Linking, Share } from 'react-native';
 
 import { name as appName, version as appVersion } from '../app.json';
 import { App } from './App';
@@ -25,10 +25,14 @@ const services = {
   appState: device.appState,
   location: device.location,
   MapView: device.GoogleMap,
+  DayPicker: device.DayPicker,
+  alerts: device.startAlerts(crashReporter),
+  files: device.files,
+  photoFiles: device.photoFiles,
+  pickPhotos: device.pickPhotos,
   openLink: url => Linking.openURL(url),
-  ...device.startLiveServices(crashReporter),
-  ...device.fileServices,
-  ...device.pickerServices,
+  openSocket: url => new global.WebSocket(url),
+  shareText: message => Share.share({ message }),
 };
 
 const session = createSession(services, openWorkspace);

@@ -19,7 +19,7 @@ jest
     name => ({ RNDocumentPicker: picker, ReactNativeFs: disk })[name] ?? getEnforcing(name)
   );
 
-const { files } = require('./fileServices').fileServices;
+const { files } = require('./files');
 
 const CANCELLED = Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' });
 const PICKED = { uri: 'content://drive/7', name: 'Médicos.csv', size: 12, type: 'text/csv' };

@@ -1,3 +1,0 @@
-import { DayPicker } from './DayPicker';
-
-export const pickerServices = { DayPicker };
