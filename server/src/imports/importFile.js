@@ -22,6 +22,11 @@ const makePlan = async ({ store }, { viewer, setup }, type, upload) => {
       type,
       companyId,
       stored: await store.find(type, { companyId }, { fields: ['id', ...IDENTITIES[type].fields] }),
+      deleted: await store.find(
+        'deletedRecord',
+        { companyId, type: 'physician' },
+        { fields: ['id'] }
+      ),
       setup: Object.fromEntries(
         DEFINITIONS[type].references.map(({ type: referred }) => [referred, setup.all(referred)])
       ),
