@@ -4,7 +4,7 @@ import { createViewer } from '../rules/access.js';
 import { worldOf } from '../sync/world.js';
 import { finishTally, frameFigures, startExplanation, startFigures } from './index.js';
 
-// Every expected value here follows from the definitions in docs/figures.md by arithmetic alone.
+// The tests expect only what follows from the definitions in docs/figures.md by arithmetic.
 
 const requiredFreq = { A: 3, B: 2, C: 1 };
 const CYCLES = [
