@@ -81,7 +81,15 @@ test("a manager's workbooks hold the team's work and nobody else's", async () =>
   ]);
 
   expect(await sheets('figures', { productId: sampleId('corvanta') })).toMatchObject({
-    Summary: [{ Cycle: 'Cycle 12', 'Physicians visited': 1, Physicians: 2, Coverage: 0.5 }],
+    Summary: [
+      {
+        Cycle: 'Cycle 12',
+        'Team as of': new Date(backend.today()),
+        'Physicians visited': 1,
+        Physicians: 2,
+        Coverage: 0.5,
+      },
+    ],
     Products: [
       { Product: 'Corvanta', Visits: 1, Units: 30, 'Average rating': 5, 'Market share': null },
     ],

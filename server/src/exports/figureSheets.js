@@ -1,4 +1,4 @@
-import { VISIT_OUTCOMES } from '@dayround/domain';
+import { VISIT_OUTCOMES, dayIn } from '@dayround/domain';
 import lowerCase from 'lodash/lowerCase.js';
 import sortBy from 'lodash/sortBy.js';
 
@@ -34,6 +34,7 @@ export const figureSheets = async (services, caller, query) => {
   const figures = await readFigures(services, caller, query);
   const cycle = setup.get('cycle', query.cycleId);
   const head = setup.get('user', query.repId) ?? (viewer.isAdmin ? viewer.company : viewer.user);
+  const today = dayIn(services.clock.now(), viewer.company.timeZone);
   const reps = Object.entries(figures.coverageByRep).map(([id, reached]) => ({
     name: setup.get('user', id)?.name,
     coverage: reached,
@@ -45,6 +46,7 @@ export const figureSheets = async (services, caller, query) => {
       [{ ...figures, ...cycle }],
       [
         column('Figures of', () => head.name),
+        head.role === 'manager' ? column('Team as of', () => today, 'day') : [],
         field('Cycle', 'name'),
         field('From', 'start', 'day'),
         field('To', 'end', 'day'),
