@@ -7,7 +7,7 @@ import { fraction } from './tallies.js';
 
 // The figures that are explained physician by physician. See explanation.js for what a listing is.
 
-const rowOf = ({ exclusion, ...standing }) => ({ ...standing, physicianId: standing.id });
+const rowOf = ({ exclusion, ...standing }) => Object.assign(standing, { physicianId: standing.id });
 
 const coverageOutcome = standing =>
   isCovered(standing) ? 'visited' : (SETBACKS.find(setback => standing[setback]) ?? 'notVisited');

@@ -1,4 +1,4 @@
-import { feedTally } from '@dayround/domain';
+import { addDays, feedTally } from '@dayround/domain';
 import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
 
@@ -39,11 +39,12 @@ const findDeparted = async (find, { endedAt, personIds, territoryIds }, fields) 
 
 /**
  * Hands a tally the stored records that its frame may concern, with only the fields that figures
- * use. `extraFields` names, by type, the names and lists that this tally also reads.
+ * use. `extraFields` names, by type, the names and lists that this tally also reads. A `week`,
+ * named by its first day, narrows the work that is read.
  */
-export const feedFromStore = async ({ store, setup, frame }, tally, extraFields) => {
+export const feedFromStore = async ({ store, setup, frame }, tally, extraFields, week) => {
   const { company, cycle, previousCycleId, endedAt, personIds, territoryIds } = frame;
-  const day = { gte: cycle.start, lte: cycle.end };
+  const day = week ? { gte: week, lt: addDays(week, 7) } : { gte: cycle.start, lte: cycle.end };
   const comparedCycleIds = [cycle.id, previousCycleId].filter(Boolean);
   const outsiderIds = setup.all('user').flatMap(({ id }) => (personIds.has(id) ? [] : id));
 

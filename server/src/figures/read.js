@@ -9,15 +9,11 @@ import {
 
 import { feedFromStore } from './feed.js';
 
-const NAMED_PHYSICIANS = { physician: ['name'] };
-
-const FIELDS_TO_EXPLAIN = {
-  coverage: NAMED_PHYSICIANS,
-  frequency: NAMED_PHYSICIANS,
-  share: NAMED_PHYSICIANS,
-  visits: { visit: ['physicianName', 'products'] },
-  ratings: { visit: ['physicianName', 'products', 'feedback'] },
-  orders: {},
+// A visit's lists take far longer to read than the rest of it.
+const fieldsToExplain = ({ figure, productId, line }) => {
+  if (figure === 'ratings') return { visit: ['physicianName', 'products', 'feedback'] };
+  if (figure !== 'visits') return { physician: ['name'] };
+  return { visit: ['physicianName', ...(productId || line !== undefined ? ['products'] : [])] };
 };
 
 /** Where to read a query's records, and its `frame`. Refuses what the caller may not see. */
@@ -53,6 +49,11 @@ export const readExplanation = async (services, caller, query) => {
   });
   const source = sourceFor(services, caller, query);
   const tally = startExplanation(source.frame, query);
-  await feedFromStore(source, tally, FIELDS_TO_EXPLAIN[query.figure]);
+  await feedFromStore(
+    source,
+    tally,
+    fieldsToExplain(query),
+    query.figure === 'ratings' && query.week
+  );
   return tally.finish();
 };
