@@ -11,8 +11,6 @@ const PARSED_AT_ONCE = 1024 * 1024;
 const DELIMITERS = ['', ',', ';', '\t', '|'];
 // How a CSV file makes Excel keep a cell as text: ="0123" or '+34.
 const KEPT_AS_TEXT = /^="(.*)"$|^'(?=[-+=@\d])/;
-const UNREADABLE =
-  "The file's format or encoding cannot be read. Save it as .xlsx or CSV UTF-8, with no password.";
 
 const unguarded = cell => (`='`.includes(cell[0]) ? cell.replace(KEPT_AS_TEXT, '$1') : cell);
 
@@ -30,8 +28,6 @@ const delimiterOf = (text, countHeadings) => {
 /** The filled rows of a CSV file, split wherever that gives the most `countHeadings(cells)`. */
 export const readCsv = (bytes, countHeadings) => {
   const text = decode(bytes).replace(/\r+\n?/g, '\n');
-  ensureValid(!/\0|^\s*(<[!?a-z]|%PDF|\[?\s*\{)/i.test(text.slice(0, 200)), 'file', UNREADABLE);
-
   const delimiter = delimiterOf(text, countHeadings);
   const spacedQuote = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
   const { rows, add, lineCount } = createRowList();

@@ -14,6 +14,7 @@ const NOT_WESTERN = [
   // Other scripts, and UTF-8 among other text: Èâàíîâ for Иванов, JosÃ© for José.
   /[À-ÿ][¡-ÿ]{2}|Ã[¡-¿]/,
 ];
+const OTHER_FORMAT = /\0|^\s*(<[!?a-z]|%PDF|\[?\s*\{)/i;
 const BETWEEN_WORDS = /[\s,;|"]/;
 
 const wordAt = (text, index) =>
@@ -22,16 +23,26 @@ const wordAt = (text, index) =>
     .split(BETWEEN_WORDS)
     .at(-1) + text.substring(index, index + 20).split(BETWEEN_WORDS)[0];
 
+const ensureWestern = text => {
+  const oddAt = NOT_WESTERN.map(spelling => text.search(spelling)).find(index => index >= 0);
+  const fault = `The file's encoding is unclear, so “${wordAt(text, oddAt)}” may be misread.`;
+  ensureValid(oddAt === undefined, 'file', `${fault} Save it as .xlsx or CSV UTF-8.`);
+};
+
+const encodingOf = bytes => {
+  if (/^(fffe|feff|00..|..00)/.test(bytes.toString('hex', 0, 2))) return 'utf16';
+  return isUtf8(bytes) ? 'utf8' : 'windows-1252';
+};
+
 /** The text of a file in UTF-16, UTF-8 or Windows-1252, which includes Latin-1. */
 export const decode = bytes => {
-  if (bytes.subarray(0, 200).includes(0)) return iconv.decode(bytes, 'utf16');
-  if (isUtf8(bytes)) return iconv.decode(bytes, 'utf8');
-  const text = iconv.decode(bytes, 'windows-1252');
-  const oddAt = NOT_WESTERN.map(spelling => text.search(spelling)).find(index => index >= 0);
+  const encoding = encodingOf(bytes);
+  const text = iconv.decode(bytes, encoding);
   ensureValid(
-    oddAt === undefined,
+    !OTHER_FORMAT.test(text.slice(0, 200)),
     'file',
-    `The file's encoding is unclear, so “${wordAt(text, oddAt)}” may be misread. Save it as .xlsx or CSV UTF-8.`
+    "The file's format or encoding cannot be read. Save it as .xlsx or CSV UTF-8, with no password."
   );
+  if (encoding === 'windows-1252') ensureWestern(text);
   return text;
 };
