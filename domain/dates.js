@@ -3,8 +3,6 @@ import moment from 'moment-timezone';
 export const MINUTE_MS = 60 * 1000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-const DAY_FORMAT = 'YYYY-MM-DD';
-
 export const toIso = time => new Date(time).toISOString();
 
 /** What the clocks of a time zone show at an instant, written as if it were UTC. */
@@ -19,7 +17,7 @@ export const dayIn = (time, timeZone) => wallTimeIn(time, timeZone).slice(0, 10)
 /** The last instant of a calendar day in a time zone. */
 export const endOfDay = (day, timeZone) => moment.tz(day, timeZone).endOf('day').toISOString();
 
-export const addDays = (day, count) => moment.utc(day).add(count, 'days').format(DAY_FORMAT);
+export const addDays = (day, count) => toIso(Date.parse(day) + count * DAY_MS).slice(0, 10);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 

@@ -11,7 +11,10 @@ const TIME_OF_DAY = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 const EMAIL = /^[^\s@,;<>"]+@[^\s@,;<>".]+(\.[^\s@,;<>".]+)+$/;
 
-const isDay = value => DAY.test(value) && new Date(value).getUTCDate() === Number(value.slice(8));
+const isDay = value => {
+  const dayOfMonth = Number(value.slice(8));
+  return DAY.test(value) && (dayOfMonth <= 28 || new Date(value).getUTCDate() === dayOfMonth);
+};
 
 const FORMATS = {
   uuid: /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,

@@ -86,11 +86,11 @@ export const passVisitTo = (visit, repId) => ({
   formerRepIds: [...visit.formerRepIds, visit.repId].filter(id => id !== repId),
 });
 
-/** Removes a New visit. One that changed hands is remembered, as several phones may recreate it. */
+/** Removes a New visit. One with a past is remembered, since a phone may bring it back. */
 export const removeVisit = (world, visit) => {
-  const { id, companyId, formerRepIds } = visit;
+  const { id, companyId, formerRepIds, attempts } = visit;
   world.remove('visit', id);
-  if (formerRepIds.length)
+  if (formerRepIds.length || attempts.length)
     world.put('deletedRecord', { id, companyId, type: 'visit', record: visit });
 };
 

@@ -43,11 +43,14 @@ const begin = (visit, edit) => {
     ensureValid(!physician.archived, 'physicianId', `${physician.name} is archived`);
   }
   const repId = edit.viewer.user.id;
-  const removed = physician.history.length ? edit.world.get('deletedRecord', visit.id) : null;
+  const removed = edit.world.get('deletedRecord', visit.id)?.record;
+  const { formerRepIds, attempts } =
+    removed?.physicianId === physician.id ? passVisitTo(removed, repId) : visit;
   return {
     ...visit,
     repId,
-    formerRepIds: removed?.type === 'visit' ? passVisitTo(removed.record, repId).formerRepIds : [],
+    formerRepIds,
+    attempts,
     territoryId: physician.territoryId,
     physicianName: physician.name,
   };

@@ -10,12 +10,17 @@ export const clockCorrection = (deviceMs, serverMs) =>
 const deviceTimesIn = ({ type, fields }) =>
   DEFINITIONS[type].deviceTimes.filter(field => fields?.[field]);
 
+const AS_STORED = /^2.{18}\.\d{3}Z$/;
+
+const shiftTime = (time, shiftMs) =>
+  !shiftMs && AS_STORED.test(time) ? time : toIso(Math.max(0, Date.parse(time) + shiftMs));
+
 /** A change with `at`, and the device times among its fields, moved by some milliseconds. */
 export const shiftChange = (change, shiftMs, fieldShiftMs = shiftMs) => {
-  const shifted = { ...change, at: toIso(Date.parse(change.at) + shiftMs) };
+  const shifted = { ...change, at: shiftTime(change.at, shiftMs) };
   deviceTimesIn(change).forEach(field => {
-    const time = Math.max(0, Date.parse(change.fields[field]) + fieldShiftMs);
-    shifted.fields = { ...shifted.fields, [field]: toIso(time) };
+    const time = shiftTime(change.fields[field], fieldShiftMs);
+    if (time !== change.fields[field]) shifted.fields = { ...shifted.fields, [field]: time };
   });
   return shifted;
 };
@@ -53,8 +58,9 @@ export const correctDeviceTimes = (sent, sentAt, nowMs) => {
     );
   });
 
-  return changes.map(change => ({
-    ...shiftChange(change, cappedShift(change.at), recordShifts.get(change.recordId)),
-    after: change.after && toIso(Math.min(Date.parse(change.after), nowMs)),
-  }));
+  return changes.map(change => {
+    const timed = shiftChange(change, cappedShift(change.at), recordShifts.get(change.recordId));
+    if (Date.parse(timed.after) > nowMs) timed.after = toIso(nowMs);
+    return timed;
+  });
 };

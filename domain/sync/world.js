@@ -75,8 +75,10 @@ export const draftOver = base => {
 
   return {
     written,
-    get: (type, id) =>
-      written[type]?.has(id) ? (written[type].get(id) ?? undefined) : base.get(type, id),
+    get: (type, id) => {
+      const own = written[type]?.get(id);
+      return own === undefined ? base.get(type, id) : (own ?? undefined);
+    },
     all: search('all'),
     find: search('find'),
     findAnywhere: search('findAnywhere'),
@@ -85,9 +87,12 @@ export const draftOver = base => {
     remove: (type, id) => write(type, id, null),
     /** Takes over `[{ type, id, record }]`, where a null record is a removal. */
     apply: writes => writes.forEach(({ type, id, record }) => write(type, id, record)),
-    writes: () =>
-      Object.entries(written).flatMap(([type, table]) =>
-        Array.from(table, ([id, record]) => ({ type, id, record }))
-      ),
+    writes: () => {
+      const writes = [];
+      Object.keys(written).forEach(type =>
+        written[type].forEach((record, id) => writes.push({ type, id, record }))
+      );
+      return writes;
+    },
   };
 };

@@ -68,6 +68,8 @@ export const buildServer = ({
   app.decorate('services', services);
 
   app.setValidatorCompiler(compileValidator);
+  // Reply schemas only describe. Fastify's own serializer would drop or coerce what does not fit.
+  app.setSerializerCompiler(() => JSON.stringify);
   readJsonBodies(app);
   app.setErrorHandler(answerError);
   app.register(helmet);

@@ -35,6 +35,8 @@ export const createPool = (connectionString, log) => {
   const pool = new pg.Pool({
     connectionString,
     ...PATIENCE,
+    // Statements go out at once, so the database works on one while the next is being written.
+    pipeline: true,
     // A process that hangs mid-write must not hold its company's clock for ever.
     idle_in_transaction_session_timeout: 60000,
     types: { getTypeParser: (oid, format) => PARSERS[oid] ?? getTypeParser(oid, format) },
@@ -47,13 +49,26 @@ export const createPool = (connectionString, log) => {
   return pool;
 };
 
-/** Runs `work(client)` in a transaction, and resolves once it has committed. */
+// After a failure, the statements that were already sent fail too, but say nothing of why.
+const blamingFirstFailure = client => {
+  let failure;
+  return {
+    database: client.database,
+    query: sql =>
+      client.query(sql).catch(error => {
+        failure ??= error;
+        throw failure;
+      }),
+  };
+};
+
+/** Runs `work(connection)` in a transaction, and resolves once it has committed. */
 export const inTransaction = async (pool, work) => {
   const client = await pool.connect();
   let isBroken = false;
   try {
     await client.query('BEGIN');
-    const result = await work(client);
+    const result = await work(blamingFirstFailure(client));
     await client.query('COMMIT');
     return result;
   } catch (error) {

@@ -2,11 +2,20 @@ import AsyncLock from 'async-lock';
 
 import { createPool, inTransaction, listenTo } from './connections.js';
 import { migrate } from './migrate.js';
-import { deleteRows, lockRow, saveRows, selectFeed, selectRows, updateRows } from './statements.js';
+import {
+  deleteRows,
+  lockRow,
+  notification,
+  saveRows,
+  selectFeed,
+  selectRows,
+  updateRows,
+} from './statements.js';
 import { readTables } from './tables.js';
 
 const CHANNEL = 'dayround';
 
+// In a transaction, operations take effect in the order of their calls, awaited or not.
 const operationsOn = (connection, tableOf) => ({
   /**
    * Rows matching `where`, whose values are each a value, a list of values, or a range such as
@@ -19,8 +28,7 @@ const operationsOn = (connection, tableOf) => ({
   /** Inserts or replaces whole rows of one company. It is quicker when told that they `areNew`. */
   save: async (type, rows, options) => {
     if (!rows.length) return;
-    for (const statement of saveRows(tableOf(type), rows, options))
-      await connection.query(statement);
+    await Promise.all(saveRows(tableOf(type), rows, options).map(sql => connection.query(sql)));
   },
 
   /** Sets plain values on the rows that match, and resolves to how many there were. */
@@ -31,15 +39,15 @@ const operationsOn = (connection, tableOf) => ({
     (await connection.query(deleteRows(tableOf(type), where))).rowCount,
 
   /**
-   * About `limit` feed entries of some `audiences`, stamped after `since` and up to `until`, never
-   * splitting a stamp. One dated before `keepFrom[type]` loses its body, and entries without a
-   * body are left out up to the `baseline` stamp.
+   * About `limit` feed entries of some `audiences`, stamped after `since` and up to `until`, in no
+   * order and never splitting a stamp. One dated before `keepFrom[type]` loses its body, and
+   * entries without a body are left out up to the `baseline` stamp.
    */
   changesSince: async query => (await connection.query(selectFeed(query))).rows,
 
   /** Tells every process's listeners, once the transaction (if any) has committed. */
   notify: async message => {
-    await connection.query('SELECT pg_notify($1, $2)', [CHANNEL, JSON.stringify(message)]);
+    await connection.query(notification(CHANNEL, JSON.stringify(message)));
   },
 });
 

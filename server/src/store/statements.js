@@ -3,6 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
 
 import { digest } from '../digest.js';
+import { givenRows } from './givenRows.js';
 
 // SQL for the store's general operations. Names come from the schema, and values are always bound.
 
@@ -16,7 +17,6 @@ const columnFor = (table, field) => {
 
 const names = columns => columns.map(({ name }) => `"${name}"`);
 const asFields = columns => columns.map(({ name, field }) => `"${name}" AS "${field}"`);
-const typedFields = columns => columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
 
 const ofParent = list =>
   `${list.name} item WHERE item.company_id = main.company_id AND item.${list.parentColumn} = main.id`;
@@ -79,8 +79,8 @@ const search = (table, where, { newestFirstBy, limit, fields, eachOf } = {}) =>
       ${newestFirstBy ? `ORDER BY main.${columnFor(table, newestFirstBy)} DESC` : ''}
       LIMIT ${bind(limit || null)}`;
     if (!eachOf) return select;
-    const columns = Object.keys(asked).map(path => `"${path}" ${sqlTypeAt(table, path)}`);
-    return `SELECT found.* FROM json_to_recordset(${bind(JSON.stringify(eachOf))}) AS asked (${columns}), LATERAL (${select}) found`;
+    const columns = Object.keys(asked).map(field => ({ field, sqlType: sqlTypeAt(table, field) }));
+    return `SELECT found.* FROM (${givenRows(columns, eachOf, bind)}) asked, LATERAL (${select}) found`;
   });
 
 export const selectRows = (table, where, options) =>
@@ -99,23 +99,14 @@ export const updateRows = (table, where, values) =>
     return `UPDATE ${table.name} main SET ${assignments} WHERE ${conditions(table, where, bind)}`;
   });
 
-const rowsAsJson = (table, rows) => {
-  const binary = table.columns.filter(({ sqlType }) => sqlType === 'bytea');
-  const hex = row =>
-    binary.map(({ field }) => [field, row[field] && `\\x${row[field].toString('hex')}`]);
-  return JSON.stringify(
-    binary.length ? rows.map(row => ({ ...row, ...Object.fromEntries(hex(row)) })) : rows
+const insert = ({ name, columns }, rows, onConflict) =>
+  prepared(
+    statement(
+      bind => `
+        INSERT INTO ${name} AS main (${names(columns)}) ${givenRows(columns, rows, bind)}
+        ${onConflict ? `ON CONFLICT ON CONSTRAINT ${name}_pkey DO UPDATE SET ${onConflict}` : ''}`
+    )
   );
-};
-
-const insert = (table, rows, onConflict) =>
-  prepared({
-    text: `
-    INSERT INTO ${table.name} AS main (${names(table.columns)})
-    SELECT * FROM json_to_recordset($1) AS given (${typedFields(table.columns)})
-    ${onConflict ? `ON CONFLICT ON CONSTRAINT ${table.name}_pkey DO UPDATE SET ${onConflict}` : ''}`,
-    values: [rowsAsJson(table, rows)],
-  });
 
 const emptyList = rows => list => ({
   text: `DELETE FROM ${list.name} WHERE company_id = $1 AND ${list.parentColumn} = ANY($2)`,
@@ -123,38 +114,39 @@ const emptyList = rows => list => ({
 });
 
 const fillList = rows => list => {
-  const items = rows.flatMap(row =>
-    row[list.field].map((item, position) => ({ ...item, parentId: row.id, position }))
+  const items = rows.flatMap(({ companyId, id: parentId, [list.field]: ofRow }) =>
+    ofRow.map((item, position) => ({ companyId, parentId, position, ...item }))
   );
-  return prepared({
-    text: `
-      INSERT INTO ${list.name} (company_id, ${list.parentColumn}, position, ${names(list.columns)})
-      SELECT $1, * FROM json_to_recordset($2)
-        AS given ("parentId" uuid, position integer, ${typedFields(list.columns)})`,
-    values: [rows[0].companyId, JSON.stringify(items)],
-  });
+  return items.length
+    ? insert({ name: list.name, columns: [...list.keyColumns, ...list.columns] }, items)
+    : [];
 };
 
 /** The statements that store one company's rows, however many there are. */
 export const saveRows = (table, rows, { areNew } = {}) => [
   insert(table, rows, !areNew && names(table.columns).map(name => `${name} = excluded.${name}`)),
   ...(areNew ? [] : table.lists.map(emptyList(rows))),
-  ...table.lists.map(fillList(rows)),
+  ...table.lists.flatMap(fillList(rows)),
 ];
 
 /** Locks and returns a row, inserting `initial` if there is none yet. */
 export const lockRow = (table, initial) =>
   insert(table, [initial], `id = main.id RETURNING ${asFields(table.columns)}`);
 
+export const notification = (channel, payload) =>
+  prepared({ text: 'SELECT pg_notify($1, $2)', values: [channel, payload] });
+
+const IS_KEPT = 'body IS NOT NULL AND (dated_on IS NULL OR dated_on >= ($6::jsonb ->> type)::date)';
+
+// Only the rows' addresses are sorted: with their bodies, the sort would spill to disk.
 export const selectFeed = ({ companyId, audiences, since, until, baseline, keepFrom, limit }) => ({
   text: `
-    SELECT stamp, type, record_id AS "recordId", CASE WHEN is_kept THEN body END AS body
-    FROM (
-      SELECT *, body IS NOT NULL AND (dated_on IS NULL OR dated_on >= ($6::jsonb ->> type)::date) AS is_kept
-      FROM feed_entries
-    ) entries
-    WHERE company_id = $1 AND (audience = ANY($2) OR other_audience = ANY($2))
-      AND stamp > $3 AND stamp <= $4 AND (is_kept OR stamp > $5)
-    ORDER BY stamp FETCH FIRST ($7) ROWS WITH TIES`,
+    SELECT stamp, type, record_id AS "recordId", CASE WHEN ${IS_KEPT} THEN body END AS body
+    FROM feed_entries WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM feed_entries
+      WHERE company_id = $1 AND (audience = ANY($2) OR other_audience = ANY($2))
+        AND stamp > $3 AND stamp <= $4 AND (stamp > $5 OR ${IS_KEPT})
+      ORDER BY stamp FETCH FIRST ($7) ROWS WITH TIES
+    ))`,
   values: [companyId, audiences, since, until, baseline, keepFrom, limit],
 });

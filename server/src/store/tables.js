@@ -1,10 +1,14 @@
 import camelCase from 'lodash/camelCase.js';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
+import partition from 'lodash/partition.js';
 import snakeCase from 'lodash/snakeCase.js';
 
 // Lists that travel inside their record and are stored in tables of their own.
 const LISTS = { visit: ['products', 'feedback'], orderRequest: ['lines'] };
+
+// Text that is JSON already, kept as text so that PostgreSQL need not parse it.
+const JSON_TEXT = ['feed_entries.body'];
 
 const COLUMNS_SQL = `
   SELECT relname AS table, attname AS name, format_type(atttypid, atttypmod) AS "sqlType"
@@ -19,7 +23,11 @@ const tableNameOf = type => snakeCase(type).replace(/y$/, 'ie').replace(/s?$/, '
 export const readTables = async pool => {
   const { rows } = await pool.query(COLUMNS_SQL);
   const columnsOf = groupBy(
-    rows.map(column => ({ ...column, field: camelCase(column.name) })),
+    rows.map(column => ({
+      ...column,
+      field: camelCase(column.name),
+      isJsonText: JSON_TEXT.includes(`${column.table}.${column.name}`),
+    })),
     'table'
   );
 
@@ -29,9 +37,13 @@ export const readTables = async pool => {
     const lists = (LISTS[type] ?? []).map(field => {
       const listName = snakeCase(`${type} ${field}`);
       const parentColumn = snakeCase(`${type} id`);
-      const keys = ['company_id', parentColumn, 'position'];
-      const columns = columnsOf[listName].filter(column => !keys.includes(column.name));
-      return { field, name: listName, parentColumn, columns };
+      const [keyColumns, columns] = partition(
+        columnsOf[listName].map(column =>
+          column.name === parentColumn ? { ...column, field: 'parentId' } : column
+        ),
+        column => ['companyId', 'parentId', 'position'].includes(column.field)
+      );
+      return { field, name: listName, parentColumn, keyColumns, columns };
     });
     return { name, columns: columnsOf[name], lists };
   });

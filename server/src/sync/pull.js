@@ -2,6 +2,7 @@ import { DEFINITIONS, dayIn, historyWindowOn, toIso } from '@dayround/domain';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import max from 'lodash/max.js';
+import maxBy from 'lodash/maxBy.js';
 import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
 
@@ -13,10 +14,11 @@ const bodyFor = viewer => entry => {
 };
 
 // Bodies are stored as JSON, so a page is joined together rather than parsed and written again.
+// Sorted, they compress better.
 const pageAsJson = (entries, viewer, rest) => {
   const [present, absent] = partition(entries, 'body').map(part => groupBy(part, 'type'));
   const records = Object.keys(present).map(
-    type => `"${type}":[${present[type].map(bodyFor(viewer))}]`
+    type => `"${type}":[${present[type].map(bodyFor(viewer)).sort()}]`
   );
   // A record that moved between two of the viewer's audiences left one, but is not removed.
   const removed = mapValues(absent, (ofType, type) => {
@@ -77,7 +79,7 @@ export const pull = async (services, { viewer, setup, clock }, query) => {
           limit: query.limit,
         });
 
-  const until = entries.length >= query.limit ? entries.at(-1).stamp : clock.stamp;
+  const until = entries.length >= query.limit ? maxBy(entries, 'stamp').stamp : clock.stamp;
   return pageAsJson(entries, viewer, {
     until: toIso(until),
     view: encodeView({ ...current, baseline }),

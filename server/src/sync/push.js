@@ -50,7 +50,7 @@ export const push = async (services, { viewer, clock }, { sentAt, deviceId, seen
   const refusals = changes.map(shapeRefusalOf);
   const wellFormed = changes
     .filter((_, index) => !refusals[index])
-    .map(change => ({ ...change, deviceId }));
+    .map(change => Object.assign(change, { deviceId }));
   if (!wellFormed.length) return { results: refusals };
 
   const timed = correctDeviceTimes(wellFormed, sentAt, services.clock.now());

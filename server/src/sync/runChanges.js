@@ -7,7 +7,7 @@ const idsIn = ({ type, recordId, fields }) => [
   { type, id: recordId },
   ...DEFINITIONS[type].references
     .filter(({ list, field }) => !list && fields?.[field])
-    .map(reference => ({ ...reference, id: fields[reference.field] })),
+    .map(({ type: referred, field }) => ({ type: referred, id: fields[field], field })),
 ];
 
 /** Asks for what nearly every change reads, which saves the rules a run. */

@@ -1,6 +1,7 @@
 import { SETUP_TYPES, draftOver } from '@dayround/domain';
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
+import memoize from 'lodash/memoize.js';
 
 /**
  * Lets the rules, which are synchronous, read a database. They run against what is loaded while
@@ -13,18 +14,20 @@ export const createWorkingSet = (store, companyId, setup) => {
   const elsewhere = draftOver({ find: () => [] });
   const shapes = new Map();
 
-  const note = (reach, type, where) => {
-    if (reach !== 'anywhere' && SETUP_TYPES.includes(type)) return;
-    const fields = Object.keys(where).map(field => (where[field] === null ? `!${field}` : field));
+  const shapeOf = (reach, type, fields) => {
     const key = `${reach} ${type} ${fields}`;
     if (!shapes.has(key)) shapes.set(key, { reach, type, asked: new Set(), open: [] });
-    const { asked, open } = shapes.get(key);
-    const question = String(Object.values(where));
+    return shapes.get(key);
+  };
+  const byIdOf = memoize(type => shapeOf('all', type, ['id']));
+
+  const note = ({ asked, open }, question, where) => {
     if (!asked.has(question)) open.push(where);
     asked.add(question);
   };
 
   const answer = async ({ reach, type, open }) => {
+    if (!open.length) return 0;
     const isAnywhere = reach === 'anywhere';
     const found = await store.find(type, isAnywhere ? {} : { companyId }, {
       eachOf: open.splice(0),
@@ -38,19 +41,20 @@ export const createWorkingSet = (store, companyId, setup) => {
   };
 
   const search = reach => (type, where) => {
-    note(reach, type, where);
+    if (reach === 'anywhere' || !SETUP_TYPES.includes(type)) {
+      const fields = Object.keys(where).map(field => (where[field] === null ? `!${field}` : field));
+      note(shapeOf(reach, type, fields), String(Object.values(where)), where);
+    }
     return loaded.find(type, where);
   };
-
-  const wasAskedFor = (type, id) => Boolean(shapes.get(`all ${type} id`)?.asked.has(id));
 
   const world = {
     get: (type, id) => {
       const record = loaded.get(type, id);
-      if (!record && id && !wasAskedFor(type, id)) note('all', type, { id });
+      if (!record && id && !SETUP_TYPES.includes(type)) note(byIdOf(type), id, { id });
       return record;
     },
-    isKnownAbsent: (type, id) => !loaded.get(type, id) && wasAskedFor(type, id),
+    isKnownAbsent: (type, id) => !loaded.get(type, id) && byIdOf(type).asked.has(id),
     all: loaded.all,
     find: search('all'),
     some: search('first'),
@@ -63,9 +67,8 @@ export const createWorkingSet = (store, companyId, setup) => {
   /** Resolves to `read(world)` from a run in which everything it asked for was loaded. */
   const settle = async read => {
     const outcome = attempt(read, world);
-    let foundCount = 0;
-    for (const shape of shapes.values()) foundCount += shape.open.length && (await answer(shape));
-    if (foundCount) return settle(read);
+    const foundCounts = await Promise.all(Array.from(shapes.values(), answer));
+    if (foundCounts.some(Boolean)) return settle(read);
     if (isError(outcome)) throw outcome;
     return outcome;
   };
