@@ -1,74 +1,72 @@
+import { STATUS_CODES } from 'node:http';
+
 import { DEFINITIONS, changeSchema, fields } from '@dayround/domain';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
+import cloneDeep from 'lodash/cloneDeep.js';
 import mapValues from 'lodash/mapValues.js';
+import noop from 'lodash/noop.js';
 import set from 'lodash/set.js';
+import upperFirst from 'lodash/upperFirst.js';
 
+import { named, problem } from '../../server/src/http/replies.js';
 import { listRoutes } from './listRoutes.js';
 
 export const OPEN_API_FILE = new URL('../../docs/openapi.json', import.meta.url);
 
 const OUR_KEYWORDS = ['refersTo', 'mayBeGone', 'deviceTime'];
-const STRING = { type: 'string' };
 
 const overview = {
   openapi: '3.0.3',
-  info: {
-    title: 'Dayround',
-    version: '1.0.0',
-    description:
-      "api.md describes the replies. The schemas here are the `fields` of each type's changes.",
-  },
-  components: {
-    securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
-    schemas: mapValues(DEFINITIONS, 'changeSchema'),
-    responses: {
-      refusal: {
-        description: 'A refusal or a failure',
-        content: {
-          'application/json': {
-            schema: fields.shape({
-              error: fields.shape({ code: STRING, message: STRING, field: STRING }, [
-                'code',
-                'message',
-              ]),
-            }),
-          },
-        },
-      },
-    },
-  },
+  info: { title: 'Dayround', version: '1.0.0', description: 'api.md gives the conventions.' },
+  components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
 };
 
-const responses = {
-  '2XX': { description: 'Done' },
-  default: { $ref: '#/components/responses/refusal' },
+const refusal = named('Refusal', fields.shape({ error: problem }));
+
+const anyFields = Object.entries(DEFINITIONS).map(([type, definition]) =>
+  named(`${upperFirst(type)}Fields`, definition.changeSchema)
+);
+
+const routeSchemaOf = ({ access, schema: { upload, response, ...schema } }) => ({
+  ...schema,
+  ...(upload && { body: upload }),
+  response: mapValues({ ...response, default: refusal }, (reply, status) => ({
+    ...reply,
+    'x-response-description': STATUS_CODES[status] ?? 'A refusal or a failure',
+  })),
+  hide: false,
+  security: access === 'public' ? [] : [{ token: [] }],
+  'x-access': access,
+});
+
+const publish = api => {
+  const schemas = {};
+  const published = JSON.parse(JSON.stringify(api), (key, value) => {
+    // Server and clients ignore the fields that they do not know, so no object is published closed.
+    const isPrivate = OUR_KEYWORDS.includes(key) || (key === 'additionalProperties' && !value);
+    if (isPrivate || (key === 'required' && value.length === 0)) return undefined;
+    if (!value?.title || !value.properties) return value;
+    schemas[value.title] = value;
+    return { $ref: `#/components/schemas/${value.title}` };
+  });
+  return set(published, 'components.schemas', schemas);
 };
 
-/** The OpenAPI document, from the schemas that the server validates with. */
+/** The OpenAPI document, from the routes' own schemas. */
 export const describeApi = async () => {
   const app = Fastify();
-  app.setValidatorCompiler(() => () => true);
+  app.setValidatorCompiler(() => noop);
+  app.setSerializerCompiler(() => noop);
   await app.register(swagger, { openapi: overview });
-  for (const { method, url, access, schema } of await listRoutes()) {
-    const security = access === 'public' ? [] : [{ token: [] }];
-    app.route({
-      method,
-      url,
-      schema: { ...schema, hide: false, security, 'x-access': access },
-      handler: () => {},
-    });
-  }
+  for (const { method, url, ...route } of await listRoutes())
+    app.route({ method, url, schema: routeSchemaOf(route), handler: noop });
   await app.ready();
 
-  const api = JSON.parse(
-    JSON.stringify(app.swagger(), (key, value) => (OUR_KEYWORDS.includes(key) ? undefined : value))
-  );
-  Object.values(api.paths)
-    .flatMap(Object.values)
-    .forEach(operation => Object.assign(operation, { responses }));
+  const api = app.swagger();
   // The route leaves changes unchecked, so that each can be refused alone.
   const push = api.paths['/sync'].post.requestBody.content['application/json'];
-  set(push, 'schema.properties.changes.items', changeSchema);
-  return api;
+  const change = set(cloneDeep(changeSchema), 'properties.fields', { anyOf: anyFields });
+  set(push, 'schema.properties.changes.items', change);
+  return publish(api);
 };

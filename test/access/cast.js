@@ -10,6 +10,7 @@ import {
   physicianFields,
   submittedVisitFields,
 } from '../support/records.js';
+import { checkReplies } from '../support/replyCheck.js';
 
 // Every record under test is the work of `rep`. The others are named by how they stand to her.
 export const OWNER = ['rep'];
@@ -121,6 +122,7 @@ const save = async (backend, editsByAccount) => {
 /** A backend with two companies, everyone above, and a record of each kind. */
 export const startWithCast = async options => {
   const backend = await startBackend(options);
+  checkReplies(backend.app);
   const { services } = backend.app;
   const passwordHash = await hashPassword(PASSWORD);
   const letIn = (companyId, account) =>

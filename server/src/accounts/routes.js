@@ -1,6 +1,13 @@
 import { LIMITS, fields, normaliseEmail } from '@dayround/domain';
 
-import { publicRoute, signInBody, typedEmail, typedPassword } from '../auth/routeOptions.js';
+import {
+  publicRoute,
+  signInBody,
+  signInReply,
+  typedEmail,
+  typedPassword,
+} from '../auth/routeOptions.js';
+import { empty } from '../http/replies.js';
 import { createMailQueue } from '../mail/mailQueue.js';
 import { adminReadRoutes } from './adminReads.js';
 import { inviteOnCommit, resendInvitations } from './invitations.js';
@@ -10,12 +17,14 @@ const { id, listOf, newPassword, shape, shortText } = fields;
 
 const askForCode = publicRoute(
   'Mail a code for choosing a password. The reply is the same for any address',
-  shape({ email: typedEmail })
+  shape({ email: typedEmail }),
+  { 202: empty }
 );
 
 const codeSignIn = publicRoute(
   'Choose a password with a mailed code, and sign in',
-  signInBody({ code: shortText, password: newPassword })
+  signInBody({ code: shortText, password: newPassword }),
+  { 200: signInReply }
 );
 
 const passwordChange = {
@@ -23,6 +32,7 @@ const passwordChange = {
   schema: {
     summary: 'Change your password, which ends your other sign-ins',
     body: shape({ currentPassword: typedPassword, password: newPassword }),
+    response: { 200: empty },
   },
 };
 
@@ -31,6 +41,7 @@ const resend = {
   schema: {
     summary: "Send invitations again. The outcome arrives by sync, as each user's `invitation`",
     body: shape({ userIds: listOf(id, LIMITS.changesPerPush) }),
+    response: { 202: empty },
   },
 };
 

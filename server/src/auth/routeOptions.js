@@ -1,5 +1,8 @@
 import { LIMITS, fields } from '@dayround/domain';
 
+import { RECORD_SCHEMAS } from '../http/recordSchemas.js';
+import { string } from '../http/replies.js';
+
 // Looser than the rules for storing them: whatever is typed is looked up, and is right or wrong.
 export const typedEmail = { ...fields.text(320), title: 'E-mail' };
 export const typedPassword = fields.text(LIMITS.passwordLength);
@@ -15,7 +18,12 @@ export const signInBody = proof =>
     ['email', ...Object.keys(proof)]
   );
 
-export const publicRoute = (summary, body) => ({
+const tokens = { token: string, refreshToken: string };
+
+export const refreshReply = fields.shape(tokens);
+export const signInReply = fields.shape({ ...tokens, user: RECORD_SCHEMAS.user });
+
+export const publicRoute = (summary, body, response) => ({
   config: { access: 'public' },
-  schema: { summary, body },
+  schema: { summary, body, response },
 });

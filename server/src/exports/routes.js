@@ -1,5 +1,7 @@
 import { XLSX_TYPE, ensure, fields } from '@dayround/domain';
 
+import { filters } from '../figures/filters.js';
+import { bytes, media } from '../http/replies.js';
 import { inWorker } from '../imports/inWorker.js';
 import { figureSheets } from './figureSheets.js';
 import { RECORD_SHEETS } from './recordColumns.js';
@@ -13,13 +15,10 @@ const options = {
     summary: "Export records, or a cycle's figures, as an .xlsx workbook",
     params: shape({ kind: oneOf([...Object.keys(RECORD_SHEETS), 'figures']) }),
     querystring: shape(
-      {
-        cycleId: { ...id, description: 'Needed for all but physicians' },
-        repId: { ...id, title: 'Representative', description: 'Or a manager, for their team' },
-        productId: id,
-      },
+      { ...filters, cycleId: { ...id, description: 'Needed for all but physicians' } },
       []
     ),
+    response: { 200: media({ [XLSX_TYPE]: bytes }) },
   },
 };
 
@@ -33,7 +32,7 @@ export const exportsRoutes = async (app, { services }) => {
       ...query,
       kind,
     });
-    const bytes = await inWorker(
+    const workbook = await inWorker(
       new URL('./writeWorkbook.js', import.meta.url),
       'writeWorkbook',
       sheets
@@ -41,6 +40,6 @@ export const exportsRoutes = async (app, { services }) => {
     return reply
       .type(XLSX_TYPE)
       .header('content-disposition', `attachment; filename="${kind}.xlsx"`)
-      .send(Buffer.from(bytes));
+      .send(Buffer.from(workbook));
   });
 };

@@ -1,22 +1,15 @@
 import { CLASSES, FIGURES, OUTCOMES, fields } from '@dayround/domain';
 
+import { filters } from './filters.js';
 import { readExplanation, readFigures } from './read.js';
+import { explanationReply, figuresReply } from './replies.js';
 
-const { count, day, id, oneOf, shape, shortText } = fields;
-
-const filters = {
-  cycleId: id,
-  repId: {
-    ...id,
-    title: 'Representative',
-    description: 'A representative, or a manager for their team; left out for all the caller sees',
-  },
-  productId: id,
-};
+const { count, day, oneOf, shape, shortText } = fields;
 
 const figuresSchema = {
   summary: "Read a cycle's figures",
   querystring: shape(filters, ['cycleId']),
+  response: { 200: figuresReply },
 };
 
 const explanationSchema = {
@@ -34,6 +27,7 @@ const explanationSchema = {
     },
     ['cycleId', 'figure']
   ),
+  response: { 200: explanationReply },
 };
 
 export const figuresRoutes = async (app, { services }) => {

@@ -1,8 +1,11 @@
-import { Problem } from '@dayround/domain';
+import { Problem, fields } from '@dayround/domain';
 
 const options = {
   config: { access: 'public' },
-  schema: { summary: 'Whether the server can reach its database' },
+  schema: {
+    summary: 'Whether the server can reach its database',
+    response: { 200: fields.shape({ status: fields.oneOf(['ok']) }) },
+  },
   logLevel: 'warn',
 };
 

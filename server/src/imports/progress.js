@@ -1,7 +1,6 @@
 import { DAY_MS, toIso } from '@dayround/domain';
 import noop from 'lodash/noop.js';
 
-/** `{ done, total }` rows. The total is null while the file is being read, and once it is done. */
 export const readProgress = async ({ store }, companyId, id) => {
   const [run] = await store.find('importRun', { companyId, id }, { fields: ['done', 'total'] });
   return run ?? { done: 0, total: null };

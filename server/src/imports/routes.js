@@ -11,8 +11,10 @@ import multipart from '@fastify/multipart';
 import attempt from 'lodash/attempt.js';
 import isPlainObject from 'lodash/isPlainObject.js';
 
+import { bytes, media } from '../http/replies.js';
 import { importFile } from './importFile.js';
 import { readProgress } from './progress.js';
+import { importReply, progressReply } from './replies.js';
 
 const { boolean, id, oneOf, optional, shape, shortText, text } = fields;
 
@@ -28,17 +30,18 @@ const optionsSchema = {
 };
 
 const importSchema = {
-  summary: 'Preview or import a spreadsheet',
-  description:
-    'Two parts: `file`, as CSV or .xlsx, and `options`, as JSON: ' +
-    '`{ preview, columns: { field: header }, defaults: { field: value }, sheet, progressId }`.',
-  consumes: ['multipart/form-data'],
+  summary: 'Preview or import a CSV or .xlsx file',
   params: shape({ type: oneOf(IMPORT_TYPES) }),
+  upload: media({
+    'multipart/form-data': shape({ file: bytes, options: optionsSchema }, ['file']),
+  }),
+  response: { 200: importReply },
 };
 
 const progressSchema = {
   summary: 'How far a running import has come',
   params: shape({ progressId: id }),
+  response: { 200: progressReply },
 };
 
 const ensureRequest = (condition, message) => ensure(condition, 'badRequest', { message });

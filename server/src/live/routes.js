@@ -9,7 +9,10 @@ const LARGEST_GREETING_BYTES = 1024;
 const options = {
   websocket: true,
   config: { access: 'public' },
-  schema: { summary: 'A WebSocket that says when there is something to pull' },
+  schema: {
+    summary: 'A WebSocket that says when there is something to pull',
+    response: { 101: { type: 'null' } },
+  },
 };
 
 export const liveRoutes = async (app, { services }) => {

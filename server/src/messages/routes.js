@@ -1,5 +1,6 @@
 import { canSee, ensure, fields } from '@dayround/domain';
 
+import { pageOf } from '../http/recordSchemas.js';
 import { beforeSchema, pageBefore } from '../store/pageBefore.js';
 
 const options = {
@@ -8,6 +9,7 @@ const options = {
     summary: "Read a thread's messages, newest first",
     params: fields.shape({ id: fields.id }),
     querystring: fields.shape({ before: beforeSchema }, []),
+    response: { 200: pageOf('message') },
   },
 };
 

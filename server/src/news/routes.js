@@ -1,5 +1,7 @@
 import { LIMITS, NEWS_CATEGORIES, fields } from '@dayround/domain';
 
+import { pageOf } from '../http/recordSchemas.js';
+import { bytes, empty, media, string } from '../http/replies.js';
 import { beforeSchema, pageBefore } from '../store/pageBefore.js';
 import { addPhoto, readPhoto } from './photos.js';
 
@@ -17,12 +19,14 @@ const listSchema = {
     { before: beforeSchema, competitorName: name, category: oneOf(NEWS_CATEGORIES) },
     []
   ),
+  response: { 200: pageOf('competitorNews') },
 };
 
 const uploadSchema = {
-  summary: 'Upload a photo that your post names',
-  description: 'The body is the bytes of a JPEG, PNG, WebP or GIF image.',
+  summary: 'Upload a photo that your post names, as JPEG, PNG, WebP or GIF',
   params: photoParams,
+  upload: media({ 'image/*': bytes }),
+  response: { 200: empty },
 };
 
 const photoSchema = {
@@ -31,20 +35,17 @@ const photoSchema = {
   querystring: shape(
     {
       size: { ...oneOf(Object.keys(FIELD_OF_SIZE)), default: 'full' },
-      as: {
-        ...oneOf(['jpeg', 'dataUri']),
-        default: 'jpeg',
-        description: '`dataUri` answers with JSON: `{ uri }`',
-      },
+      as: { ...oneOf(['jpeg', 'dataUri']), default: 'jpeg' },
     },
     []
   ),
+  response: { 200: media({ 'image/jpeg': bytes, 'application/json': shape({ uri: string }) }) },
 };
 
 export const newsRoutes = async (app, { services }) => {
   // What an upload is follows from its bytes, whatever type it claims.
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_, bytes) => bytes);
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_, body) => body);
 
   app.get('/news', { config, schema: listSchema }, ({ caller, query: { before, ...filters } }) => {
     const where = { ...filters, companyId: caller.viewer.company.id };

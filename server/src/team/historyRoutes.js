@@ -1,4 +1,7 @@
 import { ensure, fields, hasAgedOut, shownTo } from '@dayround/domain';
+import pick from 'lodash/pick.js';
+
+import { RECORD_LISTS, RECORD_SCHEMAS } from '../http/recordSchemas.js';
 
 const { day, oneOf, shape } = fields;
 
@@ -10,6 +13,7 @@ const config = { access: 'signedIn' };
 const recordSchema = {
   summary: 'Read one physician, visit or order',
   params: shape({ type: oneOf(OPENED_TYPES), id: fields.id }),
+  response: { 200: shape({ record: { anyOf: OPENED_TYPES.map(type => RECORD_SCHEMAS[type]) } }) },
 };
 
 const historySchema = {
@@ -19,6 +23,7 @@ const historySchema = {
     { before: { ...day, description: 'Only what a phone that carries from this day has dropped' } },
     []
   ),
+  response: { 200: shape(pick(RECORD_LISTS, HISTORY_TYPES)) },
 };
 
 /** Reads for what a phone does not carry: older records, and those of other teams. */

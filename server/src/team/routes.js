@@ -1,9 +1,12 @@
 import { fields } from '@dayround/domain';
 
+import { described, integer, mapOf } from '../http/replies.js';
 import { historyRoutes } from './historyRoutes.js';
 import { countWaiting } from './waiting.js';
 
-const { id, shape } = fields;
+const { id, optional, shape, time } = fields;
+
+const byUser = value => described('By user id', mapOf(value));
 
 const config = { access: 'overseers' };
 
@@ -13,9 +16,13 @@ const lastSyncsSchema = {
     { team: { ...id, description: 'Which team, for those who oversee over 15 territories' } },
     []
   ),
+  response: { 200: shape({ lastSyncAt: byUser(optional(time)) }) },
 };
 
-const waitingSchema = { summary: "How much of each person's work awaits the caller's decision" };
+const waitingSchema = {
+  summary: "How much of each person's work awaits the caller's decision",
+  response: { 200: shape({ waiting: byUser(integer) }) },
+};
 
 export const teamRoutes = async (app, { services }) => {
   app.register(historyRoutes, { services });
