@@ -34,6 +34,7 @@ test("a manager traces an ended cycle's missed visits", async ({ openPhone }) =>
   await phone.tap('Cycle: Cycle 12');
   await phone.tap(/^Cycle 11/);
   await expect(phone.text(/^From the server/)).toBeVisible();
+  await expect(phone.text('who are in this team today')).toBeVisible();
   await phone.checkAccess();
 
   await phone.tap('Read the comments');

@@ -57,7 +57,7 @@ test("a manager's offline message from a representative's row raises an alert th
   await manager.tap(/^Message Lena Fischer/);
   await expect(manager.text('renal dosing study')).toBeVisible();
   await manager.checkAccess();
-  await expect(manager.text('need a connection')).toHaveCount(0);
+  await expect(manager.text('could not be fetched')).toHaveCount(0);
   await manager.tap('Back');
   await manager.tap(/^Message Omar Said/);
   await manager.field('Message').fill('Call me after your visit');

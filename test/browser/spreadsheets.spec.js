@@ -32,6 +32,8 @@ test('an admin imports an untidy list, exports it and imports that unchanged', a
   const choose = async (field, select, option) => {
     await phone.tap(field);
     await phone.tap(select);
+    await expect(phone.button(option)).toBeInViewport();
+    await phone.checkAccess();
     await phone.tap(option);
     await phone.tap('Apply');
   };
@@ -52,20 +54,32 @@ test('an admin imports an untidy list, exports it and imports that unchanged', a
   await choose('Phone', 'Column: No column', /^Contacto/);
   await phone.tap(/^Phone From “Contacto”/);
   await phone.checkAccess();
-  await phone.tap('Close');
+  await phone.tap('Back');
+  await expect(phone.text('Check the columns')).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Keep editing');
 
   await phone.tap('Preview');
   await expect(phone.text('Line 4 · Latitud')).toBeVisible();
+  await phone.checkAccess();
   await phone.tap('Show all');
   await expect(phone.text('Mar Soto has no pin')).toBeVisible();
   await phone.checkAccess();
   await phone.tap('Close');
   expect(await imported()).toEqual([]);
 
-  await phone.setOffline(true);
+  // The first try is held half-way, and then cut off.
+  const held = [];
+  await phone.page.route('**/imports/physician', route => held.push(route), { times: 1 });
+  await phone.page.route('**/imports/progress/*', route =>
+    route.fulfill({ json: { done: 2, total: 5 } })
+  );
   await phone.tap('Import 5 rows');
+  await expect(phone.text('2 of 5 rows')).toBeVisible();
+  await phone.checkAccess();
+  await expect.poll(() => held).toHaveLength(1);
+  await held[0].abort();
   await expect(phone.text('Run it again')).toBeVisible();
-  await phone.setOffline(false);
   await phone.tap('Import 5 rows');
   await expect(phone.text('Import finished')).toBeVisible();
   await phone.checkAccess();

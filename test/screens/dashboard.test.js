@@ -137,7 +137,8 @@ test('an ended cycle comes from the server a page at a time, and then stays offl
 
   await tap('Coverage: 0%, 0 of 205 active physicians');
   await tap('Left out 205', 'radio');
-  await tap('Show more');
+  await expectText('Dr 100');
+  await act(async () => screen.UNSAFE_getByType(FlatList).props.onEndReached());
   await waitFor(() => expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(205));
   await tap('Back');
 

@@ -39,6 +39,8 @@ const startTeam = async () => {
 
 const linesOf = qty => [{ productId: sampleId('corvanta'), qty }];
 
+const untilEnabled = name => waitFor(() => expect(screen.getByLabelText(name)).toBeEnabled());
+
 const rowOf = async name => within(await screen.findByRole('button', { name }));
 
 test("Today counts what waits, and opens a representative's day and visit", async () => {
@@ -176,10 +178,10 @@ test('a double tap on Accept does not decide the next visit', async () => {
   for (const daysAgo of [1, 2]) await visitFromAway(daysAgo);
   await openApp(backend, 'manager');
   await tap('Flagged visits');
-  await screen.findByLabelText('Accept');
+  await untilEnabled('Accept');
   range(2).forEach(() => fireEvent.press(screen.getByLabelText('Accept')));
   await expectText('Open 1');
-  await waitFor(() => expect(screen.getByLabelText('Accept')).toBeEnabled());
+  await untilEnabled('Accept');
 });
 
 test('a moved pin is kept, or undone, which flags the visit that relied on it', async () => {
@@ -193,6 +195,7 @@ test('a moved pin is kept, or undone, which flags the visit that relied on it', 
 
   await tap('Moved pins');
   await expectText('Lena Fischer moved the pin 2.0 km.');
+  await untilEnabled('Keep');
   await tap('Keep');
   await expectText(/^1 visit relied on the new pin/);
   await tap('Undo the move');
@@ -243,6 +246,7 @@ test('the second of two deciders is told, and sees the decision that stands', as
     .change('orderRequest', order.id, { status: 'rejected', note: 'Too few' });
   await backend.as('admin').change('visit', visit.id, { flagReview: 'rejected' });
   await tap('Flagged visits');
+  await untilEnabled('Accept');
   await tap('Accept');
   await tap('Back');
   await tap('Orders & requests');

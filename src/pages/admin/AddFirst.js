@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 
+import { usePullToSync } from '../../hooks';
 import { adminStrings } from '../../localization';
 import { Button, EmptyState, PageFrame } from '../../widgets';
 import { SETUP_KINDS } from './kinds';
@@ -10,14 +11,19 @@ import { ADMIN_ROUTES } from './routes';
 export const AddFirst = ({ kind, ...words }) => {
   const navigation = useNavigation();
   return (
-    <PageFrame>
-      <EmptyState icon={SETUP_KINDS[kind].icon} {...words}>
+    <PageFrame
+      refreshControl={usePullToSync()}
+      actions={
         <Button
           label={adminStrings.kinds[kind].add}
           icon="plus"
+          kind="filled"
+          fills
           onPress={() => navigation.push(ADMIN_ROUTES.FORM, { kind })}
         />
-      </EmptyState>
+      }
+    >
+      <EmptyState icon={SETUP_KINDS[kind].icon} {...words} />
     </PageFrame>
   );
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useHeader, usePullToSync, useSelected } from '../../hooks';
-import { adminStrings, navStrings } from '../../localization';
+import { adminStrings, importStrings, navStrings } from '../../localization';
 import { selectCompany } from '../../selectors';
 import { Button, PageFrame, Row, Section } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -23,14 +23,14 @@ export const AdminPage = () => {
       <Section title={adminStrings.spreadsheets}>
         <Row>
           <Button
-            label={adminStrings.import}
+            label={importStrings.import}
             icon="file-up"
             fills
             onPress={() => navigate(ROUTES.IMPORT)}
           />
           <Button
-            label={adminStrings.export}
-            icon="file-down"
+            label={importStrings.export}
+            icon="download"
             fills
             onPress={() => navigate(ROUTES.EXPORT)}
           />

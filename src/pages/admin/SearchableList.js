@@ -3,11 +3,11 @@ import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 
 import { usePullToSync } from '../../hooks';
-import { adminStrings, generalStrings } from '../../localization';
+import { adminStrings, generalStrings, importStrings } from '../../localization';
 import { createSearch } from '../../utilities';
 import {
+  Button,
   EmptyState,
-  IconAction,
   ListRow,
   PageFrame,
   Row,
@@ -25,7 +25,7 @@ const searchRows = createSearch(({ name, detail, tag }) => [name, detail, tag?.l
  * A page of `rows`, each a record with a `name`, a `detail` and perhaps a `tag`. `filter` stands
  * above the search, and an `importType` offers a spreadsheet in place of typing.
  */
-export const SearchableList = ({ rows, filter, importType, notice, empty, actions, onOpen }) => {
+export const SearchableList = ({ rows, filter, importType, header, empty, actions, onOpen }) => {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const found = useMemo(() => searchRows(rows, query), [rows, query]);
@@ -33,12 +33,13 @@ export const SearchableList = ({ rows, filter, importType, notice, empty, action
   const toolbar = (
     <>
       {filter}
-      <Row gap={4}>
-        <SearchField value={query} fills onChange={setQuery} />
+      <Row>
+        {rows.length > 0 && <SearchField value={query} fills onChange={setQuery} />}
         {Boolean(importType) && (
-          <IconAction
+          <Button
+            label={rows.length ? importStrings.import : adminStrings.importFile}
             icon="file-up"
-            label={adminStrings.importFile}
+            fills={!rows.length}
             onPress={() => navigation.navigate(ROUTES.IMPORT, { type: importType })}
           />
         )}
@@ -63,7 +64,7 @@ export const SearchableList = ({ rows, filter, importType, notice, empty, action
       <RowList
         items={found}
         renderRow={renderRow}
-        header={notice}
+        header={header}
         empty={rows.length ? <EmptyState icon="search" title={generalStrings.noMatches} /> : empty}
         refreshControl={usePullToSync()}
       />
@@ -75,8 +76,8 @@ SearchableList.propTypes = {
   rows: optionsProp.isRequired,
   filter: PropTypes.node,
   importType: PropTypes.string,
-  notice: PropTypes.node,
+  header: PropTypes.node,
   empty: PropTypes.node,
-  actions: PropTypes.node.isRequired,
+  actions: PropTypes.node,
   onOpen: PropTypes.func.isRequired,
 };

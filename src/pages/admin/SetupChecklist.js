@@ -15,6 +15,7 @@ import { ADMIN_ROUTES } from './routes';
 
 const PLACES = {
   physicians: [ROUTES.IMPORT, { type: 'physician' }],
+  cycles: [ADMIN_ROUTES.FORM, { kind: 'cycles' }],
   targets: [ADMIN_ROUTES.TARGETS],
 };
 

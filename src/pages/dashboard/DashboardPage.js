@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useHeader, usePullToSync, useSelected, useToday } from '../../hooks';
-import { dashboardStrings, fill, navStrings } from '../../localization';
+import { dashboardStrings, fill, importStrings, navStrings } from '../../localization';
 import { selectCycles, selectMe, selectRecord } from '../../selectors';
 import { formatShortDay } from '../../utilities';
-import { Button, EmptyState, Notice, PageFrame, Row, Select } from '../../widgets';
+import { Button, Notice, PageFrame, Row, Select } from '../../widgets';
 import { ROUTES } from '../routes';
 import { FeedbackCard } from './FeedbackCard';
+import { NoCycle } from './NoCycle';
 import { ProductLineCard } from './ProductLineCard';
 import { ReachCard } from './ReachCard';
 import { ReadState } from './ReadState';
@@ -32,6 +33,8 @@ const Dashboard = () => {
   const { figures, read } = useFigures(filters);
   const { productId, ...scope } = filters;
   const cycle = useSelected(selectRecord, 'cycle', filters.cycleId);
+  const person = useSelected(selectRecord, 'user', filters.repId);
+  const isOfTeam = person ? person.role !== 'rep' : role === 'manager';
   useHeader(navStrings.dashboard, progressOf(cycle, useToday(), figures?.pace));
 
   const cardProps = {
@@ -51,6 +54,7 @@ const Dashboard = () => {
       {read && <ReadState read={read} />}
       {figures && (
         <>
+          {figures.hasEnded && isOfTeam && <Notice message={dashboardStrings.teamAsOfToday} />}
           <ReachCard {...cardProps} productId={productId} />
           {figures.products.length ? (
             <>
@@ -68,7 +72,7 @@ const Dashboard = () => {
           <RepsCard {...cardProps} />
           {role !== 'rep' && (
             <Button
-              label={dashboardStrings.export}
+              label={importStrings.export}
               icon="download"
               onPress={() => navigation.navigate(ROUTES.EXPORT, filters)}
             />
@@ -79,15 +83,4 @@ const Dashboard = () => {
   );
 };
 
-export const DashboardPage = () =>
-  useSelected(selectCycles).length ? (
-    <Dashboard />
-  ) : (
-    <PageFrame>
-      <EmptyState
-        icon="chart-column"
-        title={dashboardStrings.noCycle}
-        message={dashboardStrings.noCycleHint}
-      />
-    </PageFrame>
-  );
+export const DashboardPage = () => (useSelected(selectCycles).length ? <Dashboard /> : <NoCycle />);

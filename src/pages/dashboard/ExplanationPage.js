@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { useHeader, useParams, usePullToSync, useSelected } from '../../hooks';
-import { dashboardStrings, generalStrings } from '../../localization';
+import { dashboardStrings } from '../../localization';
 import { scopeNameOf, selectMe, selectRecord, selectViewer } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { Button, EmptyState, GoneState, PageFrame, RowList, Waiting } from '../../widgets';
+import { EmptyState, GoneState, OlderRecordsState, PageFrame, RowList } from '../../widgets';
 import { ExplanationRow } from './ExplanationRow';
 import { OutcomePicker, countOn } from './OutcomePicker';
 import { ReadState } from './ReadState';
@@ -15,13 +15,10 @@ import { WorkingCard } from './WorkingCard';
 const pagingOf = ({ hasNextPage, isFetching, isError, fetchNextPage }) =>
   hasNextPage && {
     onEndReached: () => !isFetching && !isError && fetchNextPage(),
-    ListFooterComponent: isFetching ? (
-      <Waiting />
-    ) : (
-      <Button
-        label={isError ? generalStrings.tryAgain : dashboardStrings.showMore}
-        kind="plain"
-        onPress={fetchNextPage}
+    ListFooterComponent: (
+      <OlderRecordsState
+        older={{ isLoading: isFetching, hasFailed: isError, loadMore: fetchNextPage }}
+        failure={dashboardStrings.restFailed}
       />
     ),
   };

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { COLORS, GAP } from '../../globalStyles';
+import { COLORS, GAP, GUTTER } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
 import { formatDecimal, formatNumber } from '../../utilities';
 import { Card, FirstFew, Row, Touchable, Type } from '../../widgets';
@@ -9,6 +9,8 @@ import { useTextScale } from './useTextScale';
 import { lineNameOf, spoken } from './wording';
 
 const LEAST_WIDTH = 47;
+const NAME_WIDTH = 110;
+const MARGINS = 2 * (GUTTER + GAP + 1);
 const DIGIT_WIDTH = 9;
 
 const COLUMNS = [
@@ -30,13 +32,21 @@ const rowsByLine = ({ lines, products }) =>
 export const ProductLineCard = ({ figures, productId, onExplain }) => {
   const scale = useTextScale();
   const rows = productId ? figures.products.map(productRow) : rowsByLine(figures);
-  // A number must not break, so where the columns leave a name no room they go below it.
+  // A number must not break, so where the columns leave a name no room they go below it. Where
+  // they do not fit a row at all, each number takes its heading along.
+  const isTable = useWindowDimensions().width - MARGINS >= COLUMNS.length * LEAST_WIDTH * scale;
   const columns = COLUMNS.map(column => {
     const longest = Math.max(
       ...figures.lines.map(line => column.format(line[column.field]).length)
     );
-    return { ...column, width: Math.max(LEAST_WIDTH, longest * DIGIT_WIDTH) * scale };
+    const width = isTable ? Math.max(LEAST_WIDTH, longest * DIGIT_WIDTH) * scale : '50%';
+    return { ...column, width, heading: dashboardStrings.columns[column.field] };
   });
+  const renderHeading = ({ heading, width }) => (
+    <Type key={heading} variant="secondary" style={[localStyles.number, { width }]}>
+      {heading}
+    </Type>
+  );
 
   const renderRow = ({ name, subject, isLine = false, ...values }) => (
     <Row
@@ -45,20 +55,22 @@ export const ProductLineCard = ({ figures, productId, onExplain }) => {
       wraps
       style={[localStyles.row, isLine && localStyles.line]}
     >
-      <Type variant={isLine ? 'strong' : 'body'} style={localStyles.name}>
+      <Type
+        variant={isLine ? 'strong' : 'body'}
+        fills
+        style={[localStyles.name, { minWidth: NAME_WIDTH * scale }]}
+      >
         {name}
       </Type>
-      <Row gap={0} wraps style={localStyles.numbers}>
-        {columns.map(({ field, figure, format, width }) => (
+      <Row gap={0} wraps style={[localStyles.numbers, !isTable && localStyles.pairs]}>
+        {columns.map(({ field, figure, format, width, heading }) => (
           <Touchable
             key={field}
-            aria-label={spoken(
-              `${name}, ${dashboardStrings.columns[field]}`,
-              format(values[field])
-            )}
+            aria-label={spoken(`${name}, ${heading}`, format(values[field]))}
             onPress={() => onExplain({ figure, ...subject })}
             style={{ width }}
           >
+            {!isTable && renderHeading({ heading })}
             <Type variant={isLine ? 'strong' : 'body'} style={localStyles.number}>
               {format(values[field])}
             </Type>
@@ -71,13 +83,11 @@ export const ProductLineCard = ({ figures, productId, onExplain }) => {
   return (
     <Card title={dashboardStrings.linesTitle}>
       <View style={localStyles.table}>
-        <Row gap={0} wraps style={[localStyles.row, localStyles.headings]}>
-          {columns.map(({ field, width }) => (
-            <Type key={field} variant="secondary" style={[localStyles.number, { width }]}>
-              {dashboardStrings.columns[field]}
-            </Type>
-          ))}
-        </Row>
+        {isTable && (
+          <Row gap={0} wraps style={[localStyles.row, localStyles.headings]}>
+            {columns.map(renderHeading)}
+          </Row>
+        )}
         <FirstFew items={rows} shownAtFirst={12} renderItem={renderRow} />
       </View>
     </Card>
@@ -91,7 +101,8 @@ const localStyles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingHorizontal: GAP },
   headings: { paddingBottom: 6 },
   line: { backgroundColor: COLORS.zebra },
-  name: { flexGrow: 1, paddingVertical: 6 },
+  name: { paddingVertical: 6 },
   numbers: { flexShrink: 1, justifyContent: 'flex-end' },
+  pairs: { width: '100%', paddingBottom: 6 },
   number: { textAlign: 'right' },
 });

@@ -8,6 +8,10 @@ import { useSelector } from 'react-redux';
 import { useSelected, useServerRead, useSession, useToday } from '../../hooks';
 import { selectFigureRecords, selectFiguresFrame } from '../../selectors';
 
+// The server reads the whole cycle for each page, so pages after the first are long.
+const FIRST_ROWS = 200;
+const LATER_ROWS = 1000;
+
 const useSource = ({ cycleId, repId }) => {
   const isFocused = useIsFocused();
   const frame = useSelected(selectFiguresFrame, useToday(), cycleId, repId);
@@ -43,7 +47,7 @@ export const useExplanation = query => {
     ...readOptions,
     queryKey: ['/figures/explanation', query],
     queryFn: ({ queryKey: [url], pageParam: offset, signal }) =>
-      api.get(url, { ...query, offset }, { signal }),
+      api.get(url, { ...query, offset, limit: offset ? LATER_ROWS : FIRST_ROWS }, { signal }),
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
     placeholderData: keepPreviousData,

@@ -14,12 +14,7 @@ import {
   selectViewer,
 } from '../../selectors';
 import { sortByName } from '../../utilities';
-import { daysOf } from './wording';
-
-const cycleChoice = cycles => ({
-  label: dashboardStrings.cycle,
-  options: [...cycles].reverse().map(cycle => ({ ...cycle, detail: daysOf(cycle) })),
-});
+import { cycleOptionsOf } from './wording';
 
 const allOrOneOf = (label, allName, options) => ({
   label,
@@ -64,7 +59,7 @@ export const useFilters = (firstPicks = {}) => {
 
   const choices = useMemo(
     () => ({
-      cycleId: cycleChoice(cycles),
+      cycleId: { label: dashboardStrings.cycle, options: cycleOptionsOf(cycles) },
       ...(viewer.user.role !== 'rep' && { repId: personChoice(viewer, heads, reps) }),
       productId: productChoice(products),
     }),

@@ -22,6 +22,10 @@ export const lineNameOf = line => line || dashboardStrings.noLine;
 export const daysOf = ({ start, end }) =>
   fill(dashboardStrings.cycleDays, { start: formatShortDay(start), end: formatFullDay(end) });
 
+/** For a Select: the latest first, each with its days. */
+export const cycleOptionsOf = cycles =>
+  cycles.map(cycle => ({ ...cycle, detail: daysOf(cycle) })).reverse();
+
 export const weekNameOf = start => fill(dashboardStrings.weekOf, { day: formatShortDay(start) });
 
 const TONE_OF_OUTCOME = {

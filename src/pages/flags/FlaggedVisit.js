@@ -1,6 +1,5 @@
 import { checkInPointOf } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
-import PropTypes from 'prop-types';
 
 import { COLORS, SMALL_GAP } from '../../globalStyles';
 import { useNameOf, useSelected } from '../../hooks';
@@ -26,7 +25,7 @@ const dotOf = visit => ({
 });
 
 /** Everything that bears on a flagged visit, and then the decision or the buttons to make it. */
-export const FlaggedVisit = ({ visit, isPaused }) => {
+export const FlaggedVisit = ({ visit }) => {
   const { navigate } = useNavigation();
   const userNameOf = useNameOf('user');
   const physician = useSelected(selectRecord, 'physician', visit.physicianId);
@@ -66,9 +65,7 @@ export const FlaggedVisit = ({ visit, isPaused }) => {
           </Notice>
         )}
         {visit.flagReview === 'open' ? (
-          <ReviewButtons visit={visit} disabled={isPaused}>
-            {reportLink}
-          </ReviewButtons>
+          <ReviewButtons visit={visit}>{reportLink}</ReviewButtons>
         ) : (
           <>
             <ReviewNotice visit={visit} />
@@ -80,7 +77,4 @@ export const FlaggedVisit = ({ visit, isPaused }) => {
   );
 };
 
-FlaggedVisit.propTypes = {
-  visit: recordProp.isRequired,
-  isPaused: PropTypes.bool.isRequired,
-};
+FlaggedVisit.propTypes = { visit: recordProp.isRequired };

@@ -12,7 +12,7 @@ const REVIEWS = ['open', 'accepted', 'rejected'];
 
 /** One flagged visit or moved pin in full, above the rest of the queue. */
 export const FlaggedVisitsPage = () => {
-  const { review, changeReview, shown, others, show, isPaused } = useFlagQueue(useParams().visitId);
+  const { review, changeReview, shown, others, show } = useFlagQueue(useParams().visitId);
   const count = useEntries('open').length;
   const refreshControl = usePullToSync();
   useHeader(flagStrings.title, useSelected(selectCarriedTeamName));
@@ -27,11 +27,7 @@ export const FlaggedVisitsPage = () => {
   const header = shown ? (
     <Card isFlush>
       <QueueRow entry={shown} />
-      {isPinMove(shown) ? (
-        <MovedPin move={shown} isPaused={isPaused} />
-      ) : (
-        <FlaggedVisit visit={shown} isPaused={isPaused} />
-      )}
+      {isPinMove(shown) ? <MovedPin move={shown} /> : <FlaggedVisit visit={shown} />}
     </Card>
   ) : (
     <EmptyState icon="flag" title={flagStrings.empty[review]} message={flagStrings.emptyHint} />
@@ -50,7 +46,7 @@ export const FlaggedVisitsPage = () => {
       }
     >
       <RowList
-        // A new key brings the list back to its top, where the card is.
+        // A new key starts the card afresh, at the top of the list.
         key={shown?.id}
         header={header}
         items={others}

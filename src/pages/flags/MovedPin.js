@@ -1,5 +1,4 @@
 import { FAR_M } from '@dayround/domain';
-import PropTypes from 'prop-types';
 
 import { COLORS, SMALL_GAP } from '../../globalStyles';
 import { useNameOf, useSelected } from '../../hooks';
@@ -10,7 +9,7 @@ import { Column, Notice, PinMap, Type, recordProp } from '../../widgets';
 import { PinMoveButtons } from './PinMoveButtons';
 
 /** One of `findLongPinMoves` on a map, and then the decision or the buttons to make it. */
-export const MovedPin = ({ move, isPaused }) => {
+export const MovedPin = ({ move }) => {
   const { from, to, review } = move;
   const userNameOf = useNameOf('user');
   const physician = useSelected(selectRecord, 'physician', move.physicianId);
@@ -32,7 +31,7 @@ export const MovedPin = ({ move, isPaused }) => {
       <Column gap={SMALL_GAP} isPadded>
         <Type>{counted(flagStrings.movedBy, move.steps, { name, distance })}</Type>
         {review === 'open' ? (
-          <PinMoveButtons move={move} physician={physician} disabled={isPaused} />
+          <PinMoveButtons move={move} physician={physician} />
         ) : (
           <Notice
             message={fill(flagStrings.moveOutcomes[review], { name: userNameOf(move.decidedBy) })}
@@ -43,7 +42,4 @@ export const MovedPin = ({ move, isPaused }) => {
   );
 };
 
-MovedPin.propTypes = {
-  move: recordProp.isRequired,
-  isPaused: PropTypes.bool.isRequired,
-};
+MovedPin.propTypes = { move: recordProp.isRequired };

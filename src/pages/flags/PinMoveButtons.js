@@ -1,19 +1,20 @@
 import { visitsRelyingOn } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
-import PropTypes from 'prop-types';
 import { useDispatch } from 'react-redux';
 
 import { TeamActions } from '../../actions';
 import { useAttempt, useSelected, useToast } from '../../hooks';
+import { useIsJustShown } from '../../hooks/useIsJustShown';
 import { counted, fill, flagStrings } from '../../localization';
 import { selectVisitsTo } from '../../selectors';
 import { Button, ConfirmButton, Notice, Row, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 
 /** Keeps or undoes a representative's move of a pin, saying first what relies on it. */
-export const PinMoveButtons = ({ move, physician, disabled }) => {
+export const PinMoveButtons = ({ move, physician }) => {
   const dispatch = useDispatch();
   const toast = useToast();
+  const isJustShown = useIsJustShown();
   const { navigate } = useNavigation();
   const relying = visitsRelyingOn(move, useSelected(selectVisitsTo, physician.id));
   const [decide] = useAttempt((action, message) => {
@@ -45,7 +46,7 @@ export const PinMoveButtons = ({ move, physician, disabled }) => {
           label={flagStrings.keep}
           kind="filled"
           fills
-          disabled={disabled}
+          disabled={isJustShown}
           onPress={() => decide(TeamActions.keepPinMove, flagStrings.moveDecided.accepted)}
         />
       </Row>
@@ -56,5 +57,4 @@ export const PinMoveButtons = ({ move, physician, disabled }) => {
 PinMoveButtons.propTypes = {
   move: recordProp.isRequired,
   physician: recordProp.isRequired,
-  disabled: PropTypes.bool.isRequired,
 };

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 
 import { useNameOf } from '../../hooks';
 import { flagStrings, visitStrings } from '../../localization';
-import { formatDateTime, joinParts } from '../../utilities';
+import { formatDateTime, formatMinutes, joinParts } from '../../utilities';
 import { ListRow, Tag, UnsyncedMark, recordProp } from '../../widgets';
 import { MessageAction } from '../team/MessageAction';
 
@@ -15,10 +15,11 @@ export const QueueRow = ({ entry, index, onPress }) => {
   const [by, at, tag] = isPinMove(entry)
     ? [entry.by, entry.endedAt, { label: flagStrings.pinMoved, tone: 'warning' }]
     : [entry.repId, entry.checkInAt, { label: visitStrings.flags[entry.flag], tone: 'danger' }];
+  const length = !onPress && !isPinMove(entry) && formatMinutes(entry.durationMin);
   return (
     <ListRow
       title={entry.physicianName ?? physicianNameOf(entry.physicianId)}
-      subtitle={joinParts(userNameOf(by), formatDateTime(at))}
+      subtitle={joinParts(userNameOf(by), formatDateTime(at), length)}
       index={index}
       hasChevron={Boolean(onPress)}
       onPress={onPress}

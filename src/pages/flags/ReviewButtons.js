@@ -4,13 +4,15 @@ import { useDispatch } from 'react-redux';
 
 import { VisitActions } from '../../actions';
 import { useAttempt, useNameOf, useToast } from '../../hooks';
+import { useIsJustShown } from '../../hooks/useIsJustShown';
 import { fill, flagStrings } from '../../localization';
 import { Button, Column, NoteSheet, Row, recordProp } from '../../widgets';
 
 /** Accept takes one tap, and Reject asks for a note. Children join the line of links above them. */
-export const ReviewButtons = ({ visit, disabled, children }) => {
+export const ReviewButtons = ({ visit, children }) => {
   const dispatch = useDispatch();
   const toast = useToast();
+  const isJustShown = useIsJustShown();
   const userNameOf = useNameOf('user');
   const [noted, setNoted] = useState(null);
 
@@ -37,7 +39,7 @@ export const ReviewButtons = ({ visit, disabled, children }) => {
           label={flagStrings.accept}
           kind="filled"
           fills
-          disabled={disabled}
+          disabled={isJustShown}
           onPress={accept}
         />
       </Row>
@@ -56,6 +58,5 @@ export const ReviewButtons = ({ visit, disabled, children }) => {
 
 ReviewButtons.propTypes = {
   visit: recordProp.isRequired,
-  disabled: PropTypes.bool.isRequired,
   children: PropTypes.node,
 };

@@ -61,7 +61,7 @@ export const MessageList = ({ threadId, namesSenders }) => {
       onEndReached={showMore}
       ListFooterComponent={
         <>
-          <OlderRecordsState older={older} failure={messageStrings.olderNeedConnection} />
+          <OlderRecordsState older={older} failure={messageStrings.olderFailed} />
           {!messages.length && !older.isLoading && !older.hasFailed && (
             <EmptyState
               icon="message-square"

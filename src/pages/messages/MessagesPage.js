@@ -31,6 +31,7 @@ export const MessagesPage = () => {
           icon="message-square-plus"
           kind="filled"
           fills
+          disabled={!colleagues.length}
           onPress={() => setIsChoosing(true)}
         />
       }
@@ -42,7 +43,7 @@ export const MessagesPage = () => {
           <EmptyState
             icon="message-square"
             title={messageStrings.empty}
-            message={messageStrings.emptyHint}
+            message={colleagues.length ? messageStrings.emptyHint : messageStrings.noColleaguesHint}
           />
         }
         refreshControl={usePullToSync()}

@@ -30,7 +30,7 @@ export const ThreadRow = ({ id, address, last, unread, index, onOpen }) => {
       {address.managerId ? (
         <Icon name="users" color={COLORS.info} />
       ) : (
-        <Type variant="strong" tone="info">
+        <Type variant="strong" tone="info" isFixed>
           {initialsOf(title)}
         </Type>
       )}
@@ -46,7 +46,7 @@ export const ThreadRow = ({ id, address, last, unread, index, onOpen }) => {
     >
       {last && (
         <Column gap={4} style={localStyles.end}>
-          <Type variant="secondary" tone={unread.length ? 'accent' : undefined}>
+          <Type variant="secondary" tone={unread.length ? 'accent' : undefined} isFixed>
             {dayOf(last.sentAt) === messageStrings.today
               ? formatTime(last.sentAt)
               : dayOf(last.sentAt)}
@@ -57,7 +57,7 @@ export const ThreadRow = ({ id, address, last, unread, index, onOpen }) => {
               aria-label={fill(messageStrings.unreadCount, { count })}
               style={[localStyles.disc, localStyles.count]}
             >
-              <Type variant="tag" style={localStyles.onCount}>
+              <Type variant="tag" isFixed style={localStyles.onCount}>
                 {count}
               </Type>
             </View>

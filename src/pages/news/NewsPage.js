@@ -42,11 +42,9 @@ const Feed = () => {
   const empty = isEmpty(filters) ? (
     <EmptyState icon="newspaper" title={newsStrings.empty} message={newsStrings.emptyHint} />
   ) : (
-    <EmptyState
-      icon="search"
-      title={generalStrings.noMatches}
-      message={newsStrings.noMatchesHint}
-    />
+    <EmptyState icon="search" title={generalStrings.noMatches} message={newsStrings.noMatchesHint}>
+      <Button label={newsStrings.clearFilters} kind="plain" onPress={() => setFilters({})} />
+    </EmptyState>
   );
 
   return (
@@ -72,9 +70,7 @@ const Feed = () => {
         windowSize={5}
         onEndReached={() => older.hasFailed || older.loadMore()}
         ListEmptyComponent={empty}
-        ListFooterComponent={
-          <OlderRecordsState older={older} failure={newsStrings.olderNeedConnection} />
-        }
+        ListFooterComponent={<OlderRecordsState older={older} failure={newsStrings.olderFailed} />}
         refreshControl={usePullToSync()}
         contentContainerStyle={[layoutStyles.column, localStyles.feed]}
       />

@@ -62,7 +62,7 @@ export const PhotoTile = ({ post, index }) => {
       </Column>
       {status && (
         <Column gap={2} style={localStyles.status}>
-          <Type variant="tag" tone="neutral" isCentred>
+          <Type variant="tag" tone="neutral" isCentred isFixed>
             {status}
           </Type>
           {ratio !== null && <Meter ratio={ratio} />}

@@ -40,8 +40,8 @@ const Post = ({ post }) => {
 
   return (
     <Card style={localStyles.card}>
-      <Row>
-        <Type variant="heading" role="heading" fills>
+      <Row wraps>
+        <Type variant="heading" role="heading" fills style={localStyles.title}>
           {title || newsStrings.competitor}
         </Type>
         <UnsyncedMark record={post} />
@@ -89,6 +89,7 @@ export const PostCard = memo(Post);
 
 const localStyles = StyleSheet.create({
   card: { marginBottom: GAP },
+  title: { minWidth: '55%' },
   byline: { paddingVertical: SMALL_GAP },
   // The icons' touch areas reach into the card's padding.
   foot: { marginVertical: -SMALL_GAP, marginRight: -SMALL_GAP },

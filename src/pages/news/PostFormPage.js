@@ -25,12 +25,7 @@ export const PostFormPage = () => {
           {...form.field('category')}
         />
       </Field>
-      <TextField
-        label={newsStrings.text}
-        multiline
-        textAlignVertical="top"
-        {...form.field('text')}
-      />
+      <TextField label={newsStrings.text} multiline {...form.field('text')} />
       <PhotoField {...form.field('photoUris')} />
       <DiscardGuard form={form} />
     </PageFrame>

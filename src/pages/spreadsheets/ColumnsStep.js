@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS } from '@dayround/domain';
 import difference from 'lodash/difference';
+import isEmpty from 'lodash/isEmpty';
 import partition from 'lodash/partition';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
@@ -7,8 +8,18 @@ import { useState } from 'react';
 import { COLORS } from '../../globalStyles';
 import { counted, fill, importStrings } from '../../localization';
 import { joinParts } from '../../utilities';
-import { Button, Card, Icon, ListRow, Section, Select, Tag, Type } from '../../widgets';
-import { FieldSheet } from './FieldSheet';
+import {
+  Button,
+  Card,
+  DiscardGuard,
+  Icon,
+  ListRow,
+  Section,
+  Select,
+  Tag,
+  Type,
+} from '../../widgets';
+import { FieldStep } from './FieldStep';
 import { jobProp } from './propTypes';
 import { StepFrame } from './StepFrame';
 import { useDefaultOptions } from './useDefaultOptions';
@@ -19,6 +30,19 @@ export const ColumnsStep = ({ type, job }) => {
   const { columns, headers, examples } = report;
   const optionsFor = useDefaultOptions(type);
   const [openField, setOpenField] = useState(null);
+
+  if (openField) {
+    return (
+      <FieldStep
+        field={openField}
+        report={report}
+        fallback={choices.defaults[openField]}
+        options={optionsFor(openField)}
+        onApply={choice => job.chooseField(openField, choice)}
+        onClose={() => setOpenField(null)}
+      />
+    );
+  }
 
   const hasDefault = field => (choices.defaults[field] ?? '') !== '';
   const [found, missing] = partition(
@@ -97,16 +121,7 @@ export const ColumnsStep = ({ type, job }) => {
           <Card isFlush>{spare.map(renderField)}</Card>
         </Section>
       )}
-      {openField && (
-        <FieldSheet
-          field={openField}
-          report={report}
-          fallback={choices.defaults[openField]}
-          options={optionsFor(openField)}
-          onApply={choice => job.chooseField(openField, choice)}
-          onClose={() => setOpenField(null)}
-        />
-      )}
+      <DiscardGuard form={{ dirty: !isEmpty(choices.defaults), isSaving: () => false }} />
     </StepFrame>
   );
 };

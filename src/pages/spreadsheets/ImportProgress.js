@@ -1,33 +1,15 @@
-import noop from 'lodash/noop';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
 
-import { useSession } from '../../hooks';
+import { useServerRead } from '../../hooks';
 import { fill, importStrings } from '../../localization';
 import { formatNumber } from '../../utilities';
 import { Card, Meter, PageFrame, Type, Waiting } from '../../widgets';
 
-const POLL_MS = 700;
-
-// Not `useServerRead`, which would keep every run's progress on disk.
-const useProgress = progressId => {
-  const { api } = useSession().workspace;
-  const [progress, setProgress] = useState(null);
-  const [pollCount, setPollCount] = useState(0);
-
-  useEffect(() => {
-    const timer = setTimeout(async () => {
-      const reply = await api.get(`/imports/progress/${progressId}`).catch(noop);
-      if (reply?.total) setProgress(reply);
-      setPollCount(pollCount + 1);
-    }, POLL_MS);
-    return () => clearTimeout(timer);
-  }, [api, progressId, pollCount]);
-  return progress;
-};
+const POLLING = { refetchInterval: 700, persister: undefined, gcTime: 0 };
 
 export const ImportProgress = ({ preview, progressId }) => {
-  const progress = useProgress(progressId);
+  const { data } = useServerRead(`/imports/progress/${progressId}`, undefined, POLLING);
+  const progress = data?.total ? data : null;
   const activity = preview ? importStrings.checking : importStrings.importing;
   return (
     <PageFrame>

@@ -2,9 +2,9 @@ import { SPREADSHEET_LIMITS } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
 import groupBy from 'lodash/groupBy';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsJustShown } from '../../hooks/useIsJustShown';
 import { counted, fill, importStrings } from '../../localization';
 import { formatNumber, joinParts } from '../../utilities';
 import { Button, Card, Column, Notice, Row, Type } from '../../widgets';
@@ -12,7 +12,6 @@ import { NoteGroup } from './NoteGroup';
 import { jobProp } from './propTypes';
 import { StepFrame } from './StepFrame';
 
-const DOUBLE_TAP_MS = 400;
 const COUNT_TONES = {
   created: 'success',
   updated: 'info',
@@ -33,13 +32,7 @@ export const ReportStep = ({ type, job }) => {
   const { report } = job;
   const { problems, warnings, updates, newTerritories } = report;
   const changeCount = report.created + report.updated;
-
-  // Import appears where Preview was, and a double tap must not skip the preview.
-  const [isSeen, setIsSeen] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSeen(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isJustShown = useIsJustShown();
 
   const actions = report.preview ? (
     <>
@@ -56,7 +49,7 @@ export const ReportStep = ({ type, job }) => {
         }
         kind="filled"
         fills
-        disabled={!changeCount || !isSeen}
+        disabled={!changeCount || isJustShown}
         onPress={job.finish}
       />
     </>

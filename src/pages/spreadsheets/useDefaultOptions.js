@@ -1,7 +1,7 @@
 import { DEFINITIONS } from '@dayround/domain';
 
 import { useSelected } from '../../hooks';
-import { importStrings } from '../../localization';
+import { authStrings, importStrings } from '../../localization';
 import {
   selectCycles,
   selectManagerOptions,
@@ -10,7 +10,9 @@ import {
   selectTerritoryOptions,
 } from '../../selectors';
 
-const asOption = value => ({ id: String(value), name: importStrings.values[value] ?? value });
+const VALUE_NAMES = { ...importStrings.answers, ...authStrings.roles };
+
+const asOption = value => ({ id: String(value), name: VALUE_NAMES[value] ?? value });
 
 /** Returns a function from a field to the defaults that it can take, or to undefined if it is typed. */
 export const useDefaultOptions = type => {

@@ -22,8 +22,8 @@ export const RepRow = ({ rep, index, today, coverage, lastSync }) => {
         onPress={() => navigate(ROUTES.REP_DAY, { repId: rep.id })}
         style={localStyles.body}
       >
-        <Row>
-          <Type variant="heading" lines={2} fills>
+        <Row wraps style={localStyles.facts}>
+          <Type variant="heading" lines={2} fills style={localStyles.name}>
             {rep.name}
           </Type>
           <Type variant={progress ? 'strong' : 'secondary'}>
@@ -59,5 +59,6 @@ const localStyles = StyleSheet.create({
   row: { paddingRight: 4 },
   striped: { backgroundColor: COLORS.zebra },
   body: { flex: 1, gap: 6, padding: GAP, paddingRight: 4 },
+  name: { minWidth: '55%' },
   facts: { justifyContent: 'space-between', rowGap: 0 },
 });

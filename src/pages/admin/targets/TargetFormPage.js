@@ -4,10 +4,12 @@ import { AdminActions } from '../../../actions';
 import { useAttempt, useHeader, useNameOf, useParams, useSelected } from '../../../hooks';
 import { adminStrings, counted, fill, generalStrings } from '../../../localization';
 import { selectOwnProducts } from '../../../selectors';
-import { joinParts } from '../../../utilities';
+import { formatNumber } from '../../../utilities';
 import {
+  Card,
   ConfirmButton,
   DiscardGuard,
+  ListRow,
   Notice,
   NumberField,
   PageFrame,
@@ -26,7 +28,7 @@ export const TargetFormPage = () => {
   const form = useTargetForm(cycleId, target);
   const productName = useNameOf('product')(target?.productId);
   const cycleName = useNameOf('cycle')(cycleId);
-  useHeader(target?.name ?? adminStrings.setTargets, joinParts(target && productName, cycleName));
+  useHeader(target ? adminStrings.target : adminStrings.setTargets, cycleName);
 
   const existing = useCycleTargets(cycleId).targets.filter(
     ({ repId, productId }) => productId === form.values.productId && form.repIds.includes(repId)
@@ -44,7 +46,11 @@ export const TargetFormPage = () => {
 
   return (
     <PageFrame actions={<SubmitButton form={form} />}>
-      {!target && (
+      {target ? (
+        <Card isFlush>
+          <ListRow title={target.name} subtitle={productName} />
+        </Card>
+      ) : (
         <>
           <Select
             label={adminStrings.targetFor}
@@ -58,7 +64,9 @@ export const TargetFormPage = () => {
       <NumberField label={adminStrings.visitTarget} {...form.field('visitTarget')} />
       <NumberField label={adminStrings.unitTarget} {...form.field('unitTarget')} />
       {form.repIds.length > 1 && (
-        <Notice message={fill(adminStrings.eachGets, { count: form.repIds.length })} />
+        <Notice
+          message={fill(adminStrings.eachGets, { count: formatNumber(form.repIds.length) })}
+        />
       )}
       {existing.length > 0 && (
         <ConfirmButton

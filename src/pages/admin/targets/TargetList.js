@@ -53,7 +53,7 @@ export const TargetList = ({ cycle, filter }) => {
       rows={rows}
       filter={filter}
       importType="target"
-      notice={isUncertain && <Notice tone="warning" message={adminStrings.targetsStale} />}
+      header={isUncertain && <Notice tone="warning" message={adminStrings.targetsStale} />}
       empty={isUncertain ? null : empty}
       onOpen={openForm}
       actions={

@@ -5,6 +5,7 @@ import { useHeader, useSelected, useToday } from '../../../hooks';
 import { adminStrings } from '../../../localization';
 import { selectCycles } from '../../../selectors';
 import { Row, Select } from '../../../widgets';
+import { cycleOptionsOf } from '../../dashboard/wording';
 import { AddFirst } from '../AddFirst';
 import { TargetList } from './TargetList';
 
@@ -25,7 +26,7 @@ export const TargetsPage = () => {
     <Row>
       <Select
         label={adminStrings.cycle}
-        options={[...cycles].reverse()}
+        options={cycleOptionsOf(cycles)}
         value={cycle.id}
         isCompact
         onChange={setChosenId}

@@ -1,32 +1,29 @@
-import { formErrors } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { AdminActions } from '../../../actions';
-import { useForm, useHeader, useNameOf, useParams, useSelected, useToast } from '../../../hooks';
+import { useAttempt, useHeader, useNameOf, useParams, useSelected, useToast } from '../../../hooks';
 import { adminStrings, fill } from '../../../localization';
 import { selectRepOptions } from '../../../selectors';
-import { Notice, PageFrame, Select, SubmitButton } from '../../../widgets';
+import { ConfirmSheet, Type } from '../../../widgets';
 import { AddFirst } from '../AddFirst';
+import { SearchableList } from '../SearchableList';
 
 export const HandoverPage = () => {
   const { repId } = useParams();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const toast = useToast();
-  const userNameOf = useNameOf('user');
+  const name = useNameOf('user')(repId);
   const successors = useSelected(selectRepOptions).filter(({ id }) => id !== repId);
-  const name = userNameOf(repId);
+  const [successor, setSuccessor] = useState(null);
   useHeader(adminStrings.handOver, name);
 
-  const form = useForm({
-    initialValues: { fromRepId: repId, toRepId: null },
-    validate: values => formErrors('handover', values),
-    onSubmit: ({ toRepId }) => {
-      dispatch(AdminActions.handOver(repId, toRepId));
-      toast({ message: fill(adminStrings.handedOver, { name: userNameOf(toRepId) }) });
-      navigation.goBack();
-    },
+  const [handOver] = useAttempt(() => {
+    dispatch(AdminActions.handOver(repId, successor.id));
+    toast({ message: fill(adminStrings.handedOver, successor) });
+    navigation.goBack();
   });
 
   if (!successors.length) {
@@ -39,9 +36,25 @@ export const HandoverPage = () => {
     );
   }
   return (
-    <PageFrame actions={<SubmitButton form={form} label={adminStrings.handOver} />}>
-      <Select label={adminStrings.successor} options={successors} {...form.field('toRepId')} />
-      <Notice message={fill(adminStrings.handOverMessage, { name })} />
-    </PageFrame>
+    <>
+      <SearchableList
+        rows={successors}
+        header={
+          <Type variant="heading" role="heading">
+            {adminStrings.whoTakesOver}
+          </Type>
+        }
+        onOpen={setSuccessor}
+      />
+      {successor && (
+        <ConfirmSheet
+          title={fill(adminStrings.handOverTitle, successor)}
+          message={fill(adminStrings.handOverMessage, { name })}
+          confirmLabel={adminStrings.handOver}
+          onConfirm={handOver}
+          onClose={() => setSuccessor(null)}
+        />
+      )}
+    </>
   );
 };

@@ -6,7 +6,7 @@ import { RecordActions } from '../../../actions';
 import { useForm } from '../../../hooks';
 import { adminStrings } from '../../../localization';
 import { foldText, trimValues } from '../../../utilities';
-import { Sheet, SubmitButton, TextField, optionsProp } from '../../../widgets';
+import { FormSheet, SubmitButton, TextField, optionsProp } from '../../../widgets';
 
 /** Adds a territory and picks it, unless a `known` one has that name. */
 export const TerritorySheet = ({ known, onPick, onClose }) => {
@@ -21,7 +21,8 @@ export const TerritorySheet = ({ known, onPick, onClose }) => {
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      isDirty={form.dirty}
       title={adminStrings.newTerritory}
       onClose={onClose}
       actions={<SubmitButton form={form} label={adminStrings.kinds.territories.add} />}
@@ -31,7 +32,7 @@ export const TerritorySheet = ({ known, onPick, onClose }) => {
         autoCapitalize="words"
         {...form.field('name')}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

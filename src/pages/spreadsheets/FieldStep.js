@@ -1,20 +1,15 @@
 import { takesDefault } from '@dayround/domain';
+import { usePreventRemove } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 
-import { importStrings } from '../../localization';
-import { Button, Select, Sheet, TextField, Type, optionsProp } from '../../widgets';
+import { fill, generalStrings, importStrings } from '../../localization';
+import { Button, Select, TextField, Type, optionsProp } from '../../widgets';
 import { reportProp } from './propTypes';
+import { StepFrame } from './StepFrame';
 
 /** Chooses a field's column, and its default among `options` or, without them, as typed. */
-export const FieldSheet = ({
-  field,
-  report,
-  fallback: first = null,
-  options,
-  onApply,
-  onClose,
-}) => {
+export const FieldStep = ({ field, report, fallback: first = null, options, onApply, onClose }) => {
   const [column, setColumn] = useState(report.columns[field] ?? null);
   const [fallback, setFallback] = useState(first);
   const columns = report.headers.map((name, index) => ({
@@ -24,18 +19,25 @@ export const FieldSheet = ({
   }));
   const fallbackProps = { label: importStrings.default, value: fallback, onChange: setFallback };
 
+  const isDirty = column !== (report.columns[field] ?? null) || fallback !== first;
   const apply = () => {
     onClose();
-    if (column !== (report.columns[field] ?? null) || fallback !== first)
-      onApply({ column, fallback });
+    if (isDirty) onApply({ column, fallback });
   };
+  usePreventRemove(true, apply);
 
   return (
-    <Sheet
-      title={importStrings.fields[field]}
-      onClose={onClose}
-      actions={<Button label={importStrings.apply} kind="filled" fills onPress={apply} />}
+    <StepFrame
+      actions={
+        <>
+          <Button label={generalStrings.cancel} fills onPress={onClose} />
+          <Button label={importStrings.apply} kind="filled" fills onPress={apply} />
+        </>
+      }
     >
+      <Type variant="heading" role="heading">
+        {fill(importStrings.sourceOf, { field: importStrings.fields[field] })}
+      </Type>
       <Select
         label={importStrings.column}
         options={[{ id: null, name: importStrings.noColumn }, ...columns]}
@@ -55,11 +57,11 @@ export const FieldSheet = ({
           <Type variant="secondary">{importStrings.defaultHint}</Type>
         </>
       )}
-    </Sheet>
+    </StepFrame>
   );
 };
 
-FieldSheet.propTypes = {
+FieldStep.propTypes = {
   field: PropTypes.string.isRequired,
   report: reportProp.isRequired,
   fallback: PropTypes.string,
