@@ -93,7 +93,7 @@ export const planCycle = async ({
     planned.push({ physicianId: physician.id, plannedDate: day.name });
   for (const day of days) {
     const stops = day.route.map(({ node, isNew }) => ({ ...pinned[node - 1], isNew }));
-    const ordered = await shortestOrder(stops, origin, { effort: 0, pause });
+    const ordered = await shortestOrder(stops, origin, { pause });
     ordered.filter(({ isNew }) => isNew).forEach(physician => add(physician, day));
   }
   dealt

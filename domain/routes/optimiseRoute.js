@@ -1,4 +1,3 @@
-import minBy from 'lodash/minBy.js';
 import noop from 'lodash/noop.js';
 
 import { distanceTable } from './distanceTable.js';
@@ -8,9 +7,10 @@ import { searchTour } from './searchTour.js';
 
 export const MOST_STOPS = 200;
 
-const MOST_PLACES_PROVEN = 20;
-const KICKS_PER_PLACE = { beforeProof: 0.5, withoutProof: 4 };
-const UNIT_M = 0.01;
+// The work is counted in links tried, so that no layout of a given size takes longer than another.
+const TRIES_PER_PAIR = { first: 10, second: 60 };
+// Half the Earth, with tolls, still fits a 32-bit table.
+const UNIT_M = 0.02;
 
 const groupByPlace = stops => {
   const places = [];
@@ -22,11 +22,14 @@ const groupByPlace = stops => {
   return places;
 };
 
-const shortestTour = async (table, placeCount, { effort, pause }) => {
-  const search = kicksPerPlace => searchTour(table, effort * kicksPerPlace * placeCount, pause);
-  if (placeCount > MOST_PLACES_PROVEN) return search(KICKS_PER_PLACE.withoutProof);
-  const tour = await proveTour(table, await search(KICKS_PER_PLACE.beforeProof), pause);
-  return tour.isProven ? tour : minBy([tour, await search(KICKS_PER_PLACE.withoutProof)], 'length');
+// A brief search and a proof settle most days' routes. Where the proof fails, its tolls still help:
+// they change no loop's rank, but bring the links of the shortest one nearer the front.
+const shortestLoop = async (table, { effort, pause }) => {
+  const triesAt = perPair => effort * perPair * table.length ** 2;
+  const first = await searchTour(table, [...table.keys()], triesAt(TRIES_PER_PAIR.first), pause);
+  const { provenNodes, tolledTable } = await proveTour(table, first, pause);
+  if (provenNodes) return provenNodes;
+  return (await searchTour(tolledTable, first.nodes, triesAt(TRIES_PER_PAIR.second), pause)).nodes;
 };
 
 // An open path is a loop through one more node, the gap, which is no distance from any other. A
@@ -39,7 +42,7 @@ const shortestPath = async (points, start, { effort, pause }) => {
     table[gap][first] = table[first][gap];
   }
 
-  const { nodes } = await shortestTour(table, points.length, { effort, pause });
+  const nodes = await shortestLoop(table, { effort, pause });
   const path = [...nodes.slice(nodes.indexOf(gap) + 1), ...nodes.slice(0, nodes.indexOf(gap))];
   if (start ? path[0] !== first : path[0] > path.at(-1)) path.reverse();
   return start ? path.slice(1) : path;

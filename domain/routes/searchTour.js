@@ -1,7 +1,7 @@
 import meanBy from 'lodash/meanBy.js';
 
 import { createRandom } from '../random.js';
-import { createThreeOpt } from './threeOpt.js';
+import { improveAround } from './threeOpt.js';
 import { Tour } from './tour.js';
 
 const KICKS_BETWEEN_PAUSES = 10;
@@ -25,20 +25,18 @@ const kick = (tour, random) => {
   return ends;
 };
 
-/** Iterated local search: the shortest loop found in so many `kicks`, as `{ nodes, length }`. */
-export const searchTour = async (table, kicks, pause) => {
-  const random = createRandom(1);
-  const tour = new Tour(table);
-  const improve = createThreeOpt(tour);
-
-  improve(tour.nodes);
+/** Iterated local search from the loop `nodes`: the shortest found in so many `tries` of a link. */
+export const searchTour = async (table, nodes, tries, pause) => {
+  const random = createRandom(tries);
+  const tour = new Tour(table, nodes);
+  improveAround(tour, nodes);
   let best = tour.snapshot();
   let current = best;
   // Wandering up to one average link above the best gets the search out of deep hollows.
   const leeway = meanBy(tour.nodes, node => Math.max(0, table[node][tour.beside(node, 1)]));
-  for (let count = 0; count < kicks; count += 1) {
+  for (let count = 0; tour.linksTried < tries; count += 1) {
     if (count % KICKS_BETWEEN_PAUSES === 0) await pause();
-    improve(kick(tour, random), current.length);
+    improveAround(tour, kick(tour, random), current.length);
     if (tour.length <= best.length + leeway) current = tour.snapshot();
     else tour.restore(current);
     if (current.length < best.length) best = current;

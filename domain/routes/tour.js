@@ -1,10 +1,18 @@
+import { nearestFirst } from './distanceTable.js';
+
+// A reversal takes about as long as trying this many links.
+const REVERSAL_TRIES = 8;
+
 /** A closed loop through the nodes of a distance table, which keeps its `length` as it is rewired. */
 export class Tour {
-  constructor(table) {
+  constructor(table, nodes) {
     this.table = table;
     this.size = table.length;
-    this.nodes = table.map((_, node) => node);
-    this.places = this.nodes.slice();
+    this.neighbours = table.map((row, node) => nearestFirst(row).filter(other => other !== node));
+    this.linksTried = 0;
+    this.nodes = nodes.slice();
+    this.places = nodes.slice();
+    nodes.forEach((node, place) => this.put(node, place));
     this.length = table.reduce((total, row, node) => total + row[this.beside(node, 1)], 0);
   }
 
@@ -14,7 +22,9 @@ export class Tour {
   }
 
   stepsBetween(from, to, way) {
-    return this.wrap((this.places[to] - this.places[from]) * way);
+    // Multiplying by `way` could give −0, which would turn all this into slower floating point.
+    const { places } = this;
+    return this.wrap(way > 0 ? places[to] - places[from] : places[from] - places[to]);
   }
 
   /** Turns round the stretch from `first` to `last`, which follows the node `before`. */
@@ -25,6 +35,7 @@ export class Tour {
     this.length +=
       table[before][last] + table[first][after] - table[before][first] - table[last][after];
 
+    this.linksTried += REVERSAL_TRIES;
     let near = places[first];
     let far = places[last];
     for (let steps = this.stepsBetween(first, last, way); steps > 0; steps -= 2) {
@@ -34,6 +45,10 @@ export class Tour {
       near = this.wrap(near + way);
       far = this.wrap(far - way);
     }
+  }
+
+  countTry() {
+    this.linksTried += 1;
   }
 
   snapshot() {
