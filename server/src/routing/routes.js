@@ -2,6 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { MOST_STOPS, ensure, fields, optimiseRoute } from '@dayround/domain';
 
+import { routeReply } from './replies.js';
+
 const { latitude, listOf, longitude, name, optional, shape } = fields;
 
 const point = {
@@ -20,6 +22,7 @@ const options = {
       },
       ['stops']
     ),
+    response: { 200: routeReply },
   },
 };
 
