@@ -71,6 +71,10 @@ export const createMemoryStore = () => {
         .filter(({ body, stamp }) => body || stamp > baseline);
       return entries.filter(({ stamp }) => stamp <= (entries[limit - 1]?.stamp ?? until));
     },
+    findTokenAndClock: async (companyId, id) => {
+      const [token] = select('token', { companyId, id });
+      return token && { token, clock: select('clock', { companyId })[0] };
+    },
     notify: async message => {
       notify(message);
     },

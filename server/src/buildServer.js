@@ -1,6 +1,5 @@
 import { LIMITS, MINUTE_MS } from '@dayround/domain';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 
 import { accountsRoutes } from './accounts/routes.js';
@@ -13,6 +12,7 @@ import { healthRoutes } from './http/health.js';
 import { readJsonBodies } from './http/jsonBodies.js';
 import { limitRate } from './http/rateLimit.js';
 import { createRequestLog } from './http/requestLog.js';
+import { addSafeHeaders } from './http/safeHeaders.js';
 import { limitUploads } from './http/uploadLimit.js';
 import { compileValidator } from './http/validation.js';
 import { importsRoutes } from './imports/routes.js';
@@ -72,11 +72,8 @@ export const buildServer = ({
   app.setSerializerCompiler(() => JSON.stringify);
   readJsonBodies(app);
   app.setErrorHandler(answerError);
-  app.register(helmet);
+  addSafeHeaders(app);
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  app.addHook('onRequest', async (_, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
   if (minAppVersion) requireAppVersion(app, minAppVersion);
   guardRoutes(app, services, limitRate(app, requestsPerMinute));
   limitUploads(app);

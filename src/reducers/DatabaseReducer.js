@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
 import reject from 'lodash/reject';
+import takeWhile from 'lodash/takeWhile';
 
 import { LocalActions, SyncActions } from '../actions';
 import { NO_COPIES, withCopies, withHeld, withItems } from './copies';
@@ -15,7 +16,7 @@ const EMPTY = {
   ...NO_COPIES,
   outbox: new Map(), // changes that wait, oldest first
   refused: new Map(), // changes that the server refused, with its reason
-  sent: new Map(), // acknowledged changes, kept in case the server is restored from a backup
+  sent: new Map(), // acknowledged changes, oldest first, in case the server is restored from a backup
   held: new Map(), // removed copies that waiting changes still need
   cursor: new Map(),
   local: new Map(),
@@ -92,7 +93,7 @@ const CASES = {
       sent: withItems(
         tables.sent,
         applied.map(({ change }) => ({ id: change.id, change, stamp })),
-        valuesOf(tables.sent).filter(isStaleAt(stamp)).map(idOf)
+        takeWhile(valuesOf(tables.sent), isStaleAt(stamp)).map(idOf)
       ),
     };
     return withCursor(withHeld(next, tables), stamp && { seen: stamp });

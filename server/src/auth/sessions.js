@@ -3,7 +3,7 @@ import { ensure, newId, toIso, withoutFieldTimes } from '@dayround/domain';
 import { viewerOf } from '../sync/setup.js';
 import { matchesHash, passwordHashOf } from './passwords.js';
 import { throttledGuess } from './throttle.js';
-import { companyIdOf, expiryOf, findToken, issueToken } from './tokens.js';
+import { expiryOf, findToken, issueToken } from './tokens.js';
 import { userWithEmail } from './users.js';
 
 /**
@@ -11,12 +11,7 @@ import { userWithEmail } from './users.js';
  * company's set-up records. Refuses a token that is unknown, expired or from before a deactivation.
  */
 export const identify = async ({ store, clock: time, setupAt }, kind, token, carriedTeamId) => {
-  const companyId = companyIdOf(token);
-  ensure(companyId, 'signInNeeded');
-  const [session, [clock]] = await Promise.all([
-    findToken(store, kind, token),
-    store.find('clock', { companyId, id: companyId }),
-  ]);
+  const { session, clock } = await findToken(store, kind, token);
   ensure(session, 'signInNeeded');
   const setup = await setupAt(store, clock);
 
@@ -70,7 +65,7 @@ export const refreshSession = async (services, refreshToken) => {
 };
 
 export const endSession = async ({ store }, refreshToken) => {
-  const session = await findToken(store, 'refresh', refreshToken);
+  const { session } = await findToken(store, 'refresh', refreshToken);
   if (!session) return;
   const { companyId, userId, sessionId } = session;
   await store.remove('token', { companyId, userId, sessionId });

@@ -9,8 +9,6 @@ const LIFETIME_MS = { access: 15 * MINUTE_MS, refresh: 60 * DAY_MS };
 // A token starts with its company's id, so that looking it up needs only that company's rows.
 const TOKEN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.[\w-]{43}$/;
 
-export const companyIdOf = token => TOKEN.exec(token)?.[1];
-
 export const expiryOf = (kind, nowMs) => toIso(nowMs + LIFETIME_MS[kind]);
 
 /** Makes an 'access' or 'refresh' token for a session. Only its hash is stored. */
@@ -35,8 +33,9 @@ export const issueToken = async (
   return token;
 };
 
-/** The stored row of a token, expired or not. */
+/** The stored row of a token, expired or not, as `session`, and its company's `clock`. */
 export const findToken = async (store, kind, token) => {
-  const companyId = companyIdOf(token);
-  return companyId && (await store.find('token', { companyId, id: digest(token), kind }))[0];
+  const companyId = TOKEN.exec(token)?.[1];
+  const found = companyId && (await store.findTokenAndClock(companyId, digest(token)));
+  return found?.token.kind === kind ? { session: found.token, clock: found.clock } : {};
 };

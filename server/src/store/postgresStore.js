@@ -9,6 +9,7 @@ import {
   saveRows,
   selectFeed,
   selectRows,
+  selectTokenAndClock,
   updateRows,
 } from './statements.js';
 import { readTables } from './tables.js';
@@ -44,6 +45,17 @@ const operationsOn = (connection, tableOf) => ({
    * entries without a body are left out up to the `baseline` stamp.
    */
   changesSince: async query => (await connection.query(selectFeed(query))).rows,
+
+  /** A `token` row and its company's `clock`, which every request needs, in one round trip. */
+  findTokenAndClock: async (companyId, id) => {
+    const [row] = (await connection.query(selectTokenAndClock(companyId, id))).rows;
+    if (!row) return undefined;
+    const { stamp, setupStamp, ...token } = row;
+    return {
+      token: { companyId, id, ...token },
+      clock: { companyId, id: companyId, stamp, setupStamp },
+    };
+  },
 
   /** Tells every process's listeners, once the transaction (if any) has committed. */
   notify: async message => {

@@ -133,6 +133,15 @@ export const saveRows = (table, rows, { areNew } = {}) => [
 export const lockRow = (table, initial) =>
   insert(table, [initial], `id = main.id RETURNING ${asFields(table.columns)}`);
 
+export const selectTokenAndClock = (companyId, id) =>
+  prepared({
+    text: `
+      SELECT kind, user_id AS "userId", session_id AS "sessionId", signed_in_at AS "signedInAt",
+        expires_at AS "expiresAt", stamp, setup_stamp AS "setupStamp"
+      FROM tokens JOIN clocks USING (company_id) WHERE company_id = $1 AND tokens.id = $2`,
+    values: [companyId, id],
+  });
+
 export const notification = (channel, payload) =>
   prepared({ text: 'SELECT pg_notify($1, $2)', values: [channel, payload] });
 

@@ -5,9 +5,9 @@ import { wasRestoredSince } from './cursor.js';
 import { readAhead, refusalOf, runChanges } from './runChanges.js';
 import { writeRecords } from './writeRecords.js';
 
-// A bug in a rule, or SQLSTATE class 22 or 23: trying the same data again would fail again.
+// A bug in a rule, or a SQLSTATE class for bad or oversized data: the same would fail again.
 const isCausedByData = error =>
-  error instanceof TypeError || error instanceof RangeError || /^2[23]...$/.test(error.code);
+  error instanceof TypeError || error instanceof RangeError || /^(2[123]|54)...$/.test(error.code);
 
 /** Applies well-formed changes whose times are trusted. Resolves to `{ results, stamp }`. */
 export const applyChanges = (services, user, changes) =>

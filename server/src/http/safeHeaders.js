@@ -1,0 +1,17 @@
+import helmet from 'helmet';
+
+// Built once, where Fastify's plugin would build it for each request. Nothing here is a page, so the
+// policy allows nothing.
+const secure = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
+});
+
+/** Tells browsers and proxies not to keep, frame, run or second-guess a reply. */
+export const addSafeHeaders = app =>
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    secure(request.raw, reply.raw, done);
+  });
