@@ -92,7 +92,7 @@ export const physician = defineRecord({
   write: edit => {
     const { world, stored, merged, at, isImport } = edit;
     // Starting afresh under a deleted id would erase its pin's history and rewrite ended cycles.
-    ensure(stored || isImport || !world.get('deletedRecord', merged.id), 'gone');
+    ensure(stored || !world.get('deletedRecord', merged.id), 'gone');
     const mayLackPin = stored ? !pinOf(stored) : isImport;
     ensureValid(pinOf(merged) || mayLackPin, 'lat', PIN_NEEDED);
     const placed = { ...placeCustomer(edit), createdAt: stored?.createdAt ?? at };

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { pull } from './pull.js';
 import { push } from './push.js';
+import { pullReply, pushReply } from './replies.js';
 
 const { count, id, shape, shortText, time } = fields;
 
@@ -23,6 +24,7 @@ const pullSchema = {
     },
     []
   ),
+  response: { 200: pullReply },
 };
 
 const pushSchema = {
@@ -40,6 +42,7 @@ const pushSchema = {
     },
     ['sentAt', 'changes']
   ),
+  response: { 200: pushReply },
 };
 
 export const syncRoutes = async (app, { services }) => {
