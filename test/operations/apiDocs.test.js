@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { FIGURES } from '@dayround/domain';
+import isEmpty from 'lodash/isEmpty.js';
 
 import { OPEN_API_FILE, describeApi } from '../../dev/backend/openApi.js';
 import { emailOf, sampleId } from '../../dev/sample/company.js';
@@ -10,14 +11,16 @@ import { startBackend } from '../support/backend.js';
 import { checkReplies } from '../support/replyCheck.js';
 import { FOR_THE_REP, importAs } from '../support/spreadsheets.js';
 
-test('docs/openapi.json is what `npm run openapi` writes, with a summary for each route', async () => {
+test("docs/openapi.json is what `npm run openapi` writes, with each route's summary and reply", async () => {
   const api = await describeApi();
 
   expect(JSON.parse(await readFile(OPEN_API_FILE, 'utf8'))).toEqual(api);
   expect(
     Object.values(api.paths)
       .flatMap(Object.values)
-      .filter(({ summary }) => !summary)
+      .filter(
+        ({ summary, responses: { default: refusal, ...replies } }) => !summary || isEmpty(replies)
+      )
   ).toEqual([]);
 });
 
