@@ -1,32 +1,10 @@
 import { DEFINITIONS, dayIn, historyWindowOn, toIso } from '@dayround/domain';
-import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import max from 'lodash/max.js';
 import maxBy from 'lodash/maxBy.js';
-import partition from 'lodash/partition.js';
-import uniq from 'lodash/uniq.js';
 
 import { decodeView, encodeView, entitlementOf, isForgotten, wasRestoredSince } from './cursor.js';
-
-const bodyFor = viewer => entry => {
-  const { redact } = DEFINITIONS[entry.type];
-  return redact ? JSON.stringify(redact(JSON.parse(entry.body), viewer)) : entry.body;
-};
-
-// Bodies are stored as JSON, so a page is joined together rather than parsed and written again.
-// Sorted, they compress better.
-const pageAsJson = (entries, viewer, rest) => {
-  const [present, absent] = partition(entries, 'body').map(part => groupBy(part, 'type'));
-  const records = Object.keys(present).map(
-    type => `"${type}":[${present[type].map(bodyFor(viewer)).sort()}]`
-  );
-  // A record that moved between two of the viewer's audiences left one, but is not removed.
-  const removed = mapValues(absent, (ofType, type) => {
-    const stillSeen = new Set(present[type]?.map(({ recordId }) => recordId));
-    return uniq(ofType.map(({ recordId }) => recordId)).filter(id => !stillSeen.has(id));
-  });
-  return `{"records":{${records}},${JSON.stringify({ removed, ...rest }).slice(1)}`;
-};
+import { pageAsJson } from './pageAsJson.js';
 
 /** Where a pull goes on from, or `reset` if what the phone holds cannot be brought up to date. */
 const resumeFrom = async (services, clock, query, current) => {
@@ -54,7 +32,7 @@ const resumeFrom = async (services, clock, query, current) => {
     : { since, baseline: held.baseline };
 };
 
-/** Answers `GET /sync`, as JSON text. */
+/** Answers `GET /sync`. */
 export const pull = async (services, { viewer, setup, clock }, query) => {
   const now = services.clock.now();
   const keepFrom = historyWindowOn(setup.all('cycle'), dayIn(now, viewer.company.timeZone));
