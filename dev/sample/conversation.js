@@ -1,4 +1,4 @@
-import { addDays, derivedId } from '@dayround/domain';
+import { addDays, derivedId, idForNew } from '@dayround/domain';
 
 import { sampleId } from './company.js';
 import { actAs } from './foundCompany.js';
@@ -28,9 +28,8 @@ const NEWS = [
   ],
 ];
 
-const TEAM = { firstUserId: null, secondUserId: null, managerId: sampleId('manager') };
-const [firstUserId, secondUserId] = [sampleId('manager'), sampleId('rep')].sort();
-const PAIR = { firstUserId, secondUserId, managerId: null };
+const TEAM = { managerId: sampleId('manager') };
+const PAIR = { firstUserId: sampleId('manager'), secondUserId: sampleId('rep') };
 
 const MESSAGES = [
   [TEAM, 'manager', 3, 'Welcome, Iris! She takes on South from this week.'],
@@ -47,7 +46,7 @@ export const addConversation = async (services, { today, timeZone }) => {
     await actAs(services, account, [{ type: 'competitorNews', fields, at: daysAgo(days, 15.5) }]);
   }
   for (const [index, [thread, account, days, text]] of MESSAGES.entries()) {
-    const threadId = derivedId('thread', ...Object.values(thread));
+    const threadId = idForNew('thread', thread);
     const [, { receivedAt }] = await actAs(services, account, [
       { type: 'thread', id: threadId, fields: { ...thread } },
       { type: 'message', fields: { threadId, text }, at: daysAgo(days, 9 + index * 0.7) },

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  DEFINITIONS,
   MINUTE_MS,
   eachDay,
   endOfDay,
@@ -14,7 +15,7 @@ import { sampleId } from './company.js';
 
 export const OWN_PRODUCT_IDS = ['corvanta', 'tensoril', 'lipexa'].map(sampleId);
 
-const FREQUENCY = { A: 3, B: 2, C: 1 };
+const FREQUENCY = DEFINITIONS.cycle.blank.requiredFreq;
 const RATINGS = [1, 2, 2, 3, 3, 3, 3, 4, 4, 4, 4, 4, 4, 5, 5, 5, 5];
 const COMMENTS = {
   1: 'Stopped prescribing after two patients reported dizziness.',

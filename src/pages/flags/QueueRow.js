@@ -15,11 +15,14 @@ export const QueueRow = ({ entry, index, onPress }) => {
   const [by, at, tag] = isPinMove(entry)
     ? [entry.by, entry.endedAt, { label: flagStrings.pinMoved, tone: 'warning' }]
     : [entry.repId, entry.checkInAt, { label: visitStrings.flags[entry.flag], tone: 'danger' }];
-  const length = !onPress && !isPinMove(entry) && formatMinutes(entry.durationMin);
+  const when = formatDateTime(at);
+  const length = !isPinMove(entry) && formatMinutes(entry.durationMin);
   return (
     <ListRow
       title={entry.physicianName ?? physicianNameOf(entry.physicianId)}
-      subtitle={joinParts(userNameOf(by), formatDateTime(at), length)}
+      subtitle={
+        onPress ? joinParts(userNameOf(by), when) : `${userNameOf(by)}\n${joinParts(when, length)}`
+      }
       index={index}
       hasChevron={Boolean(onPress)}
       onPress={onPress}

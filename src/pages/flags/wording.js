@@ -5,9 +5,11 @@ import { formatDistance, formatMinutes } from '../../utilities';
 
 const describeLength = visit => {
   const seconds = Math.floor(visitLengthMs(visit) / 1000) % 60;
-  return seconds
-    ? fill(flagStrings.minutesAndSeconds, { minutes: visit.durationMin, seconds })
-    : formatMinutes(visit.durationMin);
+  const parts = [
+    visit.durationMin && formatMinutes(visit.durationMin),
+    (seconds || !visit.durationMin) && fill(flagStrings.seconds, { seconds }),
+  ];
+  return parts.filter(Boolean).join(' ');
 };
 
 /** One of a visit's reasons as a sentence, with the figures behind it. */

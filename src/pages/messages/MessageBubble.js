@@ -42,7 +42,7 @@ const Bubble = ({ message, isMine, sender }) => {
       </Text>
       <Row gap={4} style={localStyles.foot}>
         <Type tone={tone} style={localStyles.small}>
-          {joinParts(formatTime(message.sentAt), isMine && messageStrings[progress])}
+          {joinParts(formatTime(message.sentAt), isMine && messageStrings.progress[progress])}
         </Type>
         {isMine && <Icon name={icon} size={12} color={TONES[tone].color} />}
       </Row>

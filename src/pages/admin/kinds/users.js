@@ -22,6 +22,7 @@ const selectRows = createSelector(
       detail: joinParts(
         authStrings.roles[user.role],
         territories.get(user.territoryId)?.name,
+        user.role === 'rep' && !user.managerId && adminStrings.noManager,
         user.email
       ),
       tag: tagOf(user),
