@@ -75,6 +75,8 @@ export const Panel = ({ session, controls: { connection, foreground, clock, gps,
         )}
         {checkbox('Biometrics refuse', 'refusesBiometrics')}
         {checkbox('Camera and photos denied', 'deniesPhotos')}
+        {checkbox('Storage unreadable at launch', 'failsToRead')}
+        {checkbox('A map crashes its page', 'crashesMap')}
         <button type="button" onClick={() => syncInBackground(session)}>
           Run the background task
         </button>

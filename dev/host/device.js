@@ -11,6 +11,7 @@ import { fileServices } from '../standIns/fileServices.js';
 import { GridMap } from '../standIns/GridMap.js';
 import { createLiveServices } from '../standIns/liveServices.js';
 import { pickerServices } from '../standIns/pickerServices.js';
+import { failIfStaged } from '../standIns/stagedFault.js';
 import { createSwitch } from '../standIns/switch.js';
 
 const nextStopOf = (state, nowMs) => {
@@ -86,7 +87,10 @@ export const createBrowserDevice = getState => {
     },
     openStorage,
     secrets: {
-      getItem: async key => sessionStorage.getItem(key),
+      getItem: async key => {
+        failIfStaged('failsToRead');
+        return sessionStorage.getItem(key);
+      },
       setItem: async (key, value) => sessionStorage.setItem(key, value),
     },
     biometrics: {

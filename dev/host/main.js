@@ -7,6 +7,9 @@ import { openWorkspace } from '../../src/Workspace';
 import { createBrowserDevice } from './device.js';
 import { Panel } from './Panel.js';
 
+// A phone has all its code, so a page must open offline the first time too.
+import.meta.glob('../../src/pages/*/**/*Page.js', { eager: true });
+
 // As on a phone, a tab that is not showing is taken off the screen.
 enableScreens();
 

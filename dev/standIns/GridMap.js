@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../src/globalStyles';
 import { wrapLongitude } from '../../src/utilities';
 import { IconAction, MapMark, mapViewPropTypes } from '../../src/widgets';
+import { failIfStaged } from './stagedFault.js';
 
 const METRES_PER_DEGREE = 111195;
 const GRID_POINTS = 56;
@@ -15,6 +16,7 @@ export const GridMap = ({ frame, pins, lines, circle, isInteractive, onPress, on
   const [{ x, y, zoom }, setCamera] = useState(UNMOVED);
   const dragged = useRef(0);
   useEffect(() => setCamera(UNMOVED), [frame]);
+  useEffect(() => failIfStaged('crashesMap'), []);
 
   const squeeze = Math.cos((frame.lat * Math.PI) / 180);
   const scale = zoom * Math.min(height / frame.latSpan, width / (frame.lngSpan * squeeze));

@@ -67,9 +67,6 @@ const submit =
     );
   };
 
-/** Undoes the removal of a New visit. */
-const putBack = visit => RecordActions.create('visit', pick(visit, IDENTITY));
-
 const recordNotMet =
   (visit, reason, plannedDate) =>
   async (dispatch, getState, { location }) => {
@@ -88,7 +85,6 @@ export const VisitActions = {
   checkInWith,
   saveDraft,
   submit,
-  putBack,
   recordNotMet,
   review,
 };

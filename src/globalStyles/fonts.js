@@ -12,4 +12,4 @@ export const TYPE = {
 };
 
 // The phone's text size goes up to 3.6 times, which leaves no page between header and footer.
-export const LARGEST_SCALES = { scrolling: 2, fixed: 1.2 };
+export const LARGEST_SCALES = { scrolling: 2, footer: 1.5, fixed: 1.2 };

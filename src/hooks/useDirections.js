@@ -1,14 +1,9 @@
 import { visitStrings } from '../localization';
 import { directionsLink } from '../utilities';
-import { useServices } from './useServices';
-import { useToast } from './useToast';
+import { useOpenLink } from './useOpenLink';
 
 /** Returns a function that opens Google Maps with directions to a point. */
 export const useDirections = () => {
-  const { openLink } = useServices();
-  const toast = useToast();
-  return point =>
-    openLink(directionsLink(point)).catch(() =>
-      toast({ message: visitStrings.navigateFailed, isError: true })
-    );
+  const openLink = useOpenLink(visitStrings.navigateFailed);
+  return point => openLink(directionsLink(point));
 };

@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 
+import { LockedContext } from '../context';
 import { layoutStyles } from '../globalStyles';
 import { useSelected, useSession } from '../hooks';
 import { FirstSyncPage, StorageFailedPage, UnlockPage } from '../pages';
 import { selectIsReady } from '../selectors';
-import { LockedContext } from '../widgets';
 import { Navigator, SignedOutNavigator } from './Navigator';
 
 const SyncedNavigator = () => (useSelected(selectIsReady) ? <Navigator /> : <FirstSyncPage />);

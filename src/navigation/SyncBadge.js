@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import { StyleSheet } from 'react-native';
 
 import { TONES } from '../globalStyles';
@@ -12,17 +13,22 @@ import {
   selectSyncedAt,
   selectUnsynced,
 } from '../selectors';
-import { formatTime, joinParts } from '../utilities';
+import { formatNumber, formatTime, joinParts } from '../utilities';
 import { Icon, Touchable, Type } from '../widgets';
 
 const describe = ({ failure, isOffline, unsynced, refused, syncedAt }) => {
-  const waiting = unsynced > 0 && fill(syncStrings.unsyncedCount, { count: unsynced });
-  const look = (tone, icon, words) => ({ tone, icon, text: joinParts(words, waiting) });
+  const waiting =
+    unsynced > 0 && fill(syncStrings.unsyncedCount, { count: formatNumber(unsynced) });
+  const look = (tone, icon, words) => ({ tone, icon, lines: compact([words, waiting]) });
 
   if (failure?.code === 'updateNeeded')
     return look('danger', 'cloud-alert', syncStrings.updateNeeded);
   if (refused)
-    return look('danger', 'cloud-alert', fill(syncStrings.refusedCount, { count: refused }));
+    return look(
+      'danger',
+      'cloud-alert',
+      fill(syncStrings.refusedCount, { count: formatNumber(refused) })
+    );
   if (isOffline) return look('warning', 'cloud-off', syncStrings.offline);
   if (failure) return look('warning', 'cloud-alert', syncStrings.failed);
   if (waiting) return look('warning', 'cloud-upload');
@@ -32,7 +38,7 @@ const describe = ({ failure, isOffline, unsynced, refused, syncedAt }) => {
 /** The state of sync, in every header. */
 export const SyncBadge = () => {
   const navigation = useNavigation();
-  const { tone, icon, text } = describe({
+  const { tone, icon, lines } = describe({
     failure: useSelected(selectSyncFailure),
     isOffline: useSelected(selectIsOffline),
     unsynced: useSelected(selectUnsynced).length,
@@ -41,7 +47,7 @@ export const SyncBadge = () => {
   });
   return (
     <Touchable
-      aria-label={fill(syncStrings.status, { status: text })}
+      aria-label={fill(syncStrings.status, { status: joinParts(...lines) })}
       onPress={() => navigation.navigate(ROUTES.SYNC)}
       style={localStyles.badge}
     >
@@ -51,7 +57,7 @@ export const SyncBadge = () => {
         tone={tone === 'success' ? undefined : tone}
         style={localStyles.text}
       >
-        {text}
+        {lines.join('\n')}
       </Type>
       <Icon name={icon} color={TONES[tone].color} />
     </Touchable>
@@ -59,6 +65,6 @@ export const SyncBadge = () => {
 };
 
 const localStyles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '46%' },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '36%' },
   text: { textAlign: 'right' },
 });

@@ -16,10 +16,12 @@ export const ROUTES = {
   VISIT: 'visit', // visitId
   PHYSICIAN: 'physician', // physicianId
   PHYSICIAN_FORM: 'physicianForm', // physicianId?
+  SHARE_FORM: 'shareForm', // physicianId, and entryId to edit one or productId? for a new one
   CYCLE_PLAN: 'cyclePlan', // repId?, cycleId?
   ROUTE: 'route', // day?
   ORDERS: 'orders', // status?
   ORDER: 'order', // orderId
+  ORDER_FORM: 'orderForm', // orderId, or for a new one physicianId? and visitId?
   REP_DAY: 'repDay', // repId
   FLAGGED_VISITS: 'flaggedVisits', // visitId?
   THREAD: 'thread', // userId for one-to-one, or managerId for a team

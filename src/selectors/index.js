@@ -10,4 +10,5 @@ export * from './plans';
 export * from './records';
 export * from './sync';
 export * from './team';
+export * from './unsynced';
 export * from './visits';

@@ -2,7 +2,6 @@ import { RECORD_TYPES } from '@dayround/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
-import uniqBy from 'lodash/uniqBy';
 
 const NO_CURSOR = {};
 
@@ -30,11 +29,6 @@ export const selectCopyCount = state => sumBy(RECORD_TYPES, type => state.databa
 /** The changes that wait, in the order they were made. */
 export const selectOutbox = createSelector([state => state.database.outbox], outbox =>
   partition(Array.from(outbox.values()), 'isResent').flat()
-);
-
-/** One change for each record that has any waiting. To the user, a thread is part of its first message. */
-export const selectUnsynced = createSelector([selectOutbox], changes =>
-  uniqBy(changes, 'recordId').filter(({ type }) => type !== 'thread')
 );
 
 export const selectRefusals = createSelector([state => state.database.refused], refused =>

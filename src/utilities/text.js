@@ -13,7 +13,7 @@ export const foldText = text =>
 
 const foldedNames = new WeakMap();
 
-const foldedNameOf = record =>
+export const foldedNameOf = record =>
   foldedNames.get(record) ?? foldedNames.set(record, foldText(record.name)).get(record);
 
 /** Sorted by folded name. A collator would cross into native code for each comparison on Android. */
@@ -22,3 +22,5 @@ export const sortByName = records =>
 
 /** The parts that exist, on one line: "Cardiology · Riverside Clinic". */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const joinSentences = (...sentences) => sentences.filter(Boolean).join(' ');

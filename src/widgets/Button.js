@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { toneProp } from './propTypes';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
+import { useIsTextLarge } from './useTextScale';
 
 /** `filled` is a screen's one main action, `outlined` any other, and `plain` a link. */
 export const Button = ({
@@ -22,6 +23,7 @@ export const Button = ({
   onPress,
 }) => {
   const defaultTone = useContext(ToneContext);
+  const share = useIsTextLarge() ? localStyles.byItsWords : layoutStyles.fill;
   const { color } = TONES[tone ?? defaultTone];
   const ink = kind === 'filled' ? COLORS.onFill : color;
   const box = [
@@ -34,7 +36,7 @@ export const Button = ({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
-      style={[localStyles.content, kind !== 'plain' && box, fills && layoutStyles.fill]}
+      style={[localStyles.content, kind !== 'plain' && box, fills && share]}
     >
       {isBusy ? (
         <ActivityIndicator aria-label={generalStrings.loading} color={ink} />
@@ -60,7 +62,8 @@ Button.propTypes = {
 };
 
 const localStyles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  byItsWords: { flexGrow: 1, flexShrink: 1 },
   box: {
     alignSelf: 'stretch',
     minHeight: 48,

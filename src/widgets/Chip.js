@@ -35,6 +35,7 @@ const localStyles = StyleSheet.create({
     gap: 4,
     maxWidth: '100%',
     paddingHorizontal: GAP,
+    paddingVertical: 6,
   },
   on: { backgroundColor: COLORS.accentTint, borderColor: COLORS.accent },
 });

@@ -2,19 +2,22 @@ import clamp from 'lodash/clamp';
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 
-import { layoutStyles } from '../globalStyles';
+import { TOUCH_SIZE, layoutStyles } from '../globalStyles';
 import { fill, generalStrings } from '../localization';
 import { parseCount } from '../utilities';
 import { Field } from './Field';
 import { IconAction } from './IconAction';
 import { Input } from './Input';
 import { Row } from './Row';
+import { useTextScale } from './useTextScale';
 
-/** A number from 0 to `max`, changed by taps or typed over. */
+const NARROWEST = 3 * TOUCH_SIZE + 2;
+
+/** A number from 0 to `max`, changed by taps or typed over. It shares a Row that wraps. */
 export const Counter = ({ label, value, max, onChange }) => {
   const change = next => Number.isInteger(next) && onChange(clamp(next, 0, max));
   return (
-    <Field label={label} fills>
+    <Field label={label} style={{ flexGrow: 1, flexBasis: NARROWEST * useTextScale() }}>
       <Row gap={0} style={layoutStyles.outlined}>
         <IconAction
           icon="minus"

@@ -1,8 +1,9 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { COLORS, LARGEST_SCALES, TOUCH_SIZE, TYPE } from '../globalStyles';
+import { COLORS, TOUCH_SIZE, TYPE } from '../globalStyles';
 import { styleProp } from './propTypes';
+import { useLargestScale } from './useTextScale';
 
 /** The bare box that fields type into. Other props go to TextInput. */
 export const Input = ({ variant = 'body', multiline = false, style, ...inputProps }) => {
@@ -11,7 +12,7 @@ export const Input = ({ variant = 'body', multiline = false, style, ...inputProp
   return (
     <TextInput
       multiline={multiline}
-      maxFontSizeMultiplier={LARGEST_SCALES.scrolling}
+      maxFontSizeMultiplier={useLargestScale()}
       placeholderTextColor={COLORS.secondary}
       style={[font, localStyles.input, multiline && { lineHeight, verticalAlign: 'top' }, style]}
       {...inputProps}

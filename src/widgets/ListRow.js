@@ -1,39 +1,57 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, GAP, SMALL_GAP } from '../globalStyles';
+import { COLORS, GAP, SMALL_GAP, layoutStyles } from '../globalStyles';
 import { Icon } from './Icon';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
+import { useIsTextLarge } from './useTextScale';
 
-/** One line of a list, striped by its `index`. Children go at its end. */
+const MOST_LINES = { usual: 2, large: 4 };
+
+/** One line of a list, striped by its `index`. Children go at its end, or below large text. */
 export const ListRow = ({
   index = 0,
   leading,
   title,
   subtitle,
   hasChevron = false,
-  isChosen = false,
+  isChosen,
   onPress,
   children,
 }) => {
   const style = [localStyles.row, index % 2 === 1 && localStyles.striped];
-  // Words are cut short only where a tap leads to the rest.
-  const lines = onPress && 2;
+  const isTextLarge = useIsTextLarge();
+  // Words are cut short only where a tap leads to the rest, which a choice does not.
+  const isCut = onPress && isChosen === undefined;
+  const lines = isCut ? MOST_LINES[isTextLarge ? 'large' : 'usual'] : undefined;
+  const words = (
+    <View style={[localStyles.words, isTextLarge && localStyles.largeWords]}>
+      <Type variant="heading" lines={lines}>
+        {title}
+      </Type>
+      {Boolean(subtitle) && (
+        <Type variant="secondary" lines={lines}>
+          {subtitle}
+        </Type>
+      )}
+    </View>
+  );
   const content = (
     <>
       {leading}
-      <View style={localStyles.words}>
-        <Type variant="heading" lines={lines}>
-          {title}
-        </Type>
-        {Boolean(subtitle) && (
-          <Type variant="secondary" lines={lines}>
-            {subtitle}
-          </Type>
-        )}
-      </View>
-      {children}
+      {isTextLarge ? (
+        <Row wraps style={layoutStyles.fill}>
+          {words}
+          {Boolean(children) && <Row>{children}</Row>}
+        </Row>
+      ) : (
+        <>
+          {words}
+          {children}
+        </>
+      )}
       {isChosen && <Icon name="check" color={COLORS.accent} />}
       {hasChevron && <Icon name="chevron-right" size={18} />}
     </>
@@ -69,5 +87,6 @@ const localStyles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   words: { flex: 1, minWidth: '40%' },
+  largeWords: { minWidth: '75%' },
   striped: { backgroundColor: COLORS.zebra },
 });

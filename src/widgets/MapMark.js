@@ -10,7 +10,7 @@ export const MapMark = ({ label, color = COLORS.accent }) => (
     style={[localStyles.mark, Boolean(label) && localStyles.labelled, { backgroundColor: color }]}
   >
     {Boolean(label) && (
-      <Type variant="tag" style={localStyles.label}>
+      <Type variant="tag" isFixed style={localStyles.label}>
         {label}
       </Type>
     )}

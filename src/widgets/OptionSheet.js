@@ -6,6 +6,7 @@ import { createSearch } from '../utilities';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
+import { NoMatches } from './NoMatches';
 import { optionsProp } from './propTypes';
 import { RowList } from './RowList';
 import { SearchField } from './SearchField';
@@ -20,7 +21,6 @@ export const OptionSheet = ({ title, options, value, onPick, onClose }) => {
   const [query, setQuery] = useState('');
   const found = useMemo(() => searchOptions(options, query), [options, query]);
   const isShort = options.length <= MOST_WITHOUT_SEARCH;
-  const empty = <EmptyState icon="search" title={generalStrings.noMatches} />;
 
   const pick = id => {
     onClose();
@@ -40,13 +40,16 @@ export const OptionSheet = ({ title, options, value, onPick, onClose }) => {
   return (
     <Sheet title={title} scrolls={isShort} onClose={onClose}>
       {isShort ? (
-        <Card isFlush>{options.length ? options.map(renderRow) : empty}</Card>
+        <Card isFlush>
+          {options.map(renderRow)}
+          {!options.length && <EmptyState icon="list" title={generalStrings.noOptions} />}
+        </Card>
       ) : (
         <RowList
           items={found}
           renderRow={renderRow}
           header={<SearchField value={query} onChange={setQuery} />}
-          empty={empty}
+          empty={<NoMatches onClear={() => setQuery('')} />}
         />
       )}
     </Sheet>

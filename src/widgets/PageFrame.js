@@ -4,10 +4,11 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TextPlaceContext } from '../context';
 import { COLORS, GAP, GUTTER, layoutStyles } from '../globalStyles';
 import { Column } from './Column';
-import { FormScroll } from './FormScroll';
-import { Row } from './Row';
+import { FrameBody } from './FrameBody';
+import { useIsKeyboardUp } from './useIsKeyboardUp';
 
 /**
  * A page below its header: a fixed `toolbar`, content that scrolls, and `actions` under the thumb.
@@ -16,30 +17,22 @@ import { Row } from './Row';
 export const PageFrame = ({ toolbar, actions, scrolls = true, refreshControl, children }) => {
   const insets = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isKeyboardUp = useIsKeyboardUp();
   return (
     <View style={localStyles.page}>
       {Boolean(toolbar) && (
-        <Column style={[layoutStyles.column, localStyles.toolbar]}>{toolbar}</Column>
+        <TextPlaceContext value="fixed">
+          <Column style={[layoutStyles.column, localStyles.toolbar]}>{toolbar}</Column>
+        </TextPlaceContext>
       )}
-      {scrolls ? (
-        <FormScroll
-          contentContainerStyle={[layoutStyles.column, localStyles.content]}
-          refreshControl={refreshControl}
-        >
-          {children}
-        </FormScroll>
-      ) : (
-        <View style={layoutStyles.fill}>{children}</View>
-      )}
-      <View
-        style={[actions && localStyles.footer, { paddingBottom: isAboveTabs ? 0 : insets.bottom }]}
+      <FrameBody
+        scrolls={scrolls}
+        refreshControl={refreshControl}
+        actions={actions}
+        bottomInset={isAboveTabs || isKeyboardUp ? 0 : insets.bottom}
       >
-        {Boolean(actions) && (
-          <Row gap={10} style={[layoutStyles.column, localStyles.actions]}>
-            {actions}
-          </Row>
-        )}
-      </View>
+        {children}
+      </FrameBody>
     </View>
   );
 };
@@ -55,7 +48,4 @@ PageFrame.propTypes = {
 const localStyles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
   toolbar: { paddingHorizontal: GUTTER, paddingTop: GAP, paddingBottom: 4 },
-  content: { gap: GAP, paddingHorizontal: GUTTER, paddingVertical: GAP },
-  footer: { backgroundColor: COLORS.card, borderTopColor: COLORS.line, borderTopWidth: 1 },
-  actions: { paddingHorizontal: GUTTER, paddingVertical: 10 },
 });

@@ -5,12 +5,13 @@ import { SMALL_GAP } from '../globalStyles';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Type } from './Type';
+import { useIsTextLarge } from './useTextScale';
 
 /** A titled part of a page, with an optional `detail` after the title and an `action` at its end. */
 export const Section = ({ title, detail, action, children }) => (
   <Column gap={SMALL_GAP}>
-    <Row>
-      <Type variant="heading" role="heading" fills>
+    <Row wraps={useIsTextLarge()}>
+      <Type variant="heading" role="heading" style={localStyles.title}>
         {title}
         {Boolean(detail) && <Type variant="secondary">{` · ${detail}`}</Type>}
       </Type>
@@ -27,4 +28,7 @@ Section.propTypes = {
   children: PropTypes.node,
 };
 
-const localStyles = StyleSheet.create({ action: { marginVertical: -SMALL_GAP } });
+const localStyles = StyleSheet.create({
+  title: { flexGrow: 1 },
+  action: { marginVertical: -SMALL_GAP },
+});

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SMALL_GAP, layoutStyles } from '../globalStyles';
+import { COLORS, SMALL_GAP, layoutStyles } from '../globalStyles';
 import { generalStrings } from '../localization';
 import { Field } from './Field';
 import { Icon } from './Icon';
@@ -15,14 +15,20 @@ import { Type } from './Type';
 export const Select = ({ label, options, value = null, error, isCompact = false, onChange }) => {
   const [isOpen, setIsOpen] = useState(false);
   const chosen = options.find(({ id }) => id === value)?.name ?? generalStrings.choose;
+  const isNarrowing = isCompact && value !== null && options.some(({ id }) => id === null);
   return (
     <Field label={isCompact ? undefined : label} error={error} fills={isCompact}>
       <Touchable
         aria-label={`${label}: ${chosen}`}
         onPress={() => setIsOpen(true)}
-        style={[layoutStyles.outlined, localStyles.box]}
+        style={[layoutStyles.outlined, localStyles.box, isNarrowing && localStyles.narrowing]}
       >
-        <Type fills lines={1} style={isCompact && localStyles.compact}>
+        <Type
+          fills
+          lines={isCompact ? 1 : undefined}
+          tone={isNarrowing ? 'accent' : undefined}
+          style={isCompact && localStyles.compact}
+        >
           {isCompact && value === null ? label : chosen}
         </Type>
         <Icon name="chevron-down" size={16} />
@@ -54,8 +60,9 @@ const localStyles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 46,
+    padding: SMALL_GAP,
     paddingLeft: 10,
-    paddingRight: SMALL_GAP,
   },
+  narrowing: { backgroundColor: COLORS.accentTint, borderColor: COLORS.accent },
   compact: { fontSize: 13 },
 });

@@ -1,20 +1,18 @@
 import PropTypes from 'prop-types';
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { useContext, useLayoutEffect } from 'react';
 import { Easing, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import ModalBox from 'react-native-modalbox';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, GAP, GUTTER, TOUCH_SIZE, layoutStyles } from '../globalStyles';
+import { LockedContext, TextPlaceContext, ToneContext } from '../context';
+import { COLORS, GAP, GUTTER, SMALL_GAP, TOUCH_SIZE, layoutStyles } from '../globalStyles';
 import { generalStrings } from '../localization';
-import { FormScroll } from './FormScroll';
+import { FrameBody } from './FrameBody';
 import { IconAction } from './IconAction';
 import { Row } from './Row';
 import { SheetLayer } from './SheetLayer';
 import { ToastOutlet } from './Toast';
 import { Type } from './Type';
-
-/** True for the pages behind the lock, whose sheets would otherwise show over it. */
-export const LockedContext = createContext(false);
 
 /**
  * Slides up over the page for as long as it is mounted, with `actions` at its foot. With `scrolls`
@@ -53,16 +51,9 @@ export const Sheet = ({ title, actions, scrolls = true, onClose, children }) => 
               onPress={() => onClose()}
               style={[{ minHeight: insets.top + TOUCH_SIZE }, scrolls && layoutStyles.fill]}
             />
-            <View
-              style={[
-                layoutStyles.column,
-                localStyles.sheet,
-                !scrolls && layoutStyles.fill,
-                { paddingBottom: insets.bottom },
-              ]}
-            >
+            <View style={[layoutStyles.column, localStyles.sheet, !scrolls && layoutStyles.fill]}>
               <Row style={localStyles.header}>
-                <Type variant="heading" role="heading" fills>
+                <Type variant="heading" role="heading" isFixed fills style={localStyles.title}>
                   {title}
                 </Type>
                 <IconAction
@@ -72,16 +63,14 @@ export const Sheet = ({ title, actions, scrolls = true, onClose, children }) => 
                   onPress={onClose}
                 />
               </Row>
-              {scrolls ? (
-                <FormScroll contentContainerStyle={localStyles.content}>{children}</FormScroll>
-              ) : (
-                children
-              )}
-              {Boolean(actions) && (
-                <Row gap={10} style={localStyles.content}>
-                  {actions}
-                </Row>
-              )}
+              {/* A sheet takes nothing from the notice or the toolbar that opened it. */}
+              <ToneContext value="accent">
+                <TextPlaceContext value="scrolling">
+                  <FrameBody scrolls={scrolls} actions={actions} bottomInset={insets.bottom}>
+                    {children}
+                  </FrameBody>
+                </TextPlaceContext>
+              </ToneContext>
             </View>
             <ToastOutlet isAtTop />
           </View>
@@ -115,5 +104,5 @@ const localStyles = StyleSheet.create({
     borderBottomColor: COLORS.line,
     borderBottomWidth: 1,
   },
-  content: { gap: GAP, paddingHorizontal: GUTTER, paddingVertical: GAP },
+  title: { paddingVertical: SMALL_GAP },
 });

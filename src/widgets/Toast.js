@@ -3,7 +3,7 @@ import { createContext, useContext, useEffect, useId, useMemo, useState } from '
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastContext } from '../context';
+import { TextPlaceContext, ToastContext } from '../context';
 import { COLORS, GAP, GUTTER, RADIUS, TOUCH_SIZE, layoutStyles } from '../globalStyles';
 import { Touchable } from './Touchable';
 import { Type } from './Type';
@@ -67,16 +67,18 @@ export const ToastOutlet = ({ isAtTop = false }) => {
       ]}
     >
       <View style={[layoutStyles.column, localStyles.toast, toast.isError && localStyles.error]}>
-        <Type fills style={[localStyles.ink, localStyles.message]}>
-          {toast.message}
-        </Type>
-        {toast.action && (
-          <Touchable onPress={act}>
-            <Type variant="strong" style={localStyles.ink}>
-              {toast.action.label}
-            </Type>
-          </Touchable>
-        )}
+        <TextPlaceContext value="footer">
+          <Type fills style={[localStyles.ink, localStyles.message]}>
+            {toast.message}
+          </Type>
+          {toast.action && (
+            <Touchable onPress={act} style={localStyles.action}>
+              <Type variant="strong" style={localStyles.ink}>
+                {toast.action.label}
+              </Type>
+            </Touchable>
+          )}
+        </TextPlaceContext>
       </View>
     </View>
   );
@@ -98,5 +100,6 @@ const localStyles = StyleSheet.create({
   },
   error: { backgroundColor: COLORS.danger },
   message: { paddingVertical: GAP },
+  action: { maxWidth: '45%' },
   ink: { color: COLORS.onFill },
 });

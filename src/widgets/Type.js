@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, Text } from 'react-native';
 
-import { COLORS, LARGEST_SCALES, TONES, TYPE, layoutStyles } from '../globalStyles';
+import { COLORS, LARGEST_SCALES, TONES, TYPE } from '../globalStyles';
 import { styleProp, toneProp } from './propTypes';
+import { useLargestScale } from './useTextScale';
 
-/** All text. `fills` takes the free width of a Row, and `isFixed` is for what never scrolls away. */
+/** All text. `fills` takes the free width of a Row, and `isFixed` has no room to be much enlarged. */
 export const Type = ({
   variant = 'body',
   tone,
@@ -12,25 +13,30 @@ export const Type = ({
   fills = false,
   isCentred = false,
   isFixed = false,
+  selectable,
   role,
   style,
   children,
-}) => (
-  <Text
-    role={role}
-    numberOfLines={lines}
-    maxFontSizeMultiplier={isFixed ? LARGEST_SCALES.fixed : LARGEST_SCALES.scrolling}
-    style={[
-      TYPE[variant],
-      { color: TONES[tone]?.color ?? (variant === 'secondary' ? COLORS.secondary : COLORS.text) },
-      fills ? layoutStyles.fill : localStyles.wraps,
-      isCentred && localStyles.centred,
-      style,
-    ]}
-  >
-    {children}
-  </Text>
-);
+}) => {
+  const largestScale = useLargestScale();
+  return (
+    <Text
+      role={role}
+      selectable={selectable}
+      numberOfLines={lines}
+      maxFontSizeMultiplier={isFixed ? LARGEST_SCALES.fixed : largestScale}
+      style={[
+        TYPE[variant],
+        { color: TONES[tone]?.color ?? (variant === 'secondary' ? COLORS.secondary : COLORS.text) },
+        fills ? localStyles.fills : localStyles.wraps,
+        isCentred && localStyles.centred,
+        style,
+      ]}
+    >
+      {children}
+    </Text>
+  );
+};
 
 Type.propTypes = {
   variant: PropTypes.oneOf(Object.keys(TYPE)),
@@ -39,12 +45,14 @@ Type.propTypes = {
   fills: PropTypes.bool,
   isCentred: PropTypes.bool,
   isFixed: PropTypes.bool,
+  selectable: PropTypes.bool,
   role: PropTypes.string,
   style: styleProp,
   children: PropTypes.node,
 };
 
 const localStyles = StyleSheet.create({
-  wraps: { flexShrink: 1 },
+  fills: { flex: 1, minWidth: 0 },
+  wraps: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
 });

@@ -13,6 +13,8 @@ test('check 1: a first physician, added by GPS, is in the list and on the map', 
   await expect(phone.text('No physicians yet — add your first')).toBeVisible();
 
   await phone.tap('Add physician');
+  await phone.tap('Save');
+  await expect(phone.text('Name is required')).toBeInViewport();
   await phone.field('Name').fill('Dr Zoë Quintero');
   await phone.field('Specialty').fill('Cardiology');
   await phone.tap('A', 'radio');
@@ -64,14 +66,16 @@ test('check 3: a report made offline in four taps reaches PostgreSQL by itself',
 });
 
 test('check 5: submitting without products names what is missing', async ({ openPhone }) => {
-  const phone = await openPhone('rep');
+  const phone = await openPhone('rep', { viewport: { width: 360, height: 640 } });
   await phone.tap('Check in');
   await phone.tap('Submit');
-  await expect(phone.text('Add at least one product you detailed')).toBeVisible();
+  await expect(phone.text('Add at least one product you detailed')).toBeInViewport();
 
+  await phone.tap('Corvanta', 'checkbox');
+  await phone.tap('4', 'radio');
   await phone.tap('Lipexa', 'checkbox');
   await phone.tap('Submit');
-  await expect(phone.text('Add a feedback rating for Lipexa')).toBeVisible();
+  await expect(phone.text('Add a feedback rating for Lipexa')).toBeInViewport();
 });
 
 test('check 11: deleting a physician who has a submitted visit archives them', async ({
@@ -104,6 +108,20 @@ test('a half-written report is still there after a restart', async ({ openPhone 
   await phone.page.reload();
   await phone.tap('Continue report');
   await expect(phone.field('Next steps')).toHaveValue('Bring the study');
+});
+
+test("dates and numbers are shown and typed as in the phone's locale", async ({ openPhone }) => {
+  const phone = await openPhone('rep', { locale: 'de-DE' });
+  await expect(phone.text(/^\w\w\., \d+\. \S+ · 0 of \d+ done$/)).toBeVisible();
+  await expect(phone.text(/about \d+,\d\skm/)).toBeVisible();
+
+  await phone.tap('Check in');
+  await phone.tap('New entry');
+  await phone.tap('Corvanta', 'checkbox');
+  await phone.field('Own prescriptions').fill('300');
+  await phone.field('Category prescriptions').fill('1.200');
+  await phone.tap('Save');
+  await expect(phone.button(/300 of 1\.200.*25\s%/)).toBeVisible();
 });
 
 test('days survive two round trips between a server in Cairo and a phone in Los Angeles', async ({

@@ -4,7 +4,12 @@ import { DAY_MS } from '@dayround/domain';
 
 import { FAULTS } from '../../dev/backend/link.js';
 import { NewsActions, RecordActions } from '../../src/actions';
-import { selectKeptPhotos, selectPhotoRefusal, selectPhotoUpload } from '../../src/selectors';
+import {
+  selectKeptPhotos,
+  selectPhotoRefusal,
+  selectPhotoUpload,
+  selectUnsynced,
+} from '../../src/selectors';
 import { syncInBackground } from '../../src/sync';
 import { startBackend } from '../support/backend.js';
 import { eventually } from '../support/eventually.js';
@@ -62,6 +67,22 @@ test('fault 3: on a slow link a visit overtakes 90 queued photos, which then dra
   phone.link.fault = null;
   phone.connection.turn(true);
   await eventually(async () => expect(await stored('photo')).toHaveLength(90), 90000);
+});
+
+test('a post counts as unsynced, once, until the server has all its photos', async () => {
+  const { phone, uri, post, stored } = await start();
+  phone.link.fault = (deliver, { method }) => (method === 'put' ? FAULTS.fail()() : deliver());
+  const { id } = await post([uri, uri]);
+  expect(phone.select(selectUnsynced)).toMatchObject([{ recordId: id }]);
+
+  await untilIdle(phone);
+  expect(await stored('competitorNews')).toMatchObject([{ uploadedPhotos: [] }]);
+  expect(phone.select(selectUnsynced)).toMatchObject([{ recordId: id, isPhoto: true }]);
+
+  phone.link.fault = null;
+  await phone.sync();
+  await eventually(() => expect(phone.select(selectUnsynced)).toEqual([]));
+  expect(await stored('photo')).toHaveLength(2);
 });
 
 test('neither a poll nor a change in signal strength restarts a slow upload', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { PageFrame, RowList, Select, ToastProvider } from '../../src/widgets';
 
@@ -24,17 +24,17 @@ if (Platform.OS === 'ios') {
 test('a page scrolls to a field that the keyboard hides, and not to one in sight', () => {
   render(<PageFrame />);
   const page = screen.UNSAFE_getByType(ScrollView);
-  fireEvent(page, 'layout', { nativeEvent: { layout: { height: 300 } } });
+  const resizeTo = height => fireEvent(page, 'layout', { nativeEvent: { layout: { height } } });
   fireEvent.scroll(page, { nativeEvent: { contentOffset: { y: 100 } } });
 
-  const focusAt = top => {
-    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
-      measureLayout: (_, onMeasured) => onMeasured(0, top, 328, 44),
-    });
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 340 } });
+  const typeAt = top => {
+    resizeTo(640);
+    const target = { measureLayout: (_, onMeasured) => onMeasured(0, top, 328, 44) };
+    fireEvent(page, 'focus', { target });
+    resizeTo(300);
   };
-  focusAt(200);
+  typeAt(200);
   expect(page.instance.scrollTo).not.toHaveBeenCalled();
-  focusAt(600);
+  typeAt(600);
   expect(page.instance.scrollTo).toHaveBeenCalledWith({ y: 376 });
 });

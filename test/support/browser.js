@@ -1,5 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import axe from 'axe-core';
 import { preview } from 'vite';
 
 import { panelRoutes } from '../../dev/backend/panelRoutes.js';
@@ -8,19 +7,12 @@ import { loadSample } from '../../dev/sample/loadSample.js';
 import { hostConfig } from '../../dev/viteConfig.js';
 import { STORES, middayZone, startBackend } from './backend.js';
 import { afterTest, cleanUp } from './cleanup.js';
+import { INSETS, checkAccess, checkKeyboard } from './screenChecks.js';
 
 export { expect };
 
-// Chromium's own notes of a request that failed, as requests do offline or when refused.
-const NETWORK_NOTE = /^(Failed to load resource|WebSocket connection to)/;
-
-const TARGETS =
-  'body :is([role=button], [role=radio], [role=checkbox], [role=tab], input, textarea):visible:not([aria-hidden=true] *)';
-
-const tooSmallToTap = targets =>
-  targets
-    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-    .map(({ outerHTML }) => outerHTML.slice(0, 200));
+// Chromium's own notes of a request that failed offline or was refused, and the panel's faults.
+const EXPECTED = /^(Failed to load resource|WebSocket connection to)|Staged fault/;
 
 /** Serves the built app in front of a server, and resolves to its address. */
 export const serveHost = async (serverUrl, mode) => {
@@ -49,20 +41,9 @@ export const asPhone = page => {
       await field('Password').fill(password);
       await button('Sign in').click();
     },
-    /** Fails on a serious or critical axe violation on screen, or a target under 44 points. */
-    checkAccess: async () => {
-      if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-      const violations = async () =>
-        (
-          await page.evaluate(() => window.axe.run(document.body, { resultTypes: ['violations'] }))
-        ).violations
-          .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-          .map(
-            ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`
-          );
-      await expect.poll(violations).toEqual([]);
-      await expect.poll(() => page.locator(TARGETS).evaluateAll(tooSmallToTap)).toEqual([]);
-    },
+    checkAccess: () => checkAccess(page),
+    checkKeyboard: (label, buttonName) =>
+      checkKeyboard(page, field(label), button(buttonName).last()),
   };
 };
 
@@ -92,9 +73,11 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on('pageerror', error => complaints.push(error.stack));
       page.on('console', message => {
-        if (['warning', 'error'].includes(message.type()) && !NETWORK_NOTE.test(message.text()))
+        if (['warning', 'error'].includes(message.type()) && !EXPECTED.test(message.text()))
           complaints.push(message.text());
       });
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: INSETS });
       await page.goto(url);
       return asPhone(page);
     });

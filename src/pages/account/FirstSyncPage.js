@@ -3,9 +3,10 @@ import { authStrings, counted, generalStrings } from '../../localization';
 import { selectCopyCount, selectIsSyncing, selectSyncFailure } from '../../selectors';
 import { Button, Notice, Waiting } from '../../widgets';
 import { GateFrame } from './GateFrame';
+import { SignOutButton } from './SignOutButton';
 
 export const FirstSyncPage = () => {
-  const { workspace, signOut } = useSession();
+  const { workspace } = useSession();
   const received = useSelected(selectCopyCount);
   const failure = useSelected(selectSyncFailure);
   const isSyncing = useSelected(selectIsSyncing);
@@ -16,7 +17,7 @@ export const FirstSyncPage = () => {
       actions={
         failure && (
           <>
-            <Button label={authStrings.signOut} fills onPress={signOut} />
+            <SignOutButton fills />
             <Button
               label={generalStrings.tryAgain}
               kind="filled"

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useForm, useSession } from '../../hooks';
+import { useForm, useNextField, useSession } from '../../hooks';
 import { authStrings, generalStrings } from '../../localization';
-import { Button, EmailField, Notice, PasswordField } from '../../widgets';
+import { Button, EmailField, Notice, PasswordField, SubmitButton } from '../../widgets';
 import { ROUTES } from '../routes';
 import { GateFrame } from './GateFrame';
 import { ServerField } from './ServerField';
@@ -11,6 +11,7 @@ import { ServerField } from './ServerField';
 export const SignInPage = () => {
   const navigation = useNavigation();
   const { account, notice, signIn } = useSession();
+  const next = useNextField();
   const [failure, setFailure] = useState(notice);
 
   const form = useForm({
@@ -34,18 +35,14 @@ export const SignInPage = () => {
       title={generalStrings.appName}
       message={authStrings.tagline}
       actions={
-        <Button
-          label={authStrings.signIn}
-          kind="filled"
-          fills
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton form={form} label={authStrings.signIn}>
+          {Boolean(failure) && <Notice tone="danger" message={failure} />}
+        </SubmitButton>
       }
     >
-      {Boolean(failure) && <Notice tone="danger" message={failure} />}
-      <EmailField {...form.field('email')} />
+      <EmailField {...next.from} {...form.field('email')} />
       <PasswordField
+        ref={next.ref}
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
         {...form.field('password')}

@@ -2,12 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { useForm, useServices, useSession } from '../../hooks';
 import { authStrings, fill } from '../../localization';
-import { Button, ConfirmButton, PasswordField } from '../../widgets';
+import { Button, PasswordField, SubmitButton } from '../../widgets';
 import { GateFrame } from './GateFrame';
+import { SignOutButton } from './SignOutButton';
 
 export const UnlockPage = () => {
   const { appState, biometrics } = useServices();
-  const { account, unlockWithDevice, unlockWithPassword, signOut } = useSession();
+  const { account, unlockWithDevice, unlockWithPassword } = useSession();
   const [hasDeviceLock, setHasDeviceLock] = useState(false);
   const [wasSeen, setWasSeen] = useState(() => appState.isActive());
 
@@ -32,15 +33,7 @@ export const UnlockPage = () => {
     <GateFrame
       title={fill(authStrings.welcomeBack, account)}
       message={account.email}
-      actions={
-        <Button
-          label={authStrings.unlock}
-          kind="filled"
-          fills
-          isBusy={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      actions={<SubmitButton form={form} label={authStrings.unlock} />}
     >
       {hasDeviceLock && (
         <Button label={authStrings.unlockWithDevice} icon="scan-face" onPress={unlockWithDevice} />
@@ -50,14 +43,7 @@ export const UnlockPage = () => {
         onSubmitEditing={form.submitForm}
         {...form.field('password')}
       />
-      <ConfirmButton
-        label={authStrings.otherAccount}
-        kind="plain"
-        title={authStrings.signOutTitle}
-        message={authStrings.signOutMessage}
-        confirmLabel={authStrings.signOut}
-        onConfirm={signOut}
-      />
+      <SignOutButton label={authStrings.otherAccount} kind="plain" />
     </GateFrame>
   );
 };

@@ -4,17 +4,18 @@ import { useState } from 'react';
 import { useSelected } from '../../hooks';
 import { orderStrings } from '../../localization';
 import { selectPharmacyOptions, selectPhysicianOptions, selectRecord } from '../../selectors';
-import { Button, Column, Select, recordProp } from '../../widgets';
+import { Button, ButtonRow, Column, Select, recordProp } from '../../widgets';
 import { PharmacySheet } from './PharmacySheet';
 
 const SELECT_OPTIONS = { physician: selectPhysicianOptions, pharmacy: selectPharmacyOptions };
 
-/** Picks the physician or pharmacy that an order is for, and adds a pharmacy that is missing. */
+/** Picks the physician or pharmacy that an order is for, and adds or edits a pharmacy. */
 export const CustomerField = ({ type, order, isOptional, value, error, onChange }) => {
   const active = useSelected(SELECT_OPTIONS[type]);
+  const chosen = useSelected(selectRecord, type, value);
+  const [sheet, setSheet] = useState(null);
   // The one already chosen may have been archived or handed over since.
-  const name = useSelected(selectRecord, type, value)?.name ?? order?.customerName;
-  const [isAdding, setIsAdding] = useState(false);
+  const name = chosen?.name ?? order?.customerName;
   const options = [
     isOptional && { id: null, name: orderStrings.nobody },
     value && name && !active.some(({ id }) => id === value) && { id: value, name },
@@ -31,14 +32,26 @@ export const CustomerField = ({ type, order, isOptional, value, error, onChange 
         onChange={onChange}
       />
       {type === 'pharmacy' && (
-        <Button
-          label={orderStrings.addPharmacy}
-          icon="plus"
-          kind="plain"
-          onPress={() => setIsAdding(true)}
-        />
+        <ButtonRow>
+          <Button
+            label={orderStrings.addPharmacy}
+            icon="plus"
+            kind="plain"
+            fills
+            onPress={() => setSheet({})}
+          />
+          {chosen?.archived === false && (
+            <Button
+              label={orderStrings.editPharmacy}
+              icon="pencil"
+              kind="plain"
+              fills
+              onPress={() => setSheet({ pharmacy: chosen })}
+            />
+          )}
+        </ButtonRow>
       )}
-      {isAdding && <PharmacySheet onPick={onChange} onClose={() => setIsAdding(false)} />}
+      {sheet && <PharmacySheet {...sheet} onPick={onChange} onClose={() => setSheet(null)} />}
     </Column>
   );
 };

@@ -6,7 +6,7 @@ import { OrderActions } from '../../actions';
 import { useAttempt, useNameOf, useSelected, useToast } from '../../hooks';
 import { fill, orderStrings } from '../../localization';
 import { selectOrdersToDecide } from '../../selectors';
-import { Button, Column, NoteSheet, Row, recordProp } from '../../widgets';
+import { Button, ButtonRow, Column, NoteSheet, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 
 /** A manager's moves on an open or approved order. Approve takes one tap; the others ask first. */
@@ -38,10 +38,10 @@ export const DecisionButtons = ({ order }) => {
             kind="plain"
             onPress={() => setNoted('approved')}
           />
-          <Row gap={10}>
+          <ButtonRow>
             <Button label={decisions.rejected} fills onPress={() => setNoted('rejected')} />
             <Button label={decisions.approved} kind="filled" fills onPress={approve} />
-          </Row>
+          </ButtonRow>
         </>
       ) : (
         <Button

@@ -9,6 +9,7 @@ import {
   NumberField,
   PageFrame,
   SegmentBar,
+  SegmentField,
   SubmitButton,
   TextField,
 } from '../../widgets';
@@ -34,17 +35,13 @@ export const OrderFormPage = () => {
     <PageFrame actions={<SubmitButton form={form} />}>
       <SegmentBar label={orderStrings.kind} options={KINDS} {...form.field('kind')} />
       {kind === 'request' && (
-        <Field label={orderStrings.type} error={form.errors.type}>
-          <SegmentBar label={orderStrings.type} options={TYPES} {...form.field('type')} />
-        </Field>
+        <SegmentField label={orderStrings.type} options={TYPES} {...form.field('type')} />
       )}
-      <Field label={orderStrings.customer}>
-        <SegmentBar
-          label={orderStrings.customer}
-          options={CUSTOMER_TYPES}
-          {...form.field('customerType')}
-        />
-      </Field>
+      <SegmentField
+        label={orderStrings.customer}
+        options={CUSTOMER_TYPES}
+        {...form.field('customerType')}
+      />
       <CustomerField
         type={customerType}
         order={order}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useNameOf } from '../../hooks';
 import { orderStrings } from '../../localization';
 import { formatDateTime } from '../../utilities';
@@ -11,8 +13,8 @@ export const OrderHistory = ({ order }) => {
     <Card title={orderStrings.history}>
       {order.history.map(({ status, by, at, note }) => (
         <Column key={status} gap={0}>
-          <Row>
-            <Type variant="strong" tone={STATUS_TONES[status]} fills>
+          <Row wraps style={localStyles.head}>
+            <Type variant="strong" tone={STATUS_TONES[status]}>
               {orderStrings.statuses[status]}
             </Type>
             <Type variant="secondary">{formatDateTime(at)}</Type>
@@ -26,3 +28,5 @@ export const OrderHistory = ({ order }) => {
 };
 
 OrderHistory.propTypes = { order: recordProp.isRequired };
+
+const localStyles = StyleSheet.create({ head: { justifyContent: 'space-between', rowGap: 0 } });

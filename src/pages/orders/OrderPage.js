@@ -15,7 +15,6 @@ import { ROUTES } from '../routes';
 import { DecisionButtons } from './DecisionButtons';
 import { OrderCard } from './OrderCard';
 import { OrderHistory } from './OrderHistory';
-import { ORDER_FORM } from './routes';
 
 export const OrderPage = () => {
   const { navigate } = useNavigation();
@@ -36,7 +35,7 @@ export const OrderPage = () => {
           label={generalStrings.edit}
           icon="pencil"
           fills
-          onPress={() => navigate(ORDER_FORM, { orderId })}
+          onPress={() => navigate(ROUTES.ORDER_FORM, { orderId })}
         />
       );
   return (

@@ -3,12 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import { useHeader, useNameOf, useParams, usePullToSync, useSelected } from '../../hooks';
-import { fill, generalStrings, orderStrings } from '../../localization';
-import { selectMe, selectOrders } from '../../selectors';
+import { fill, orderStrings } from '../../localization';
+import { selectCarriedTeamName, selectMe, selectOrders } from '../../selectors';
 import { createSearch, formatDay, formatNumber, joinParts } from '../../utilities';
-import { Button, EmptyState, PageFrame, RowList, SearchField, SegmentBar } from '../../widgets';
+import {
+  Button,
+  EmptyState,
+  NoMatches,
+  PageFrame,
+  RowList,
+  SearchField,
+  SegmentBar,
+  useIsKeyboardUp,
+} from '../../widgets';
 import { OrderRow } from './OrderRow';
-import { ORDER_FORM } from './routes';
+import { ROUTES } from '../routes';
 import { describeContents } from './wording';
 
 const STATUSES = ORDER_STATUSES.map(id => ({ id, name: orderStrings.statuses[id] }));
@@ -22,6 +31,7 @@ export const OrdersPage = () => {
   const userNameOf = useNameOf('user');
   const [status, setStatus] = useState(useParams().status ?? 'open');
   const [query, setQuery] = useState('');
+  const isTyping = useIsKeyboardUp();
 
   const search = useMemo(
     () =>
@@ -38,7 +48,10 @@ export const OrdersPage = () => {
   const isSearching = Boolean(query.trim());
   useHeader(
     orderStrings.title,
-    fill(orderStrings.openCount, { count: formatNumber(inState('open').length) })
+    joinParts(
+      fill(orderStrings.openCount, { count: formatNumber(inState('open').length) }),
+      useSelected(selectCarriedTeamName)
+    )
   );
 
   const show = wanted => {
@@ -47,7 +60,7 @@ export const OrdersPage = () => {
   };
   const add = () => {
     show('open');
-    navigate(ORDER_FORM);
+    navigate(ROUTES.ORDER_FORM);
   };
   const renderRow = (order, index) => {
     const origin = joinParts(
@@ -57,13 +70,15 @@ export const OrdersPage = () => {
     const subtitle = `${origin}\n${describeContents(order, productNameOf)}`;
     return <OrderRow order={order} index={index} subtitle={subtitle} />;
   };
-  const empty = isSearching
-    ? { icon: 'search', title: generalStrings.noMatches, message: generalStrings.noMatchesHint }
-    : {
-        icon: 'package',
-        title: orderStrings.empty[status],
-        message: orderStrings.emptyHints[status],
-      };
+  const empty = isSearching ? (
+    <NoMatches onClear={() => setQuery('')} />
+  ) : (
+    <EmptyState
+      icon="package"
+      title={orderStrings.empty[status]}
+      message={orderStrings.emptyHints[status]}
+    />
+  );
 
   return (
     <PageFrame
@@ -80,7 +95,8 @@ export const OrdersPage = () => {
         </>
       }
       actions={
-        me.role === 'rep' && (
+        me.role === 'rep' &&
+        !isTyping && (
           <Button label={orderStrings.add} icon="plus" kind="filled" fills onPress={add} />
         )
       }
@@ -90,7 +106,7 @@ export const OrdersPage = () => {
         items={isSearching ? search(everything, query) : inState(status)}
         renderRow={renderRow}
         refreshControl={usePullToSync()}
-        empty={<EmptyState {...empty} />}
+        empty={empty}
       />
     </PageFrame>
   );

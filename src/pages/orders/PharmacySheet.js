@@ -1,39 +1,63 @@
 import { formErrors } from '@dayround/domain';
+import pick from 'lodash/pick';
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
 import { useForm, useSelected } from '../../hooks';
-import { orderStrings, physicianStrings } from '../../localization';
+import { generalStrings, orderStrings, physicianStrings } from '../../localization';
 import { selectPharmacyOptions } from '../../selectors';
-import { foldText, trimValues } from '../../utilities';
-import { Card, Field, FormSheet, ListRow, SubmitButton, TextField } from '../../widgets';
+import { editedValues, foldedNameOf, trimValues } from '../../utilities';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  Field,
+  FormSheet,
+  ListRow,
+  SubmitButton,
+  TextField,
+  recordProp,
+} from '../../widgets';
 import { SuggestingField } from '../physicians/SuggestingField';
+import { useCustomerDeletion } from '../physicians/useCustomerDeletion';
 
-/** Adds a pharmacy and picks it. One that already has the name is offered first. */
-export const PharmacySheet = ({ onPick, onClose }) => {
+const BLANK = { name: '', area: '', phone: '' };
+
+/** Edits a `pharmacy`, or adds one and picks it. One that already has the name is offered first. */
+export const PharmacySheet = ({ pharmacy, onPick, onClose }) => {
   const dispatch = useDispatch();
-  const pick = id => {
+  const finishWith = id => {
     onClose();
     onPick(id);
   };
   const form = useForm({
-    initialValues: { name: '', area: '', phone: '' },
+    initialValues: { ...BLANK, ...pick(pharmacy, Object.keys(BLANK)) },
     validate: values => formErrors('pharmacy', values),
-    onSubmit: values => pick(dispatch(RecordActions.create('pharmacy', trimValues(values)))),
+    onSubmit: (values, initialValues) => {
+      if (pharmacy) {
+        dispatch(
+          RecordActions.update('pharmacy', pharmacy.id, editedValues(values, initialValues))
+        );
+        onClose();
+      } else finishWith(dispatch(RecordActions.create('pharmacy', trimValues(values))));
+    },
   });
-  const typedName = foldText(form.values.name);
   const namesakes = useSelected(selectPharmacyOptions).filter(
-    ({ name }) => foldText(name) === typedName
+    other => !pharmacy && foldedNameOf(other) === foldedNameOf(form.values)
   );
+  const deletion = useCustomerDeletion('pharmacy', pharmacy, () => finishWith(null));
+  const [isDeleting, setIsDeleting] = useState(false);
+  if (isDeleting) return <ConfirmSheet {...deletion} onClose={() => setIsDeleting(false)} />;
 
-  const label = namesakes.length ? physicianStrings.addAnyway : orderStrings.savePharmacy;
+  const addLabel = namesakes.length ? physicianStrings.addAnyway : orderStrings.savePharmacy;
   return (
     <FormSheet
       isDirty={form.dirty}
-      title={orderStrings.addPharmacy}
+      title={pharmacy ? orderStrings.editPharmacy : orderStrings.addPharmacy}
       onClose={onClose}
-      actions={<SubmitButton form={form} label={label} />}
+      actions={<SubmitButton form={form} label={pharmacy ? generalStrings.save : addLabel} />}
     >
       <TextField label={physicianStrings.name} autoCapitalize="words" {...form.field('name')} />
       {namesakes.length > 0 && (
@@ -45,7 +69,7 @@ export const PharmacySheet = ({ onPick, onClose }) => {
                 title={name}
                 subtitle={detail}
                 hasChevron
-                onPress={() => pick(id)}
+                onPress={() => finishWith(id)}
               />
             ))}
           </Card>
@@ -53,8 +77,20 @@ export const PharmacySheet = ({ onPick, onClose }) => {
       )}
       <SuggestingField field="area" {...form.field('area')} />
       <TextField label={physicianStrings.phone} inputMode="tel" {...form.field('phone')} />
+      {pharmacy && (
+        <Button
+          label={generalStrings.delete}
+          icon="trash-2"
+          kind="plain"
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
     </FormSheet>
   );
 };
 
-PharmacySheet.propTypes = { onPick: PropTypes.func.isRequired, onClose: PropTypes.func.isRequired };
+PharmacySheet.propTypes = {
+  pharmacy: recordProp,
+  onPick: PropTypes.func.isRequired,
+  onClose: PropTypes.func.isRequired,
+};

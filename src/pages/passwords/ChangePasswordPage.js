@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useForm, useHeader, useSession, useToast } from '../../hooks';
+import { useForm, useHeader, useNextField, useSession, useToast } from '../../hooks';
 import { authStrings, passwordStrings } from '../../localization';
 import { Notice, PageFrame, PasswordField, SubmitButton } from '../../widgets';
 import { NewPasswordField, newPasswordErrors } from './NewPasswordField';
@@ -9,6 +9,7 @@ export const ChangePasswordPage = () => {
   const navigation = useNavigation();
   const toast = useToast();
   const { workspace, rememberPassword } = useSession();
+  const next = useNextField();
   useHeader(authStrings.changePassword);
 
   const form = useForm({
@@ -27,8 +28,16 @@ export const ChangePasswordPage = () => {
 
   return (
     <PageFrame actions={<SubmitButton form={form} />}>
-      <PasswordField label={passwordStrings.currentPassword} {...form.field('currentPassword')} />
-      <NewPasswordField onSubmitEditing={form.submitForm} {...form.field('password')} />
+      <PasswordField
+        label={passwordStrings.currentPassword}
+        {...next.from}
+        {...form.field('currentPassword')}
+      />
+      <NewPasswordField
+        ref={next.ref}
+        onSubmitEditing={form.submitForm}
+        {...form.field('password')}
+      />
       <Notice message={passwordStrings.changeIntro} />
     </PageFrame>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useForm, useParams, useSession } from '../../hooks';
+import { useForm, useNextField, useParams, useSession } from '../../hooks';
 import { authStrings, passwordStrings } from '../../localization';
 import { Button, EmailField, SubmitButton, TextField } from '../../widgets';
 import { GateFrame } from '../account/GateFrame';
@@ -12,6 +12,7 @@ import { NewPasswordField, newPasswordErrors } from './NewPasswordField';
 export const CodePage = () => {
   const navigation = useNavigation();
   const { signIn } = useSession();
+  const next = useNextField();
 
   const form = useForm({
     initialValues: { ...useParams(), code: '', password: '' },
@@ -36,9 +37,14 @@ export const CodePage = () => {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="one-time-code"
+        {...next.from}
         {...form.field('code')}
       />
-      <NewPasswordField onSubmitEditing={form.submitForm} {...form.field('password')} />
+      <NewPasswordField
+        ref={next.ref}
+        onSubmitEditing={form.submitForm}
+        {...form.field('password')}
+      />
       <ServerField {...form.field('serverUrl')} />
       <Button label={passwordStrings.backToSignIn} kind="plain" onPress={navigation.goBack} />
     </GateFrame>

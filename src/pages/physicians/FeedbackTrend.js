@@ -8,6 +8,7 @@ import { Card, Row, Type, recordProp } from '../../widgets';
 import { averageRatingOf } from '../visit/wording';
 
 const VISITS_SHOWN = 6;
+const BEST_RATING = 5;
 const POINTS_PER_RATING = 12;
 
 /** The average rating of the latest submitted `visits`, which come newest first. */
@@ -28,9 +29,12 @@ export const FeedbackTrend = ({ visits }) => (
               aria-label={fill(physicianStrings.trendPoint, point)}
               style={localStyles.column}
             >
-              <Type variant="tag">{point.rating}</Type>
+              <View style={{ height: (BEST_RATING - average) * POINTS_PER_RATING }} />
+              <Type variant="tag" isFixed>
+                {point.rating}
+              </Type>
               <View style={[localStyles.bar, { height: average * POINTS_PER_RATING }]} />
-              <Type variant="secondary" isCentred>
+              <Type variant="secondary" isFixed isCentred>
                 {point.day}
               </Type>
             </View>
@@ -43,7 +47,7 @@ export const FeedbackTrend = ({ visits }) => (
 FeedbackTrend.propTypes = { visits: PropTypes.arrayOf(recordProp).isRequired };
 
 const localStyles = StyleSheet.create({
-  bars: { alignItems: 'flex-end' },
+  bars: { alignItems: 'flex-start' },
   column: { flex: 1, alignItems: 'center', gap: 2 },
   bar: { width: 28, borderRadius: RADIUS, backgroundColor: COLORS.info },
 });

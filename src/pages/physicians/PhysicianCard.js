@@ -1,7 +1,7 @@
 import { pinOf } from '@dayround/domain';
 
 import { GUTTER } from '../../globalStyles';
-import { useAttempt, useDirections, useNameOf, useServices } from '../../hooks';
+import { useDirections, useNameOf, useOpenLink } from '../../hooks';
 import { physicianStrings, visitStrings } from '../../localization';
 import { joinParts } from '../../utilities';
 import {
@@ -20,10 +20,10 @@ import { mapPinOf } from './PhysicianMap';
 
 export const PhysicianCard = ({ physician }) => {
   const { area, phone, ownerRepId } = physician;
-  const { openLink } = useServices();
+  const openLink = useOpenLink(physicianStrings.callFailed);
   const openDirections = useDirections();
   const userNameOf = useNameOf('user');
-  const [call] = useAttempt(() => openLink(`tel:${encodeURIComponent(phone.replace(/\s/g, ''))}`));
+  const call = () => openLink(`tel:${encodeURIComponent(phone.replace(/\s/g, ''))}`);
   const pin = pinOf(physician);
 
   return (

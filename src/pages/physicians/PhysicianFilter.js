@@ -5,8 +5,6 @@ import { fill, physicianStrings } from '../../localization';
 import { selectPhysicianValues } from '../../selectors';
 import { Select } from '../../widgets';
 
-export const FILTERED_FIELDS = ['specialty', 'class', 'area'];
-
 /** Narrows the list to one of the values that a field has in the territory. */
 export const PhysicianFilter = ({ field, value, onChange }) => {
   const options = useSelected(selectPhysicianValues, field).map(id => ({
@@ -25,7 +23,7 @@ export const PhysicianFilter = ({ field, value, onChange }) => {
 };
 
 PhysicianFilter.propTypes = {
-  field: PropTypes.oneOf(FILTERED_FIELDS).isRequired,
+  field: PropTypes.string.isRequired,
   value: PropTypes.string,
   onChange: PropTypes.func.isRequired,
 };

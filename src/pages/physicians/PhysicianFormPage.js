@@ -10,7 +10,7 @@ import {
   Field,
   PageFrame,
   PhysicianRow,
-  SegmentBar,
+  SegmentField,
   Select,
   SubmitButton,
   TextField,
@@ -56,13 +56,11 @@ export const PhysicianFormPage = () => {
         </Field>
       )}
       <SuggestingField field="specialty" {...form.field('specialty')} />
-      <Field label={physicianStrings.class} error={form.errors.class}>
-        <SegmentBar
-          label={physicianStrings.class}
-          options={CLASS_OPTIONS}
-          {...form.field('class')}
-        />
-      </Field>
+      <SegmentField
+        label={physicianStrings.class}
+        options={CLASS_OPTIONS}
+        {...form.field('class')}
+      />
       <TextField label={physicianStrings.clinic} autoCapitalize="words" {...form.field('clinic')} />
       <SuggestingField field="area" {...form.field('area')} />
       <TextField label={physicianStrings.phone} inputMode="tel" {...form.field('phone')} />

@@ -7,7 +7,7 @@ import { selectMe } from '../../selectors';
 import { formatFullDay } from '../../utilities';
 import { Button, Notice, ReadProgress, ShortList } from '../../widgets';
 import { OrderRow } from '../orders/OrderRow';
-import { ORDER_FORM } from '../orders/routes';
+import { ROUTES } from '../routes';
 import { ShareList } from '../share/ShareList';
 import { PhysicianVisits } from './PhysicianVisits';
 import { usePhysicianHistory } from './usePhysicianHistory';
@@ -39,7 +39,7 @@ export const PhysicianHistory = ({ physicianId, isCarried }) => {
       label={orderStrings.newTitles.order}
       icon="plus"
       kind="plain"
-      onPress={() => navigate(ORDER_FORM, { physicianId })}
+      onPress={() => navigate(ROUTES.ORDER_FORM, { physicianId })}
     />
   );
   return (

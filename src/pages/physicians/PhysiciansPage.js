@@ -1,53 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import memoize from 'lodash/memoize';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useHeader, useSelected } from '../../hooks';
-import { fill, generalStrings, navStrings, physicianStrings } from '../../localization';
-import { selectActivePhysicians, selectPhysicians } from '../../selectors';
-import { foldText, formatNumber, searchPhysicians } from '../../utilities';
-import { Button, EmptyState, IconAction, PageFrame, Row, SearchField } from '../../widgets';
+import { fill, navStrings, physicianStrings } from '../../localization';
+import { selectCarriedTeamName } from '../../selectors';
+import { formatNumber, joinParts } from '../../utilities';
+import {
+  Button,
+  EmptyState,
+  IconAction,
+  NoMatches,
+  PageFrame,
+  Row,
+  SearchField,
+  useIsKeyboardUp,
+} from '../../widgets';
 import { ROUTES } from '../routes';
-import { FILTERED_FIELDS, PhysicianFilter } from './PhysicianFilter';
+import { PhysicianFilter } from './PhysicianFilter';
 import { PhysicianList } from './PhysicianList';
 import { PhysicianMap } from './PhysicianMap';
-
-const applyFilters = (physicians, filters) => {
-  const fold = memoize(foldText);
-  const passes = physician => field =>
-    !filters[field] || fold(physician[field] ?? '') === fold(filters[field]);
-  return physicians.filter(
-    physician => physician.archived === filters.archived && FILTERED_FIELDS.every(passes(physician))
-  );
-};
+import { FILTERED_FIELDS, usePhysicianSearch } from './usePhysicianSearch';
 
 export const PhysiciansPage = () => {
   const navigation = useNavigation();
-  const everyone = useSelected(selectPhysicians);
-  const activeCount = useSelected(selectActivePhysicians).length;
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState({ archived: false });
+  const { found, activeCount, archivedCount, query, setQuery, filters, setFilters, clear } =
+    usePhysicianSearch();
   const [isMap, setIsMap] = useState(false);
+  const isTyping = useIsKeyboardUp();
+  const [count, counting] = filters.archived
+    ? [archivedCount, physicianStrings.archivedCount]
+    : [activeCount, physicianStrings.activeCount];
   useHeader(
     navStrings.physicians,
-    fill(physicianStrings.activeCount, { count: formatNumber(activeCount) })
+    joinParts(fill(counting, { count: formatNumber(count) }), useSelected(selectCarriedTeamName))
   );
 
-  const filtered = useMemo(() => applyFilters(everyone, filters), [everyone, filters]);
-  const physicians = useMemo(() => searchPhysicians(filtered, query), [filtered, query]);
-  const archivedCount = everyone.length - activeCount;
   const open = physicianId => navigation.navigate(ROUTES.PHYSICIAN, { physicianId });
 
-  const toolbar = everyone.length > 0 && (
+  const toolbar = activeCount + archivedCount > 0 && (
     <>
       <Row gap={4}>
         <SearchField label={physicianStrings.search} value={query} fills onChange={setQuery} />
-        {(archivedCount > 0 || filters.archived) && (
+        {archivedCount > 0 && (
           <IconAction
             icon={filters.archived ? 'archive-x' : 'archive'}
             label={fill(
               filters.archived ? physicianStrings.hideArchived : physicianStrings.showArchived,
-              { count: archivedCount }
+              { count: formatNumber(archivedCount) }
             )}
             onPress={() => setFilters({ archived: !filters.archived })}
           />
@@ -70,12 +69,8 @@ export const PhysiciansPage = () => {
       </Row>
     </>
   );
-  const empty = activeCount ? (
-    <EmptyState
-      icon="search"
-      title={generalStrings.noMatches}
-      message={generalStrings.noMatchesHint}
-    />
+  const empty = count ? (
+    <NoMatches onClear={clear} />
   ) : (
     <EmptyState icon="stethoscope" title={physicianStrings.empty} />
   );
@@ -85,19 +80,21 @@ export const PhysiciansPage = () => {
       scrolls={false}
       toolbar={toolbar}
       actions={
-        <Button
-          label={physicianStrings.add}
-          icon="plus"
-          kind="filled"
-          fills
-          onPress={() => navigation.navigate(ROUTES.PHYSICIAN_FORM)}
-        />
+        !isTyping && (
+          <Button
+            label={physicianStrings.add}
+            icon="plus"
+            kind="filled"
+            fills
+            onPress={() => navigation.navigate(ROUTES.PHYSICIAN_FORM)}
+          />
+        )
       }
     >
-      {isMap && physicians.length ? (
-        <PhysicianMap physicians={physicians} onOpen={open} />
+      {isMap && found.length ? (
+        <PhysicianMap physicians={found} onOpen={open} />
       ) : (
-        <PhysicianList physicians={physicians} onOpen={open} empty={empty} />
+        <PhysicianList physicians={found} onOpen={open} empty={empty} />
       )}
     </PageFrame>
   );

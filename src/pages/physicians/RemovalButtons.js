@@ -1,34 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
-import { useAttempt, useToast } from '../../hooks';
+import { useAttempt } from '../../hooks';
 import { fill, generalStrings, physicianStrings } from '../../localization';
-import { selectRecord } from '../../selectors';
-import { ConfirmButton, Row, recordProp } from '../../widgets';
+import { ButtonRow, ConfirmButton, recordProp } from '../../widgets';
+import { useCustomerDeletion } from './useCustomerDeletion';
 
 export const RemovalButtons = ({ physician }) => {
-  const { dispatch, getState } = useStore();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const toast = useToast();
 
   const [archive] = useAttempt(() =>
     dispatch(RecordActions.update('physician', physician.id, { archived: true }))
   );
-  const [remove] = useAttempt(() => {
-    dispatch(RecordActions.remove('physician', physician.id));
-    const isKept = selectRecord(getState(), 'physician', physician.id);
-    toast({
-      message: fill(
-        isKept ? physicianStrings.archivedInstead : physicianStrings.deleted,
-        physician
-      ),
-    });
-    if (!isKept) navigation.goBack();
-  });
+  const deletion = useCustomerDeletion(
+    'physician',
+    physician,
+    isKept => isKept || navigation.goBack()
+  );
 
   return (
-    <Row>
+    <ButtonRow>
       <ConfirmButton
         label={physicianStrings.archive}
         icon="archive"
@@ -43,11 +36,9 @@ export const RemovalButtons = ({ physician }) => {
         icon="trash-2"
         kind="plain"
         fills
-        title={fill(physicianStrings.deleteTitle, physician)}
-        message={physicianStrings.deleteMessage}
-        onConfirm={remove}
+        {...deletion}
       />
-    </Row>
+    </ButtonRow>
   );
 };
 

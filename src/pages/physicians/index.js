@@ -1,5 +1,4 @@
 import { ROUTES } from '../routes';
-import { SHARE_FORM } from '../share/routes';
 import { ShareFormPage } from '../share/ShareFormPage';
 import { PhysicianFormPage } from './PhysicianFormPage';
 import { PhysicianPage } from './PhysicianPage';
@@ -9,5 +8,5 @@ export { PhysiciansPage } from './PhysiciansPage';
 export const PHYSICIAN_PAGES = {
   [ROUTES.PHYSICIAN]: PhysicianPage,
   [ROUTES.PHYSICIAN_FORM]: PhysicianFormPage,
-  [SHARE_FORM]: ShareFormPage,
+  [ROUTES.SHARE_FORM]: ShareFormPage,
 };

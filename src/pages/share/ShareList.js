@@ -6,15 +6,15 @@ import { useNameOf, useSelected } from '../../hooks';
 import { shareStrings } from '../../localization';
 import { selectTable } from '../../selectors';
 import { Button, ShortList, recordProp } from '../../widgets';
-import { SHARE_FORM } from './routes';
+import { ROUTES } from '../routes';
 import { ShareRow } from './ShareRow';
 
-/** A physician's market share `entries`, the latest cycle first. */
-export const ShareList = ({ physicianId, entries, canAdd }) => {
+/** A physician's market share `entries`, the latest cycle first. A new one starts on `productId`. */
+export const ShareList = ({ physicianId, entries, productId, canAdd }) => {
   const { navigate } = useNavigation();
   const cycles = useSelected(selectTable, 'cycle');
   const productNameOf = useNameOf('product');
-  const add = () => navigate(SHARE_FORM, { physicianId });
+  const add = () => navigate(ROUTES.SHARE_FORM, { physicianId, productId });
   return (
     <ShortList
       title={shareStrings.title}
@@ -23,7 +23,7 @@ export const ShareList = ({ physicianId, entries, canAdd }) => {
       }
       items={orderBy(
         entries,
-        [({ cycleId }) => cycles.get(cycleId)?.start, ({ productId }) => productNameOf(productId)],
+        [({ cycleId }) => cycles.get(cycleId)?.start, entry => productNameOf(entry.productId)],
         ['desc', 'asc']
       )}
       renderRow={(entry, index) => <ShareRow key={entry.id} entry={entry} index={index} />}
@@ -35,5 +35,6 @@ export const ShareList = ({ physicianId, entries, canAdd }) => {
 ShareList.propTypes = {
   physicianId: PropTypes.string.isRequired,
   entries: PropTypes.arrayOf(recordProp).isRequired,
+  productId: PropTypes.string,
   canAdd: PropTypes.bool.isRequired,
 };

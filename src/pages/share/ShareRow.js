@@ -5,7 +5,7 @@ import { useNameOf, useSelected } from '../../hooks';
 import { selectRecord } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { ListRow, Type, UnsyncedMark, recordProp } from '../../widgets';
-import { SHARE_FORM } from './routes';
+import { ROUTES } from '../routes';
 import { describeCounts, describeShare } from './wording';
 
 /** One market share entry. It opens for editing unless it was only read from the server. */
@@ -14,7 +14,8 @@ export const ShareRow = ({ entry, index }) => {
   const productNameOf = useNameOf('product');
   const cycleNameOf = useNameOf('cycle');
   const isCarried = Boolean(useSelected(selectRecord, 'marketShareEntry', entry.id));
-  const edit = () => navigate(SHARE_FORM, { physicianId: entry.physicianId, entryId: entry.id });
+  const edit = () =>
+    navigate(ROUTES.SHARE_FORM, { physicianId: entry.physicianId, entryId: entry.id });
   return (
     <ListRow
       index={index}

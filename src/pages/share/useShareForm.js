@@ -10,13 +10,13 @@ import { shareStrings } from '../../localization';
 import { selectWhere } from '../../selectors';
 
 /** The form for a market share entry, with the `existing` one for the product and cycle chosen. */
-export const useShareForm = ({ physicianId, entryId }, cycleId) => {
+export const useShareForm = ({ physicianId, entryId, productId = null }, cycleId) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const toast = useToast();
   const entries = useSelected(selectWhere, 'marketShareEntry', 'physicianId', physicianId);
   const entryFor = values => find(entries, pick(values, 'productId', 'cycleId'));
-  const blank = { physicianId, cycleId, productId: null, ownRx: null, categoryRx: null };
+  const blank = { physicianId, cycleId, productId, ownRx: null, categoryRx: null };
 
   const form = useForm({
     initialValues: { ...blank, ...pick(find(entries, { id: entryId }), Object.keys(blank)) },

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSelected, useSession } from '../../hooks';
-import { authStrings, counted } from '../../localization';
-import { selectCompany, selectMe, selectRecord, selectUnsynced } from '../../selectors';
+import { useSelected } from '../../hooks';
+import { authStrings } from '../../localization';
+import { selectCompany, selectMe, selectRecord } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { Button, Card, Column, ConfirmButton, Row, Type } from '../../widgets';
+import { Button, ButtonRow, Card, Column, Type } from '../../widgets';
+import { SignOutButton } from '../account/SignOutButton';
 import { ROUTES } from '../routes';
 
 export const AccountCard = () => {
   const navigation = useNavigation();
-  const { signOut } = useSession();
   const me = useSelected(selectMe);
   const company = useSelected(selectCompany);
   const territory = useSelected(selectRecord, 'territory', me.territoryId);
-  const unsyncedCount = useSelected(selectUnsynced).length;
 
   return (
     <Card>
@@ -24,24 +23,14 @@ export const AccountCard = () => {
           {joinParts(authStrings.roles[me.role], territory?.name, company.name)}
         </Type>
       </Column>
-      <Row>
+      <ButtonRow>
         <Button
           label={authStrings.changePassword}
           fills
           onPress={() => navigation.navigate(ROUTES.CHANGE_PASSWORD)}
         />
-        <ConfirmButton
-          label={authStrings.signOut}
-          fills
-          title={authStrings.signOutTitle}
-          message={
-            unsyncedCount
-              ? `${authStrings.signOutMessage} ${counted(authStrings.signOutUnsynced, unsyncedCount)}`
-              : authStrings.signOutMessage
-          }
-          onConfirm={signOut}
-        />
-      </Row>
+        <SignOutButton fills />
+      </ButtonRow>
     </Card>
   );
 };

@@ -8,7 +8,7 @@ import {
   selectUnsynced,
 } from '../../selectors';
 import { formatDateTime } from '../../utilities';
-import { Button, Notice, PageFrame, RowList, Section, Type } from '../../widgets';
+import { Button, FirstFew, Notice, PageFrame, Section, ShortList, Type } from '../../widgets';
 import { AccountCard } from './AccountCard';
 import { RefusalCard } from './RefusalCard';
 import { WaitingRow } from './WaitingRow';
@@ -20,6 +20,12 @@ const noticeFor = ({ failure, isOffline, isSettled }) => {
   if (failure) return { tone: 'warning', message: failure.message };
   return isSettled && { tone: 'success', message: syncStrings.allSynced };
 };
+
+const renderRefusal = refusal => <RefusalCard key={refusal.id} refusal={refusal} />;
+
+const renderWaiting = (change, index) => (
+  <WaitingRow key={change.id} change={change} index={index} />
+);
 
 export const SyncPage = () => {
   const waiting = useSelected(selectUnsynced);
@@ -35,7 +41,7 @@ export const SyncPage = () => {
 
   return (
     <PageFrame
-      scrolls={false}
+      refreshControl={usePullToSync()}
       actions={
         <Button
           label={syncStrings.syncNow}
@@ -47,30 +53,19 @@ export const SyncPage = () => {
         />
       }
     >
-      <RowList
-        items={waiting}
-        renderRow={(change, index) => <WaitingRow change={change} index={index} />}
-        refreshControl={usePullToSync()}
-        header={
-          <>
-            {notice && <Notice {...notice} />}
-            <Type variant="secondary">
-              {fill(syncStrings.lastSynced, { time: formatDateTime(syncedAt) })}
-            </Type>
-            {refusals.length > 0 && (
-              <Section title={syncStrings.refused}>
-                {refusals.map(refusal => (
-                  <RefusalCard key={refusal.id} refusal={refusal} />
-                ))}
-              </Section>
-            )}
-            <Section title={authStrings.account}>
-              <AccountCard />
-            </Section>
-            {waiting.length > 0 && <Section title={syncStrings.waiting} />}
-          </>
-        }
-      />
+      {notice && <Notice {...notice} />}
+      <Type variant="secondary">
+        {fill(syncStrings.lastSynced, { time: formatDateTime(syncedAt) })}
+      </Type>
+      {refusals.length > 0 && (
+        <Section title={syncStrings.refused}>
+          <FirstFew items={refusals} renderItem={renderRefusal} />
+        </Section>
+      )}
+      <ShortList title={syncStrings.waiting} items={waiting} renderRow={renderWaiting} />
+      <Section title={authStrings.account}>
+        <AccountCard />
+      </Section>
     </PageFrame>
   );
 };

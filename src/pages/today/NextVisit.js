@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { todayStrings } from '../../localization';
 import { joinParts } from '../../utilities';
-import { Button, Column, Row, Tag, Type, recordProp } from '../../widgets';
+import { Button, ButtonRow, Column, Row, Tag, Type, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 import { ArrivalButtons } from '../visit/ArrivalButtons';
 
@@ -29,9 +29,9 @@ export const NextVisit = ({ stop: { visit, physician } }) => {
           onPress={() => navigation.navigate(ROUTES.VISIT, { visitId: visit.id })}
         />
       ) : (
-        <Row gap={10}>
+        <ButtonRow>
           <ArrivalButtons visit={visit} />
-        </Row>
+        </ButtonRow>
       )}
     </Column>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useSelected, useToday } from '../../hooks';
 import { todayStrings } from '../../localization';
-import { selectOverdueVisits } from '../../selectors';
+import { selectOverdueVisits, selectTable } from '../../selectors';
 import { formatDay } from '../../utilities';
 import { ListRow, ShortList, VisitTags } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -10,12 +10,13 @@ import { ROUTES } from '../routes';
 export const OverdueVisits = () => {
   const navigation = useNavigation();
   const visits = useSelected(selectOverdueVisits, useToday());
+  const physicians = useSelected(selectTable, 'physician');
 
   const renderRow = (visit, index) => (
     <ListRow
       key={visit.id}
       index={index}
-      title={visit.physicianName}
+      title={physicians.get(visit.physicianId)?.name ?? visit.physicianName}
       subtitle={formatDay(visit.day)}
       onPress={() => navigation.navigate(ROUTES.VISIT, { visitId: visit.id })}
     >

@@ -68,8 +68,8 @@ export const TodayPage = () => {
           {!stops.length && <NoVisits />}
         </Card>
       </Section>
-      <Outcomes />
       <OverdueVisits />
+      <Outcomes />
     </PageFrame>
   );
 };

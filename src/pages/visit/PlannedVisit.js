@@ -1,15 +1,16 @@
-import { PageFrame, Row, recordProp } from '../../widgets';
+import { usePullToSync } from '../../hooks';
+import { ButtonRow, PageFrame, recordProp } from '../../widgets';
 import { ArrivalButtons } from './ArrivalButtons';
 import { MoveVisitButton } from './MoveVisitButton';
 import { VisitSummary } from './VisitSummary';
 
 export const PlannedVisit = ({ visit }) => (
-  <PageFrame actions={<ArrivalButtons visit={visit} />}>
+  <PageFrame actions={<ArrivalButtons visit={visit} />} refreshControl={usePullToSync()}>
     <VisitSummary visit={visit} />
-    <Row gap={10}>
+    <ButtonRow>
       <MoveVisitButton visit={visit} isNotMet fills />
       <MoveVisitButton visit={visit} fills />
-    </Row>
+    </ButtonRow>
   </PageFrame>
 );
 

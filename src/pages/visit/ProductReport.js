@@ -7,9 +7,9 @@ import { Card, Counter, Field, Row, SegmentBar, TextField } from '../../widgets'
 const RATINGS = [1, 2, 3, 4, 5].map(id => ({ id, name: String(id) }));
 
 /** What was done and heard about one product. `onChange` gets the fields that changed. */
-export const ProductReport = ({ name, entry, onChange }) => (
+export const ProductReport = ({ name, entry, ratingError, commentError, onChange }) => (
   <Card title={name}>
-    <Field label={visitStrings.feedback}>
+    <Field label={visitStrings.feedback} error={ratingError}>
       <SegmentBar
         label={fill(visitStrings.feedbackFor, { name })}
         options={RATINGS}
@@ -17,7 +17,7 @@ export const ProductReport = ({ name, entry, onChange }) => (
         onChange={rating => onChange({ rating })}
       />
     </Field>
-    <Row gap={10}>
+    <Row gap={10} wraps>
       <Counter
         label={visitStrings.minutes}
         value={entry.minutes}
@@ -38,6 +38,7 @@ export const ProductReport = ({ name, entry, onChange }) => (
       multiline
       maxLength={LIMITS.commentLength}
       value={entry.comment}
+      error={commentError}
       onChange={comment => onChange({ comment })}
     />
   </Card>
@@ -51,5 +52,7 @@ ProductReport.propTypes = {
     rating: PropTypes.number,
     comment: PropTypes.string,
   }).isRequired,
+  ratingError: PropTypes.string,
+  commentError: PropTypes.string,
   onChange: PropTypes.func.isRequired,
 };

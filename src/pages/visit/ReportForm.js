@@ -1,14 +1,13 @@
 import { LIMITS } from '@dayround/domain';
 
-import { SMALL_GAP } from '../../globalStyles';
 import { useNameOf } from '../../hooks';
 import { fill, visitStrings } from '../../localization';
 import {
-  Button,
-  Column,
+  Field,
   Notice,
   PageFrame,
   Section,
+  SubmitButton,
   TextField,
   Type,
   recordProp,
@@ -26,25 +25,21 @@ export const ReportForm = ({ visit }) => {
   const form = useReportForm(visit);
   const productNameOf = useNameOf('product');
   const { reasons, isEarly } = useFlagForecast(visit);
-  const { entries, nextSteps, flagNote } = form.values;
-  const [error] = Object.values(form.errors);
-  const isReady = !error && entries.some(({ rating }) => rating);
+  const { entries, flagNote } = form.values;
 
   return (
     <PageFrame
       actions={
-        <Column gap={SMALL_GAP} fills>
-          {error && <Notice tone="danger" message={error} />}
-          {isReady && Boolean(reasons) && (
+        <SubmitButton form={form} label={visitStrings.submit}>
+          {Boolean(reasons) && (
             <Notice tone="warning" message={fill(visitStrings.willBeFlagged, { reasons })} />
           )}
-          {isReady && !reasons && isEarly && (
+          {!reasons && isEarly && entries.some(({ rating }) => rating) && (
             <Type variant="secondary" tone="warning" role="status" isCentred>
               {visitStrings.tooEarly}
             </Type>
           )}
-          <Button label={visitStrings.submit} kind="filled" onPress={form.submitForm} />
-        </Column>
+        </SubmitButton>
       }
     >
       <VisitSummary visit={visit} />
@@ -52,16 +47,20 @@ export const ReportForm = ({ visit }) => {
         title={visitStrings.productsDetailed}
         action={<MoveVisitButton visit={visit} isNotMet kind="plain" />}
       >
-        <ProductChips
-          chosenIds={entries.map(({ productId }) => productId)}
-          onToggle={form.toggleProduct}
-        />
+        <Field error={form.errors.products}>
+          <ProductChips
+            chosenIds={entries.map(({ productId }) => productId)}
+            onToggle={form.toggleProduct}
+          />
+        </Field>
       </Section>
-      {entries.map(entry => (
+      {entries.map((entry, index) => (
         <ProductReport
           key={entry.productId}
           name={productNameOf(entry.productId)}
           entry={entry}
+          ratingError={form.errors[`feedback.${index}.rating`]}
+          commentError={form.errors[`feedback.${index}.comment`]}
           onChange={fields => form.changeEntry(entry, fields)}
         />
       ))}
@@ -70,19 +69,17 @@ export const ReportForm = ({ visit }) => {
         label={visitStrings.nextSteps}
         multiline
         maxLength={LIMITS.textLength}
-        value={nextSteps}
-        onChange={text => form.change({ nextSteps: text })}
+        {...form.field('nextSteps')}
       />
       {Boolean(reasons || isEarly || flagNote) && (
         <TextField
           label={visitStrings.flagNote}
           multiline
           maxLength={LIMITS.commentLength}
-          value={flagNote}
-          onChange={text => form.change({ flagNote: text })}
+          {...form.field('flagNote')}
         />
       )}
-      <VisitShares physicianId={visit.physicianId} />
+      <VisitShares visit={visit} />
     </PageFrame>
   );
 };

@@ -1,5 +1,6 @@
 import { useNameOf } from '../../hooks';
 import { fill, visitStrings } from '../../localization';
+import { joinSentences } from '../../utilities';
 import { Notice, Type, recordProp } from '../../widgets';
 import { REVIEW_TONES, describeFlagReasons } from './wording';
 
@@ -10,10 +11,10 @@ export const ReviewNotice = ({ visit }) => {
   return (
     <Notice
       tone={REVIEW_TONES[flagReview]}
-      message={[
+      message={joinSentences(
         fill(visitStrings.flagged, { reasons: describeFlagReasons(visit) }),
-        fill(visitStrings.reviews[flagReview], { name: userNameOf(visit.reviewedBy) }),
-      ].join(' ')}
+        fill(visitStrings.reviews[flagReview], { name: userNameOf(visit.reviewedBy) })
+      )}
     >
       {flagReview !== 'open' && Boolean(reviewNote) && <Type variant="strong">{reviewNote}</Type>}
     </Notice>

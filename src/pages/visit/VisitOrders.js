@@ -7,13 +7,14 @@ import { orderStrings } from '../../localization';
 import { selectWhere } from '../../selectors';
 import { Card, Icon, ListRow, recordProp } from '../../widgets';
 import { OrderRow } from '../orders/OrderRow';
-import { ORDER_FORM } from '../orders/routes';
+import { ROUTES } from '../routes';
 
 /** The orders and requests made in a visit and, with `canAdd`, the way to make another. */
 export const VisitOrders = ({ visit, canAdd = false }) => {
   const { navigate } = useNavigation();
   const orders = useSelected(selectWhere, 'orderRequest', 'visitId', visit.id);
-  const add = () => navigate(ORDER_FORM, { physicianId: visit.physicianId, visitId: visit.id });
+  const add = () =>
+    navigate(ROUTES.ORDER_FORM, { physicianId: visit.physicianId, visitId: visit.id });
   return (
     (canAdd || orders.length > 0) && (
       <Card isFlush>

@@ -1,24 +1,23 @@
+import differenceBy from 'lodash/differenceBy';
 import filter from 'lodash/filter';
-import PropTypes from 'prop-types';
 
 import { useSelected, useToday } from '../../hooks';
 import { selectBegunCycles, selectRecord, selectWhere } from '../../selectors';
+import { recordProp } from '../../widgets';
 import { ShareList } from '../share/ShareList';
 
-/** The physician's market share in the latest cycle, and the way to enter more. */
-export const VisitShares = ({ physicianId }) => {
+/** The physician's market share in the latest cycle. A new entry starts on a product detailed. */
+export const VisitShares = ({ visit: { physicianId, products } }) => {
   const [cycle] = useSelected(selectBegunCycles, useToday());
   const physician = useSelected(selectRecord, 'physician', physicianId);
-  const entries = useSelected(selectWhere, 'marketShareEntry', 'physicianId', physicianId);
+  const ofAnyCycle = useSelected(selectWhere, 'marketShareEntry', 'physicianId', physicianId);
+  if (!cycle || !physician) return null;
+
+  const entries = filter(ofAnyCycle, { cycleId: cycle.id });
+  const [first] = [...differenceBy(products, entries, 'productId'), ...products];
   return (
-    Boolean(cycle && physician) && (
-      <ShareList
-        physicianId={physicianId}
-        entries={filter(entries, { cycleId: cycle.id })}
-        canAdd
-      />
-    )
+    <ShareList physicianId={physicianId} entries={entries} productId={first?.productId} canAdd />
   );
 };
 
-VisitShares.propTypes = { physicianId: PropTypes.string.isRequired };
+VisitShares.propTypes = { visit: recordProp.isRequired };

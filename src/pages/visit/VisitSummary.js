@@ -1,21 +1,18 @@
-import { FAR_M, MINUTE_MS, pinOf } from '@dayround/domain';
+import { pinOf } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../../actions';
-import { useAnyRecord, useClock, useIsMissed, useLocate, useSelected } from '../../hooks';
+import { useAnyRecord, useIsMissed, useLocate, useSelected } from '../../hooks';
 import { fill, visitStrings } from '../../localization';
 import { selectVisitsTo } from '../../selectors';
 import {
   formatDateTime,
   formatDay,
   formatDecimal,
-  formatDistance,
-  formatMinutes,
   formatShortDay,
-  formatTime,
-  joinParts,
+  joinSentences,
 } from '../../utilities';
 import {
   Button,
@@ -29,32 +26,18 @@ import {
   recordProp,
 } from '../../widgets';
 import { ROUTES } from '../routes';
+import { CheckInLine } from './CheckInLine';
 import { VisitMap } from './VisitMap';
 import { averageRatingOf } from './wording';
 
-const checkInLine = ({ state, checkInAt, distanceM, durationMin }, nowMs) => {
-  const isDone = state === 'submitted';
-  const minutesSince = Math.floor((nowMs - Date.parse(checkInAt)) / MINUTE_MS);
-  return joinParts(
-    fill(visitStrings.checkedIn, { time: (isDone ? formatDateTime : formatTime)(checkInAt) }),
-    distanceM !== null &&
-      fill(visitStrings.away, { distance: formatDistance(Math.ceil(distanceM)) }),
-    isDone
-      ? formatMinutes(durationMin)
-      : minutesSince > 0 && fill(visitStrings.ago, { duration: formatMinutes(minutesSince) })
-  );
-};
-
 const lastVisitLine = last =>
-  [
+  joinSentences(
     fill(visitStrings.lastVisit, {
       day: formatShortDay(last.day),
       rating: formatDecimal(averageRatingOf(last)),
     }),
-    last.nextSteps && fill(visitStrings.lastNextSteps, { text: last.nextSteps }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+    last.nextSteps && fill(visitStrings.lastNextSteps, { text: last.nextSteps })
+  );
 
 /** Who, where and when, with what the last visit left to do. */
 export const VisitSummary = ({ visit, isReadOnly = false }) => {
@@ -64,12 +47,10 @@ export const VisitSummary = ({ visit, isReadOnly = false }) => {
   const { record: physician, isCarried } = useAnyRecord('physician', physicianId);
   const isMissed = useIsMissed()(visit);
   const last = useSelected(selectVisitsTo, physicianId).find(({ state }) => state === 'submitted');
-  const checkedIn = useClock(now => visit.checkInAt && checkInLine(visit, now));
   const [setPinHere, isLocating] = useLocate(pin =>
     dispatch(RecordActions.update('physician', physicianId, pin))
   );
 
-  const isNear = visit.distanceM !== null && visit.distanceM <= FAR_M;
   const tags = <VisitTags visit={visit} isMissed={isMissed} />;
   return (
     <Card isFlush>
@@ -86,8 +67,8 @@ export const VisitSummary = ({ visit, isReadOnly = false }) => {
       )}
       <VisitMap visit={visit} physician={physician} height={visit.state === 'pending' ? 80 : 150} />
       <Column gap={4} isPadded>
-        {checkedIn ? (
-          <Type tone={isNear ? 'success' : 'warning'}>{checkedIn}</Type>
+        {visit.checkInAt ? (
+          <CheckInLine visit={visit} />
         ) : (
           <Type>{fill(visitStrings.plannedFor, { day: formatDay(visit.day) })}</Type>
         )}

@@ -28,6 +28,15 @@ const reportOf = ({ entries, ...notes }) => ({
   ...notes,
 });
 
+// The rule is asked about one product at a time, so that each error stands beside its rating.
+const gapsIn = ({ entries }, productNameOf) => {
+  const errorsOf = some => reportErrors(reportOf({ entries: some }), productNameOf);
+  if (!entries.length) return errorsOf([]);
+  return Object.fromEntries(
+    entries.map((entry, index) => [`feedback.${index}.rating`, errorsOf([entry]).feedback])
+  );
+};
+
 /** The visit report's form. Every change is saved as it is made. */
 export const useReportForm = visit => {
   const dispatch = useDispatch();
@@ -39,7 +48,7 @@ export const useReportForm = visit => {
 
   const form = useForm({
     initialValues: valuesOf(visit),
-    validate: values => ({ ...reportErrors(reportOf(values), productNameOf), ...faultsIn(values) }),
+    validate: values => ({ ...gapsIn(values, productNameOf), ...faultsIn(values) }),
     onSubmit: values => {
       dispatch(VisitActions.submit(visit.id, reportOf(values)));
       navigation.goBack();
@@ -77,5 +86,7 @@ export const useReportForm = visit => {
       entries: entries.map(entry => (entry === changedEntry ? { ...entry, ...fields } : entry)),
     });
 
-  return { ...form, change, toggleProduct, changeEntry };
+  const field = name => ({ ...form.field(name), onChange: value => change({ [name]: value }) });
+
+  return { ...form, field, toggleProduct, changeEntry };
 };

@@ -7,6 +7,7 @@ import { LocalActions, NewsActions, SyncActions } from '../../actions';
 import { newsStrings } from '../../localization';
 import {
   PHOTO_UPLOAD,
+  selectAwaitedPhotos,
   selectKeptPhotos,
   selectPhotoUpload,
   selectRecord,
@@ -21,15 +22,14 @@ const GIVE_WAY_AFTER_MS = 1500;
 const KEPT_MS = 7 * DAY_MS;
 const REFUSES_THE_FILE = ['invalid', 'tooLarge'];
 
-const isAwaited = (state, { id, postId, refusal }) => {
-  const post = state.database.competitorNews.get(postId);
-  return !refusal && post?.photos.includes(id) && !post.uploadedPhotos.includes(id);
-};
-
 const isStillNeeded = (state, photo, nowMs) => {
   const post = selectRecord(state, 'competitorNews', photo.postId);
   if (!post) return selectRefusals(state).some(({ change }) => change.recordId === photo.postId);
-  return post.syncState === 'local' || isAwaited(state, photo) || nowMs - photo.keptAt < KEPT_MS;
+  return (
+    post.syncState === 'local' ||
+    selectAwaitedPhotos(state).includes(photo) ||
+    nowMs - photo.keptAt < KEPT_MS
+  );
 };
 
 /** After each sync, uploads the photos that the server's posts still lack, one at a time. */
@@ -72,10 +72,7 @@ export const uploadPhotos = ({ store, api, services: { photoFiles, clock } }) =>
     current = new AbortController();
     const { signal } = current;
     const tried = new Set(uploaded);
-    const next = () =>
-      selectKeptPhotos(store.getState()).find(
-        photo => !tried.has(photo.id) && isAwaited(store.getState(), photo)
-      );
+    const next = () => selectAwaitedPhotos(store.getState()).find(({ id }) => !tried.has(id));
     for (let photo = next(); photo && !signal.aborted; photo = next()) {
       tried.add(photo.id);
       // It is tried again after the next sync, and holds up no other photo meanwhile.

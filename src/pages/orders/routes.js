@@ -1,1 +1,0 @@
-export const ORDER_FORM = 'orderForm'; // orderId?, or for a new one physicianId? and visitId?

@@ -1,1 +1,0 @@
-export const SHARE_FORM = 'shareForm'; // physicianId, and entryId to edit one
