@@ -27,4 +27,12 @@ export const ROUTES = {
   THREAD: 'thread', // userId for one-to-one, or managerId for a team
   IMPORT: 'import', // type?
   EXPORT: 'export', // cycleId?, repId?, productId?
+  EXPLANATION: 'explanation', // the query of GET /figures/explanation
+  POST_FORM: 'postForm',
+  PHOTO: 'photo', // postId, photoIds, index
+  SETUP_LIST: 'setupList', // kind, a key of SETUP_KINDS
+  SETUP_FORM: 'setupForm', // kind, id?
+  TARGETS: 'targets',
+  TARGET_FORM: 'targetForm', // cycleId, target?
+  HANDOVER: 'handover', // repId
 };

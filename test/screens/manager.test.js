@@ -87,7 +87,7 @@ test('an admin over more than 15 territories finds the work of every team', asyn
   await tap('Marta Ibáñez’s team');
   await expectText('Inbox · Marta Ibáñez’s team');
   expect((await rowOf('Orders & requests')).getByText('1')).toBeOnTheScreen();
-  await expectText('Waiting in other teams · 2');
+  await expectText('Waiting elsewhere · 2');
 
   await setOnline(phone, false);
   await tap('Daniel Achebe’s team');

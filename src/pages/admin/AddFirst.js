@@ -4,8 +4,8 @@ import PropTypes from 'prop-types';
 import { usePullToSync } from '../../hooks';
 import { adminStrings } from '../../localization';
 import { Button, EmptyState, PageFrame } from '../../widgets';
+import { ROUTES } from '../routes';
 import { SETUP_KINDS } from './kinds';
-import { ADMIN_ROUTES } from './routes';
 
 /** Stands in for a page that needs a record of a `kind` first. Other props go to EmptyState. */
 export const AddFirst = ({ kind, ...words }) => {
@@ -19,7 +19,7 @@ export const AddFirst = ({ kind, ...words }) => {
           icon="plus"
           kind="filled"
           fills
-          onPress={() => navigation.push(ADMIN_ROUTES.FORM, { kind })}
+          onPress={() => navigation.push(ROUTES.SETUP_FORM, { kind })}
         />
       }
     >

@@ -7,8 +7,8 @@ import { adminStrings } from '../../localization';
 import { selectCompany } from '../../selectors';
 import { formatNumber } from '../../utilities';
 import { Card, Icon, ListRow, Type } from '../../widgets';
+import { ROUTES } from '../routes';
 import { SETUP_KINDS } from './kinds';
-import { ADMIN_ROUTES } from './routes';
 
 const LISTED_KINDS = Object.keys(SETUP_KINDS).filter(kind => SETUP_KINDS[kind].selectRows);
 
@@ -27,18 +27,18 @@ export const AdminMenu = () => {
     ...LISTED_KINDS.map((kind, index) => ({
       ...entryFor(kind),
       count: formatNumber(counts[index]),
-      place: [ADMIN_ROUTES.LIST, { kind }],
+      place: [ROUTES.SETUP_LIST, { kind }],
     })),
     {
       title: adminStrings.targets,
       subtitle: adminStrings.targetsHint,
       icon: 'target',
-      place: [ADMIN_ROUTES.TARGETS],
+      place: [ROUTES.TARGETS],
     },
     {
       ...entryFor('company'),
       subtitle: adminStrings.kinds.company.hint,
-      place: [ADMIN_ROUTES.FORM, { kind: 'company', id: company.id }],
+      place: [ROUTES.SETUP_FORM, { kind: 'company', id: company.id }],
     },
   ];
 

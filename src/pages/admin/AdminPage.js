@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useHeader, usePullToSync, useSelected } from '../../hooks';
 import { adminStrings, importStrings, navStrings } from '../../localization';
 import { selectCompany } from '../../selectors';
-import { Button, PageFrame, Row, Section } from '../../widgets';
+import { Button, ButtonRow, PageFrame, Section } from '../../widgets';
 import { ROUTES } from '../routes';
 import { AdminMenu } from './AdminMenu';
 import { SetupChecklist } from './SetupChecklist';
@@ -21,7 +21,7 @@ export const AdminPage = () => {
         <AdminMenu />
       </Section>
       <Section title={adminStrings.spreadsheets}>
-        <Row>
+        <ButtonRow>
           <Button
             label={importStrings.import}
             icon="file-up"
@@ -34,7 +34,7 @@ export const AdminPage = () => {
             fills
             onPress={() => navigate(ROUTES.EXPORT)}
           />
-        </Row>
+        </ButtonRow>
       </Section>
     </PageFrame>
   );

@@ -3,12 +3,12 @@ import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 
 import { usePullToSync } from '../../hooks';
-import { adminStrings, generalStrings, importStrings } from '../../localization';
+import { adminStrings, importStrings } from '../../localization';
 import { createSearch } from '../../utilities';
 import {
   Button,
-  EmptyState,
   ListRow,
+  NoMatches,
   PageFrame,
   Row,
   RowList,
@@ -16,6 +16,7 @@ import {
   Tag,
   UnsyncedMark,
   optionsProp,
+  useIsKeyboardUp,
 } from '../../widgets';
 import { ROUTES } from '../routes';
 
@@ -28,6 +29,7 @@ const searchRows = createSearch(({ name, detail, tag }) => [name, detail, tag?.l
 export const SearchableList = ({ rows, filter, importType, header, empty, actions, onOpen }) => {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  const isTyping = useIsKeyboardUp();
   const found = useMemo(() => searchRows(rows, query), [rows, query]);
 
   const toolbar = (
@@ -60,12 +62,12 @@ export const SearchableList = ({ rows, filter, importType, header, empty, action
   );
 
   return (
-    <PageFrame scrolls={false} toolbar={toolbar} actions={actions}>
+    <PageFrame scrolls={false} toolbar={toolbar} actions={!isTyping && actions}>
       <RowList
         items={found}
         renderRow={renderRow}
         header={header}
-        empty={rows.length ? <EmptyState icon="search" title={generalStrings.noMatches} /> : empty}
+        empty={rows.length ? <NoMatches onClear={() => setQuery('')} /> : empty}
         refreshControl={usePullToSync()}
       />
     </PageFrame>

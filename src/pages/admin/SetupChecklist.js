@@ -11,12 +11,11 @@ import {
 } from '../../selectors';
 import { Card, Icon, ListRow, Section } from '../../widgets';
 import { ROUTES } from '../routes';
-import { ADMIN_ROUTES } from './routes';
 
 const PLACES = {
   physicians: [ROUTES.IMPORT, { type: 'physician' }],
-  cycles: [ADMIN_ROUTES.FORM, { kind: 'cycles' }],
-  targets: [ADMIN_ROUTES.TARGETS],
+  cycles: [ROUTES.SETUP_FORM, { kind: 'cycles' }],
+  targets: [ROUTES.TARGETS],
 };
 
 const selectHasAny = (state, type) => selectTable(state, type).size > 0;
@@ -47,7 +46,7 @@ export const SetupChecklist = () => {
   if (!left.length) return null;
 
   const open = step =>
-    navigation.navigate(...(PLACES[step] ?? [ADMIN_ROUTES.LIST, { kind: step }]));
+    navigation.navigate(...(PLACES[step] ?? [ROUTES.SETUP_LIST, { kind: step }]));
   return (
     <Section
       title={adminStrings.leftToSetUp}

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useHeader, useParams, useSelected, useToday } from '../../hooks';
 import { adminStrings } from '../../localization';
 import { Button, EmptyState } from '../../widgets';
+import { ROUTES } from '../routes';
 import { SETUP_KINDS } from './kinds';
-import { ADMIN_ROUTES } from './routes';
 import { SearchableList } from './SearchableList';
 
 export const SetupListPage = () => {
@@ -13,7 +13,7 @@ export const SetupListPage = () => {
   const { type, icon, isImported, selectRows } = SETUP_KINDS[kind];
   const strings = adminStrings.kinds[kind];
   const rows = useSelected(selectRows, useToday());
-  const openForm = row => navigation.navigate(ADMIN_ROUTES.FORM, { kind, id: row?.id });
+  const openForm = row => navigation.navigate(ROUTES.SETUP_FORM, { kind, id: row?.id });
   useHeader(strings.title);
 
   return (

@@ -12,7 +12,6 @@ import { ProductLineCard } from './ProductLineCard';
 import { ReachCard } from './ReachCard';
 import { ReadState } from './ReadState';
 import { RepsCard } from './RepsCard';
-import { EXPLANATION_ROUTE } from './routes';
 import { ShareCard } from './ShareCard';
 import { TargetsCard } from './TargetsCard';
 import { useFigures } from './useFigures';
@@ -39,7 +38,7 @@ const Dashboard = () => {
 
   const cardProps = {
     figures,
-    onExplain: subject => navigation.navigate(EXPLANATION_ROUTE, { ...scope, ...subject }),
+    onExplain: subject => navigation.navigate(ROUTES.EXPLANATION, { ...scope, ...subject }),
   };
   const toolbar = (
     <Row>

@@ -4,7 +4,7 @@ import { useHeader, useParams, usePullToSync, useSelected } from '../../hooks';
 import { dashboardStrings } from '../../localization';
 import { scopeNameOf, selectMe, selectRecord, selectViewer } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { EmptyState, GoneState, OlderRecordsState, PageFrame, RowList } from '../../widgets';
+import { EmptyState, GoneState, OlderRecordsState, PageFrame, RowList, Type } from '../../widgets';
 import { ExplanationRow } from './ExplanationRow';
 import { OutcomePicker, countOn } from './OutcomePicker';
 import { ReadState } from './ReadState';
@@ -32,21 +32,25 @@ const Explanation = () => {
   );
   const me = useSelected(selectMe);
   const person = useSelected(selectRecord, 'user', repId);
+  const subject = joinParts(
+    params.class && classNameOf(params.class),
+    useSelected(selectRecord, 'product', productId)?.name,
+    line !== undefined && lineNameOf(line),
+    week && weekNameOf(week)
+  );
   useHeader(
     dashboardStrings.figures[figure],
-    joinParts(
-      params.class && classNameOf(params.class),
-      useSelected(selectRecord, 'product', productId)?.name,
-      line !== undefined && lineNameOf(line),
-      week && weekNameOf(week),
-      useSelected(selectRecord, 'cycle', cycleId).name,
-      person && scopeNameOf(person)
-    )
+    joinParts(useSelected(selectRecord, 'cycle', cycleId).name, person && scopeNameOf(person))
   );
 
   const hasRows = Boolean(explanation) && !read?.isPlaceholderData;
   const header = (
     <>
+      {Boolean(subject) && (
+        <Type variant="heading" role="heading">
+          {subject}
+        </Type>
+      )}
       {explanation && (
         <WorkingCard
           figure={figure}

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, TOUCH_SIZE } from '../../globalStyles';
 import { dashboardStrings, fill } from '../../localization';
 import { formatDecimal, formatNumber, formatShortDay } from '../../utilities';
-import { Button, Card, Row, Touchable, Type } from '../../widgets';
+import { Button, Card, Row, Touchable, Type, useTextScale } from '../../widgets';
 import { cardPropTypes } from './propTypes';
-import { useTextScale } from './useTextScale';
 import { RatingBars } from './RatingBars';
 import { spoken, weekNameOf } from './wording';
 

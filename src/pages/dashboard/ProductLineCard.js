@@ -3,9 +3,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { COLORS, GAP, GUTTER } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
 import { formatDecimal, formatNumber } from '../../utilities';
-import { Card, FirstFew, Row, Touchable, Type } from '../../widgets';
+import { Card, FirstFew, Row, Touchable, Type, useTextScale } from '../../widgets';
 import { cardPropTypes } from './propTypes';
-import { useTextScale } from './useTextScale';
 import { lineNameOf, spoken } from './wording';
 
 const LEAST_WIDTH = 47;

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, SMALL_GAP } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
 import { formatPercent } from '../../utilities';
-import { Card, Column, Row, Touchable, Type } from '../../widgets';
+import { Card, Column, Row, Touchable, Type, useTextScale } from '../../widgets';
 import { CoverageRing } from './CoverageRing';
 import { MeterRow } from './MeterRow';
 import { cardPropTypes } from './propTypes';
-import { useTextScale } from './useTextScale';
 import { classNameOf, fillFraction, spoken } from './wording';
 
 const RING_SIZE = 124;

@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS, SMALL_GAP } from '../../globalStyles';
 import { dashboardStrings } from '../../localization';
 import { formatNumber } from '../../utilities';
-import { Card, Row, Touchable, Type } from '../../widgets';
+import { Card, Row, Touchable, Type, useTextScale } from '../../widgets';
 import { cardPropTypes } from './propTypes';
-import { useTextScale } from './useTextScale';
 import { spoken, toneOfOutcome } from './wording';
 
 const LEAST_WIDTH = 70;

@@ -1,8 +1,8 @@
 import { lazyPage } from '../lazyPage';
-import { EXPLANATION_ROUTE } from './routes';
+import { ROUTES } from '../routes';
 
 export const DashboardPage = lazyPage(() => import('./DashboardPage'), 'DashboardPage');
 
 export const DASHBOARD_PAGES = {
-  [EXPLANATION_ROUTE]: lazyPage(() => import('./ExplanationPage'), 'ExplanationPage'),
+  [ROUTES.EXPLANATION]: lazyPage(() => import('./ExplanationPage'), 'ExplanationPage'),
 };

@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { TeamActions } from '../../actions';
-import { useAttempt, useSelected, useToast } from '../../hooks';
-import { useIsJustShown } from '../../hooks/useIsJustShown';
+import { useAttempt, useIsJustShown, useSelected, useToast } from '../../hooks';
 import { counted, fill, flagStrings } from '../../localization';
 import { selectVisitsTo } from '../../selectors';
-import { Button, ConfirmButton, Notice, Row, recordProp } from '../../widgets';
+import { Button, ButtonRow, ConfirmButton, Notice, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 
 /** Keeps or undoes a representative's move of a pin, saying first what relies on it. */
@@ -33,7 +32,7 @@ export const PinMoveButtons = ({ move, physician }) => {
           />
         </Notice>
       )}
-      <Row gap={10}>
+      <ButtonRow>
         <ConfirmButton
           label={flagStrings.undo}
           fills
@@ -49,7 +48,7 @@ export const PinMoveButtons = ({ move, physician }) => {
           disabled={isJustShown}
           onPress={() => decide(TeamActions.keepPinMove, flagStrings.moveDecided.accepted)}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 };

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { VisitActions } from '../../actions';
-import { useAttempt, useNameOf, useToast } from '../../hooks';
-import { useIsJustShown } from '../../hooks/useIsJustShown';
+import { useAttempt, useIsJustShown, useNameOf, useToast } from '../../hooks';
 import { fill, flagStrings } from '../../localization';
-import { Button, Column, NoteSheet, Row, recordProp } from '../../widgets';
+import { Button, ButtonRow, Column, NoteSheet, recordProp } from '../../widgets';
 
 /** Accept takes one tap, and Reject asks for a note. Children join the line of links above them. */
 export const ReviewButtons = ({ visit, children }) => {
@@ -24,7 +23,7 @@ export const ReviewButtons = ({ visit, children }) => {
 
   return (
     <Column gap={0}>
-      <Row gap={10}>
+      <ButtonRow>
         {children}
         <Button
           label={flagStrings.acceptWithNote}
@@ -32,8 +31,8 @@ export const ReviewButtons = ({ visit, children }) => {
           fills
           onPress={() => setNoted('accepted')}
         />
-      </Row>
-      <Row gap={10}>
+      </ButtonRow>
+      <ButtonRow>
         <Button label={flagStrings.reject} fills onPress={() => setNoted('rejected')} />
         <Button
           label={flagStrings.accept}
@@ -42,7 +41,7 @@ export const ReviewButtons = ({ visit, children }) => {
           disabled={isJustShown}
           onPress={accept}
         />
-      </Row>
+      </ButtonRow>
       {noted && (
         <NoteSheet
           title={flagStrings.noteTitles[noted]}

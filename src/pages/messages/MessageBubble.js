@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { COLORS, GAP, LARGEST_SCALES, RADIUS, TONES, TYPE, layoutStyles } from '../../globalStyles';
+import { COLORS, GAP, RADIUS, TONES, layoutStyles } from '../../globalStyles';
 import { messageStrings } from '../../localization';
 import { formatTime, joinParts } from '../../utilities';
 import { Button, Icon, Row, Type, recordProp } from '../../widgets';
@@ -37,9 +37,7 @@ const Bubble = ({ message, isMine, sender }) => {
           {sender}
         </Type>
       )}
-      <Text selectable maxFontSizeMultiplier={LARGEST_SCALES.scrolling} style={localStyles.text}>
-        {message.text}
-      </Text>
+      <Type selectable>{message.text}</Type>
       <Row gap={4} style={localStyles.foot}>
         <Type tone={tone} style={localStyles.small}>
           {joinParts(formatTime(message.sentAt), isMine && messageStrings.progress[progress])}
@@ -73,7 +71,6 @@ const localStyles = StyleSheet.create({
     backgroundColor: COLORS.accentTint,
   },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: RADIUS },
-  text: { ...TYPE.body, color: COLORS.text },
   foot: { justifyContent: 'flex-end' },
   small: { fontSize: 11, lineHeight: 16 },
 });

@@ -6,11 +6,19 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { GAP, GUTTER, layoutStyles } from '../../globalStyles';
 import { useParams, usePullToSync, useSelected } from '../../hooks';
-import { generalStrings, newsStrings } from '../../localization';
+import { newsStrings } from '../../localization';
 import { selectCompetitorNames } from '../../selectors';
-import { Button, EmptyState, OlderRecordsState, PageFrame, Row, Select } from '../../widgets';
+import {
+  Button,
+  EmptyState,
+  NoMatches,
+  OlderRecordsState,
+  PageFrame,
+  Row,
+  Select,
+} from '../../widgets';
+import { ROUTES } from '../routes';
 import { PostCard } from './PostCard';
-import { NEWS_ROUTES } from './routes';
 import { useFeed } from './useFeed';
 import { CATEGORY_OPTIONS, optionsNamed } from './wording';
 
@@ -42,9 +50,7 @@ const Feed = () => {
   const empty = isEmpty(filters) ? (
     <EmptyState icon="newspaper" title={newsStrings.empty} message={newsStrings.emptyHint} />
   ) : (
-    <EmptyState icon="search" title={generalStrings.noMatches} message={newsStrings.noMatchesHint}>
-      <Button label={newsStrings.clearFilters} kind="plain" onPress={() => setFilters({})} />
-    </EmptyState>
+    <NoMatches onClear={() => setFilters({})} />
   );
 
   return (
@@ -57,7 +63,7 @@ const Feed = () => {
           icon="pencil"
           kind="filled"
           fills
-          onPress={() => navigation.navigate(NEWS_ROUTES.POST_FORM)}
+          onPress={() => navigation.navigate(ROUTES.POST_FORM)}
         />
       }
     >

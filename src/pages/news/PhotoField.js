@@ -8,7 +8,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS, SMALL_GAP } from '../../globalStyles';
 import { useAttempt, useServices } from '../../hooks';
 import { fill, newsStrings } from '../../localization';
-import { Button, Column, Field, IconAction, Notice, Row } from '../../widgets';
+import { Button, ButtonRow, Column, Field, IconAction, Notice } from '../../widgets';
 import { PhotoRow } from './PhotoRow';
 
 const SOURCE_ICONS = { camera: 'camera', library: 'images' };
@@ -47,7 +47,7 @@ export const PhotoField = ({ value, onChange }) => {
             message={fill(newsStrings.photoProblems[problem], { most, megabytes })}
           />
         )}
-        <Row>
+        <ButtonRow>
           {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
             <Button
               key={source}
@@ -57,7 +57,7 @@ export const PhotoField = ({ value, onChange }) => {
               onPress={() => add(source)}
             />
           ))}
-        </Row>
+        </ButtonRow>
         <PhotoRow>
           {value.map((uri, index) => (
             <Column key={uri} fills>

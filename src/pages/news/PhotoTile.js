@@ -8,7 +8,7 @@ import { fill, generalStrings, newsStrings } from '../../localization';
 import { selectIsPhotoKept, selectPhotoUpload } from '../../selectors';
 import { formatPercent, joinParts } from '../../utilities';
 import { Column, Icon, Meter, Touchable, Type, recordProp } from '../../widgets';
-import { NEWS_ROUTES } from './routes';
+import { ROUTES } from '../routes';
 import { usePhoto } from './usePhoto';
 
 const selectUploadRatio = (state, id) =>
@@ -39,7 +39,7 @@ export const PhotoTile = ({ post, index }) => {
   const name = fill(newsStrings.photo, { number: index + 1, count: post.photos.length });
   const open = () => {
     const photoIds = isKept ? post.photos : post.uploadedPhotos;
-    navigation.navigate(NEWS_ROUTES.PHOTO, {
+    navigation.navigate(ROUTES.PHOTO, {
       postId: post.id,
       photoIds,
       index: photoIds.indexOf(id),

@@ -1,6 +1,6 @@
 import { useHeader } from '../../hooks';
 import { newsStrings } from '../../localization';
-import { DiscardGuard, Field, PageFrame, SegmentBar, SubmitButton, TextField } from '../../widgets';
+import { DiscardGuard, PageFrame, SegmentField, SubmitButton, TextField } from '../../widgets';
 import { CompetitorFields } from './CompetitorFields';
 import { PhotoField } from './PhotoField';
 import { usePostForm } from './usePostForm';
@@ -18,13 +18,11 @@ export const PostFormPage = () => {
         error={form.errors.competitorName ?? form.errors.competitorProductId}
         onChange={changes => form.setValues(values => ({ ...values, ...changes }))}
       />
-      <Field label={newsStrings.category} error={form.errors.category}>
-        <SegmentBar
-          label={newsStrings.category}
-          options={CATEGORY_OPTIONS}
-          {...form.field('category')}
-        />
-      </Field>
+      <SegmentField
+        label={newsStrings.category}
+        options={CATEGORY_OPTIONS}
+        {...form.field('category')}
+      />
       <TextField label={newsStrings.text} multiline {...form.field('text')} />
       <PhotoField {...form.field('photoUris')} />
       <DiscardGuard form={form} />

@@ -1,10 +1,10 @@
 import { lazyPage } from '../lazyPage';
+import { ROUTES } from '../routes';
 import { PostFormPage } from './PostFormPage';
-import { NEWS_ROUTES } from './routes';
 
 export { NewsPage } from './NewsPage';
 
 export const NEWS_PAGES = {
-  [NEWS_ROUTES.POST_FORM]: PostFormPage,
-  [NEWS_ROUTES.PHOTO]: lazyPage(() => import('./PhotoPage'), 'PhotoPage'),
+  [ROUTES.POST_FORM]: PostFormPage,
+  [ROUTES.PHOTO]: lazyPage(() => import('./PhotoPage'), 'PhotoPage'),
 };

@@ -20,7 +20,7 @@ export const OtherTeams = ({ title, onChoose }) => {
   if (!read.data) {
     return (
       <Section title={title}>
-        <ReadProgress read={read} why={teamStrings.countedOnServer} />
+        <ReadProgress read={read} why={teamStrings.notCounted} />
       </Section>
     );
   }

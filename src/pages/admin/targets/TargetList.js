@@ -8,7 +8,7 @@ import { useNameOf } from '../../../hooks';
 import { adminStrings, counted, dashboardStrings } from '../../../localization';
 import { foldText, joinParts } from '../../../utilities';
 import { Button, EmptyState, Notice, Waiting, recordProp } from '../../../widgets';
-import { ADMIN_ROUTES } from '../routes';
+import { ROUTES } from '../../routes';
 import { SearchableList } from '../SearchableList';
 import { CopyTargetsButton } from './CopyTargetsButton';
 import { useCycleTargets } from './useCycleTargets';
@@ -40,12 +40,14 @@ export const TargetList = ({ cycle, filter }) => {
     () => rowsFor(targets, userNameOf, productNameOf),
     [targets, userNameOf, productNameOf]
   );
-  const openForm = target =>
-    navigation.navigate(ADMIN_ROUTES.TARGET_FORM, { cycleId: cycle.id, target });
+  const openForm = target => navigation.navigate(ROUTES.TARGET_FORM, { cycleId: cycle.id, target });
 
-  const empty = isLoading ? (
-    <Waiting />
+  const doubt = isUncertain ? (
+    <Notice tone="warning" message={adminStrings.targetsStale} />
   ) : (
+    isLoading && <Waiting />
+  );
+  const empty = (
     <EmptyState icon="target" title={adminStrings.noTargets} message={adminStrings.noTargetsHint} />
   );
   return (
@@ -53,8 +55,8 @@ export const TargetList = ({ cycle, filter }) => {
       rows={rows}
       filter={filter}
       importType="target"
-      header={isUncertain && <Notice tone="warning" message={adminStrings.targetsStale} />}
-      empty={isUncertain ? null : empty}
+      header={doubt}
+      empty={doubt ? null : empty}
       onOpen={openForm}
       actions={
         <>

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelected } from '../../../hooks';
 import { adminStrings, fill } from '../../../localization';
 import { selectMe } from '../../../selectors';
-import { Button, Card, ConfirmButton, Type, recordProp } from '../../../widgets';
+import { Button, ButtonRow, Card, ConfirmButton, Type, recordProp } from '../../../widgets';
+import { ROUTES } from '../../routes';
 import { DeleteButton } from '../DeleteButton';
-import { ADMIN_ROUTES } from '../routes';
 import { useUpdate } from '../useUpdate';
 import { useLastSyncLine } from './useLastSyncLine';
 
@@ -20,20 +20,24 @@ export const UserActions = ({ record: user, ...deleteProps }) => {
   return (
     <Card title={adminStrings.movingOn}>
       <Type variant="secondary">{lastSync}</Type>
-      {user.role === 'rep' && (
-        <Button
-          label={adminStrings.handOver}
-          onPress={() => navigation.navigate(ADMIN_ROUTES.HANDOVER, { repId: user.id })}
-        />
-      )}
-      {user.active && (
-        <ConfirmButton
-          label={adminStrings.deactivate}
-          title={fill(adminStrings.deactivateTitle, user)}
-          message={`${lastSync}\n\n${adminStrings.deactivateMessage}`}
-          onConfirm={deactivate}
-        />
-      )}
+      <ButtonRow>
+        {user.role === 'rep' && (
+          <Button
+            label={adminStrings.handOver}
+            fills
+            onPress={() => navigation.navigate(ROUTES.HANDOVER, { repId: user.id })}
+          />
+        )}
+        {user.active && (
+          <ConfirmButton
+            label={adminStrings.deactivate}
+            fills
+            title={fill(adminStrings.deactivateTitle, user)}
+            message={`${lastSync}\n\n${adminStrings.deactivateMessage}`}
+            onConfirm={deactivate}
+          />
+        )}
+      </ButtonRow>
       {(user.active || user.invitation !== 'accepted') && (
         <DeleteButton record={user} preface={lastSync} {...deleteProps} />
       )}

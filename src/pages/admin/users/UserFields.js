@@ -3,7 +3,7 @@ import { ROLES } from '@dayround/domain';
 import { useNameOf, useSelected } from '../../../hooks';
 import { adminStrings, authStrings, fill } from '../../../localization';
 import { selectManagerOptions } from '../../../selectors';
-import { EmailField, Field, Notice, SegmentBar, Select, recordProp } from '../../../widgets';
+import { EmailField, Notice, SegmentField, Select, recordProp } from '../../../widgets';
 import { formProp } from '../formProp';
 import { NONE, TerritoryField } from './TerritoryField';
 
@@ -28,14 +28,13 @@ export const UserFields = ({ form, record: user }) => {
   return (
     <>
       <EmailField autoComplete="off" {...form.field('email')} />
-      <Field label={adminStrings.role} error={form.errors.role}>
-        <SegmentBar
-          label={adminStrings.role}
-          options={ROLE_OPTIONS}
-          value={role}
-          onChange={next => next !== role && changeRole(next)}
-        />
-      </Field>
+      <SegmentField
+        label={adminStrings.role}
+        options={ROLE_OPTIONS}
+        value={role}
+        error={form.errors.role}
+        onChange={next => next !== role && changeRole(next)}
+      />
       <TerritoryField isOptional={role !== 'rep'} {...form.field('territoryId')} />
       {leavesTerritory && (
         <Notice

@@ -1,2 +1,0 @@
-// Its params are the query of GET /figures/explanation.
-export const EXPLANATION_ROUTE = 'figureExplanation';

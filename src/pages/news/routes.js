@@ -1,4 +1,0 @@
-export const NEWS_ROUTES = {
-  POST_FORM: 'postForm',
-  PHOTO: 'photo', // postId, photoIds, index
-};
