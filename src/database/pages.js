@@ -52,8 +52,11 @@ export const createPages = () => {
     /** The `[number, items]` of each page on which `table` differs from what was last saved. */
     changedIn: table => {
       if (table !== dealt) {
+        // Most items are where they were, which is quicker to see than to look up.
+        const inOrder = dealt.values();
         table.forEach((item, id) => {
-          if (dealt.get(id) !== item) unsaved.add(pageOf.get(id) ?? place(id));
+          if (inOrder.next().value !== item && dealt.get(id) !== item)
+            unsaved.add(pageOf.get(id) ?? place(id));
         });
         if (pageOf.size > table.size) dealt.forEach((_, id) => table.has(id) || release(id));
         dealt = table;
