@@ -20,6 +20,7 @@ const referencesIn = (properties, list) =>
  * - `pairs`: fields that merge together.
  * - `naturalKey(fields, viewer)`: the values that make two records the same one.
  * - `audiences(record)`: who sees it. `redact(record, viewer)` hides part of it.
+ * - `arrivesInOrder`: pulls list these as they were written, not as they compress best.
  * - `window`, `datedOn(record, world)`: how it ages off phones. No date means that it stays.
  * - `errors(record)`: rules across fields, as a message per field, for forms and the server.
  * - `allows(viewer)`: whether the role may change the type at all.

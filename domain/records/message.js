@@ -16,6 +16,7 @@ export const message = defineRecord({
   links: { senderId: idOf('user') },
   audiences: ({ managerId, senderId, recipientId }) =>
     threadAudiences({ managerId, firstUserId: senderId, secondUserId: recipientId }),
+  arrivesInOrder: true,
   window: 'recent',
   datedOn: ({ sentAt }) => sentAt.slice(0, 10),
   allows: anyRole,

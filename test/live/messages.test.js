@@ -40,6 +40,7 @@ test('queued messages arrive once, in order and as typed, despite a fast clock a
   await receiver.sync();
 
   expect([textsOn(sender), textsOn(receiver)]).toEqual([texts, texts]);
+  expect(receiver.all('message').map(({ text }) => text)).toEqual(texts);
   expect(sender.all('message').every(({ delivered }) => delivered)).toBe(true);
 });
 

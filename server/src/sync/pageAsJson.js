@@ -5,13 +5,15 @@ import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import partition from 'lodash/partition.js';
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 
 const BODIES_PER_PIECE = 100;
 
-const bodyFor = viewer => entry => {
-  const { redact } = DEFINITIONS[entry.type];
-  return redact ? JSON.stringify(redact(JSON.parse(entry.body), viewer)) : entry.body;
+const bodiesOf = (type, entries, viewer) => {
+  const { redact, arrivesInOrder } = DEFINITIONS[type];
+  const shown = ({ body }) => (redact ? JSON.stringify(redact(JSON.parse(body), viewer)) : body);
+  return arrivesInOrder ? sortBy(entries, 'stamp').map(shown) : entries.map(shown).sort();
 };
 
 // Bodies are stored as JSON, so a page is joined together rather than parsed and written again.
@@ -20,8 +22,7 @@ function* piecesOf(entries, viewer, rest) {
   yield '{"records":{';
   for (const [typeIndex, type] of Object.keys(present).entries()) {
     yield `${typeIndex ? ',' : ''}"${type}":[`;
-    // Sorted, they compress better.
-    const pieces = chunk(present[type].map(bodyFor(viewer)).sort(), BODIES_PER_PIECE);
+    const pieces = chunk(bodiesOf(type, present[type], viewer), BODIES_PER_PIECE);
     for (const [index, bodies] of pieces.entries()) yield `${index ? ',' : ''}${bodies}`;
     yield ']';
   }

@@ -4,16 +4,20 @@ import { ensureValid } from '@dayround/domain';
 import iconv from 'iconv-lite';
 
 // Nothing in a file names its code page, and detectors guess wrong on lists of names. So only
-// Western Europe's is read, and a spelling that none of its languages has gets the file refused.
+// Western Europe's is read, and spellings that its languages hardly have get the file refused.
 const NOT_WESTERN = [
   // Signs in place of letters: Bia³ek for Białek, Yýlmaz for Yılmaz.
   /[ðþýÐÞÝŸ‡‚¤\ufffd]|[³¹£¥¯¼¾][a-zA-Zó]|[aeiouyó][³¿]|[a-z]{3}[¹¾º]|[ºª][a-z]{2}|[a-z]Ž/,
   // Letters out of their place: Kamiñski, Dêbski, Dvoøák, Nìmec, Kuèera, Petroviæ, Gyõr, Bãlan.
   /[ñç][b-df-hj-np-rtv-z]|ñs[kt]|ê[bk]|[aiu]ø|ø[áí]|[ìù][a-z]|è[aeikoáí]|[aeiouy]œ/i,
   /[iš][æè](?![b-df-z])|õ(?!e)|ûcs|ò[aeko]|ã[b-df-npqrt-z]/i,
-  // Other scripts, and UTF-8 among other text: Èâàíîâ for Иванов, JosÃ© for José.
-  /[À-ÿ][¡-ÿ]{2}|Ã[¡-¿]/,
+  // Other scripts: Èâàíîâ for Иванов.
+  /[À-ÿ][¡-ÿ]{2}/,
 ];
+// A long Western list has a few rare names, such as Aýna.
+const ODD_SHARE_ALLOWED = 1 / 30;
+const WORDS_SAMPLED = 2000;
+const PASTED_UTF8 = /Ã[¡-¿]/;
 const OTHER_FORMAT = /\0|^\s*(<[!?a-z]|%PDF|\[?\s*\{)/i;
 const BETWEEN_WORDS = /[\s,;|"]/;
 
@@ -23,10 +27,19 @@ const wordAt = (text, index) =>
     .split(BETWEEN_WORDS)
     .at(-1) + text.substring(index, index + 20).split(BETWEEN_WORDS)[0];
 
+const misreadWordIn = text => {
+  if (PASTED_UTF8.test(text)) return wordAt(text, text.search(PASTED_UTF8));
+  const accented = new Set();
+  for (const { index } of text.matchAll(/[¡-\uffff][^\s,;|"]*/g))
+    if (accented.add(wordAt(text, index)).size === WORDS_SAMPLED) break;
+  const odd = [...accented].filter(word => NOT_WESTERN.some(spelling => spelling.test(word)));
+  return odd.length > accented.size * ODD_SHARE_ALLOWED && odd[0];
+};
+
 const ensureWestern = text => {
-  const oddAt = NOT_WESTERN.map(spelling => text.search(spelling)).find(index => index >= 0);
-  const fault = `The file's encoding is unclear, so “${wordAt(text, oddAt)}” may be misread.`;
-  ensureValid(oddAt === undefined, 'file', `${fault} Save it as .xlsx or CSV UTF-8.`);
+  const word = misreadWordIn(text);
+  const fault = `The file's encoding is unclear, so “${word}” may be misread.`;
+  ensureValid(!word, 'file', `${fault} Save it as .xlsx or CSV UTF-8.`);
 };
 
 const encodingOf = bytes => {

@@ -39,3 +39,11 @@ test.each([
   );
   expect(decode(Buffer.from(listOf(name)))).toBe(listOf(name));
 });
+
+test('a rare name does not get a long Western list refused, but a row in UTF-8 does', () => {
+  const list = listOf([...Array(40).keys()].map(number => `Muñoz${number}`).join(' '));
+  const withRow = row => Buffer.concat([iconv.encode(list, 'windows-1252'), row]);
+
+  expect(decode(withRow(iconv.encode('Aýna', 'windows-1252')))).toBe(`${list}Aýna`);
+  expect(() => decode(withRow(Buffer.from('José')))).toThrow('“JosÃ©” may be misread');
+});
