@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import { MEGABYTE } from '@dayround/domain';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
@@ -215,7 +213,9 @@ test.each([
   [
     'unpacks to over 150 MB',
     () => {
-      const archive = Buffer.from(zipSync({ 'xl/sharedStrings.xml': randomBytes(200000) }));
+      const archive = Buffer.from(
+        zipSync({ 'xl/sharedStrings.xml': Buffer.alloc(200000) }, { level: 0 })
+      );
       const unpackedSizeAt = archive.indexOf('PK\x01\x02') + 24;
       archive.writeUInt32LE(151 * MEGABYTE, unpackedSizeAt);
       return archive;
