@@ -1,6 +1,8 @@
 import {
+  DEFINITIONS,
   addDays,
   countsTowardPlan,
+  insertStop,
   isInCycle,
   middleOf,
   openDaysOf,
@@ -41,7 +43,17 @@ export const selectPlanRecord = (state, repId, cycle) =>
 
 const startOf = record => pointAt(record?.startLat, record?.startLng);
 
-/** `(state, repId, cycle)`: a representative's cycle, whether or not it has a plan `record` yet. */
+const asVisit = ({ physicianId, plannedDate: day }, index) => ({
+  ...DEFINITIONS.visit.blank,
+  id: `proposed ${index}`,
+  physicianId,
+  day,
+});
+
+/**
+ * `(state, repId, cycle, planned)`: a representative's cycle, whether or not it has a plan `record`
+ * yet. Any `planned` visits from `planCycle` are laid over it, as its `proposedStops`.
+ */
 export const selectPlan = createSelector(
   [
     selectPlanRecord,
@@ -50,18 +62,29 @@ export const selectPlan = createSelector(
     state => selectTable(state, 'physician'),
     (_, repId) => repId,
     (_, __, cycle) => cycle,
+    (_, __, ___, planned) => planned,
   ],
-  (record, allVisits, activePhysicians, physicianById, repId, cycle) => {
+  (record, allVisits, activePhysicians, physicianById, repId, cycle, planned = []) => {
     const physicians = activePhysicians.filter(({ ownerRepId }) => ownerRepId === repId);
-    const visits = allVisits.filter(({ day }) => isInCycle(cycle, day));
-    const stops = sortBy(visits, 'position', 'id').map(visit => ({
+    const stopOf = visit => ({
       id: visit.id,
       visit,
       physician: physicianById.get(visit.physicianId),
-    }));
-    const stopsByDay = groupBy(stops, 'visit.day');
+    });
+    const visits = allVisits.filter(({ day }) => isInCycle(cycle, day));
+    const stopsByDay = groupBy(sortBy(visits, 'position', 'id').map(stopOf), 'visit.day');
     const start = startOf(record);
     const setOut = { start: start ?? middleOf(physicians) };
+
+    const proposedStops = planned
+      .map(asVisit)
+      .map(stopOf)
+      .filter(({ physician }) => physician);
+    proposedStops.forEach(stop => {
+      const { day } = stop.visit;
+      visits.push(stop.visit);
+      stopsByDay[day] = insertStop(stopsByDay[day] ?? [], stop, setOut.start).stops;
+    });
     return {
       record,
       repId,
@@ -72,6 +95,7 @@ export const selectPlan = createSelector(
       physicians,
       visits,
       stopsByDay,
+      proposedStops,
       distanceM: sumBy(Object.values(stopsByDay), ofDay => routeOfDay(ofDay, setOut).distanceM),
       ...reviewPlan({ physicians, visits, requiredFreq: cycle.requiredFreq }),
     };

@@ -128,5 +128,5 @@ test('a plan made offline in one tap is returned, changed and approved', async (
 
   await expect(friday(manager)).toHaveAccessibleName(/^[^·]+· Off$/);
   await manager.tap('Approve');
-  await expect(rep.text('Cycle 13 · Approved')).toBeVisible();
+  await expect(rep.text('Approved · Cycle 13')).toBeVisible();
 });

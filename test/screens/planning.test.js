@@ -1,5 +1,6 @@
 import { addDays } from '@dayround/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
 import { cyclesAround, sampleId } from '../../dev/sample/company.js';
@@ -78,16 +79,34 @@ test('in a cycle that is too short, frequency comes first; a sent plan can be wi
   await expectStored('day', [0, 1, 2].map(dayOfNextCycle));
 
   await tap('Send for approval');
-  await expectText('Cycle 13 · Submitted');
+  await expectText('Submitted · Cycle 13');
   await tap('Withdraw');
-  await tapDay(1);
-  await tap('Remove Dr 1');
-  await expectStored('day', [0, 2].map(dayOfNextCycle));
-  await tap('Undo');
-  await expectStored('day', [0, 1, 2].map(dayOfNextCycle));
+  await expectText('Draft · Cycle 13');
 });
 
-test('an approved plan is repaired after a question, and cannot drop below a frequency', async () => {
+test('a removed visit is put back whole, with its attempts, notes and id', async () => {
+  const { id: physicianId } = await addPhysician(1);
+  const { id } = await rep.create('visit', { physicianId, plannedDate: backend.today() });
+  await rep.change('visit', id, {
+    notMet: { reason: 'absent' },
+    plannedDate: dayOfNextCycle(1),
+    nextSteps: 'Try after lunch',
+  });
+  const stored = async () =>
+    (await backend.store.find('visit', {})).map(visit => omit(visit, 'updatedAt', 'fieldTimes'));
+  const before = await stored();
+  expect(before).toMatchObject([{ attempts: [{ reason: 'absent' }] }]);
+
+  await openNextCycle();
+  await tapDay(1);
+  await tap('Remove Dr 1');
+  await expectStored('id', []);
+  await tap('Undo');
+  await expectStored('id', [id]);
+  expect(await stored()).toEqual(before);
+});
+
+test('the repair of an approved plan can be undone until it is kept, and then holds', async () => {
   const plan = await rep.create('cyclePlan', { cycleId });
   const { id: physicianId } = await addPhysician(1, { class: 'C' });
   await rep.create('visit', { physicianId, planId: plan.id, plannedDate: dayOfNextCycle(0) });
@@ -98,7 +117,18 @@ test('an approved plan is repaired after a question, and cannot drop below a fre
   await openApp(backend, 'rep');
   await tap('Open the plan');
   await tap('Plan for me');
-  await tap('Add');
+  await expectText(/^1 visit would be added/);
+  expect(screen.getByLabelText('Class C: 2 of 2 visits planned')).toBeOnTheScreen();
+  await tap('Undo');
+  await expectText('1 more visit needed');
+  await expectStored('physicianName', ['Dr 1']);
+
+  await tap('Plan for me');
+  await expectText(/^1 visit would be added/);
+  await tap('Back');
+  await expectText('Discard the new visits?');
+  await tap('Cancel');
+  await tap('Keep');
   await tapDay(0);
   await tap('Remove Dr 1');
   await expectText('Dr 1: 1 more visit needed');

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import truncate from 'lodash/truncate';
+import sumBy from 'lodash/sumBy';
 
 import { useHeader, useNameOf, useParams, useSelected, useToday } from '../../hooks';
 import { navStrings, planStrings } from '../../localization';
@@ -11,11 +11,12 @@ import {
   selectRecord,
 } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { EmptyState, SegmentBar } from '../../widgets';
+import { EmptyState, SegmentBar, Select } from '../../widgets';
 import { PlanEditor } from './PlanEditor';
 import { PlanReview } from './PlanReview';
 
-const TO_FIT_A_SEGMENT = { length: 18, omission: '…' };
+// What a narrow phone has room for, beside the calendar's buttons.
+const LETTERS_SIDE_BY_SIDE = 18;
 
 export const CyclePlanPage = () => {
   const navigation = useNavigation();
@@ -30,7 +31,7 @@ export const CyclePlanPage = () => {
   const isMine = repId === me.id;
   useHeader(
     isMine ? navStrings.cyclePlan : repName,
-    joinParts(cycle?.name, plan?.record && planStrings.statuses[plan.status])
+    joinParts(plan?.record && planStrings.statuses[plan.status], cycle?.name)
   );
 
   if (!plan) {
@@ -45,10 +46,12 @@ export const CyclePlanPage = () => {
   }
 
   const cycles = plannable.includes(cycle) ? plannable : [cycle, ...plannable];
+  const Picker = sumBy(cycles, 'name.length') > LETTERS_SIDE_BY_SIDE ? Select : SegmentBar;
   const cyclePicker = cycles.length > 1 && (
-    <SegmentBar
+    <Picker
       label={planStrings.cycle}
-      options={cycles.map(({ id, name }) => ({ id, name: truncate(name, TO_FIT_A_SEGMENT) }))}
+      options={cycles}
+      isCompact
       value={cycle.id}
       onChange={id => navigation.setParams({ cycleId: id })}
     />

@@ -40,7 +40,6 @@ export const DayCell = ({ plan, day, today, physicianId, namesMonth, onPress }) 
     >
       <Type
         variant="secondary"
-        isFixed
         lines={1}
         style={[
           localStyles.date,
@@ -54,12 +53,12 @@ export const DayCell = ({ plan, day, today, physicianId, namesMonth, onPress }) 
         {isTicked && <Icon name="circle-check" size={14} color={COLORS.success} />}
         {warns && !isTicked && <Icon name="triangle-alert" size={13} color={COLORS.warning} />}
         {showsOff && (
-          <Type variant="secondary" isFixed lines={1}>
+          <Type variant="secondary" lines={1}>
             {planStrings.off}
           </Type>
         )}
         {stops.length > 0 && (
-          <Type variant="heading" isFixed tone={tone || undefined} lines={1}>
+          <Type variant="heading" tone={tone || undefined} lines={1}>
             {stops.length}
           </Type>
         )}

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { PlanActions } from '../../actions';
 import { useAttempt, useSelected, useToast } from '../../hooks';
 import { counted, fill, generalStrings, navStrings, planStrings } from '../../localization';
-import { selectMe, selectStopsOn } from '../../selectors';
+import { selectMe } from '../../selectors';
 import { formatDay, formatEstimate } from '../../utilities';
 import { Button, Card, EmptyState, IconAction, Row, Section, Sheet, StopRow } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -18,8 +18,8 @@ import { PlanWarnings } from './PlanWarnings';
 export const DaySheet = ({ plan, day, onMove, onClose }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isMine = useSelected(selectMe).id === plan.repId;
-  const stops = useSelected(selectStopsOn, plan.repId, day);
+  const hasRoute = useSelected(selectMe).id === plan.repId && !plan.proposedStops.length;
+  const stops = plan.stopsByDay[day] ?? [];
   const toast = useToast();
 
   const [putBack] = useAttempt(visit => dispatch(PlanActions.putBack(visit)));
@@ -62,7 +62,7 @@ export const DaySheet = ({ plan, day, onMove, onClose }) => {
       title={formatDay(day)}
       onClose={onClose}
       actions={
-        isMine &&
+        hasRoute &&
         stops.length > 0 && (
           <Button label={navStrings.route} icon="route" fills onPress={openRoute} />
         )
@@ -79,7 +79,7 @@ export const DaySheet = ({ plan, day, onMove, onClose }) => {
         >
           <Card isFlush>
             {stops.map((stop, index) => (
-              <StopRow key={stop.id} stop={stop} index={index}>
+              <StopRow key={stop.id} stop={{ ...stop, number: index + 1 }} index={index}>
                 {onMove && stop.visit.state === 'new' && editButtonsOf(stop)}
               </StopRow>
             ))}

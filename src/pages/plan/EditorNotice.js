@@ -5,16 +5,12 @@ import { useDispatch } from 'react-redux';
 import { PlanActions } from '../../actions';
 import { useAttempt } from '../../hooks';
 import { counted, generalStrings, physicianStrings, planStrings } from '../../localization';
-import { Button, Card, Notice, Type } from '../../widgets';
+import { Button, Card, Type } from '../../widgets';
 import { ROUTES } from '../routes';
+import { PlannedNotice } from './PlannedNotice';
 import { planProp } from './planProp';
 
 const isUntried = ({ state, attempts }) => state === 'new' && !attempts.length;
-
-const concerns = (warning, { day, physicianId }) =>
-  warning.kind === 'crowded'
-    ? warning.day === day
-    : warning.physicianId === physicianId && [warning.day, warning.earlierDay].includes(day);
 
 /** How to begin an empty plan, or what came of Plan for me, which added the visits `addedIds`. */
 export const EditorNotice = ({ plan, addedIds }) => {
@@ -42,15 +38,16 @@ export const EditorNotice = ({ plan, addedIds }) => {
   }
 
   if (!added.length) return null;
-  const warns = plan.warnings.some(warning => added.some(visit => concerns(warning, visit)));
-  const summary = counted(planStrings.planned, added.length);
-  const tone = warns ? 'info' : 'success';
   return (
-    <Notice tone={tone} message={warns ? `${summary} ${planStrings.noOtherWay}` : summary}>
+    <PlannedNotice
+      summary={counted(planStrings.planned, added.length)}
+      visits={added}
+      warnings={plan.warnings}
+    >
       {plan.status !== 'approved' && (
         <Button label={generalStrings.undo} icon="undo-2" kind="plain" onPress={undo} />
       )}
-    </Notice>
+    </PlannedNotice>
   );
 };
 

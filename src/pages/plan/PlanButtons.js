@@ -6,22 +6,18 @@ import { PlanActions } from '../../actions';
 import { useAttempt } from '../../hooks';
 import { counted, fill, generalStrings, planStrings } from '../../localization';
 import { formatPercent } from '../../utilities';
-import { Button, Column, ConfirmSheet, Meter, Notice, RowList, Sheet, Type } from '../../widgets';
+import { Button, Column, Meter, Notice, RowList, Sheet, Type } from '../../widgets';
 import { planProp } from './planProp';
 import { keyOfShortfall, renderShortfall } from './ShortfallRow';
 import { usePlanner } from './usePlanner';
 
-/** Plan for me, with its progress, and Send for approval. `onAdded` gets the new visits' ids. */
-export const PlanButtons = ({ plan, onAdded }) => {
+/** Plan for me, with its progress, and Send for approval. `onPlanned` gets the planner's visits. */
+export const PlanButtons = ({ plan, onPlanned }) => {
   const dispatch = useDispatch();
   const { cycle, shortfalls } = plan;
-  const isApproved = plan.status === 'approved';
   const [isBlocked, setIsBlocked] = useState(false);
-  const [proposed, setProposed] = useState(null);
 
-  const [add] = useAttempt(planned => onAdded(dispatch(PlanActions.addPlanned(cycle, planned))));
-  // An approved plan cannot drop below its frequencies, so it gets a question instead of an undo.
-  const planner = usePlanner(plan, isApproved ? setProposed : add);
+  const planner = usePlanner(plan, onPlanned);
   const planForMe = () => {
     setIsBlocked(false);
     planner.run();
@@ -51,7 +47,9 @@ export const PlanButtons = ({ plan, onAdded }) => {
   return (
     <>
       {shortfalls.length > 0 && planButton}
-      {!isApproved && <Button label={planStrings.send} kind="filled" fills onPress={send} />}
+      {plan.status !== 'approved' && (
+        <Button label={planStrings.send} kind="filled" fills onPress={send} />
+      )}
       {isBlocked && (
         <Sheet
           title={planStrings.cannotSend}
@@ -73,17 +71,8 @@ export const PlanButtons = ({ plan, onAdded }) => {
           />
         </Sheet>
       )}
-      {proposed && (
-        <ConfirmSheet
-          title={counted(planStrings.addToApproved, proposed.length)}
-          message={planStrings.addToApprovedHint}
-          confirmLabel={planStrings.add}
-          onConfirm={() => add(proposed)}
-          onClose={() => setProposed(null)}
-        />
-      )}
     </>
   );
 };
 
-PlanButtons.propTypes = { plan: planProp.isRequired, onAdded: PropTypes.func.isRequired };
+PlanButtons.propTypes = { plan: planProp.isRequired, onPlanned: PropTypes.func.isRequired };

@@ -10,6 +10,7 @@ import { Card, Column, IconAction, Row, Type } from '../../widgets';
 import { ClassCounters } from './ClassCounters';
 import { DayCell, formatWeekday } from './DayCell';
 import { planProp } from './planProp';
+import { useIsCramped } from './useCalendarPage';
 
 /**
  * The counters and one `page` of a plan's calendar. Its cells are all one size, so a drag finds its
@@ -26,6 +27,7 @@ export const PlanCalendar = ({
   children,
 }) => {
   const today = useToday();
+  const isCramped = useIsCramped();
   const days = page.weeks.flat().filter(day => isInCycle(plan.cycle, day));
   const startsMonth = day => day.slice(0, 7) !== days[days.indexOf(day) - 1]?.slice(0, 7);
 
@@ -43,7 +45,7 @@ export const PlanCalendar = ({
       <Row gap={0}>
         <View style={layoutStyles.fill}>
           {cyclePicker || (
-            <Type variant="heading" isFixed>
+            <Type variant="heading">
               {fill(planStrings.period, {
                 from: formatShortDay(days[0]),
                 to: formatShortDay(days.at(-1)),
@@ -55,11 +57,11 @@ export const PlanCalendar = ({
         {turner('chevron-right', planStrings.laterWeeks, page.index + 1)}
         {action}
       </Row>
-      <ClassCounters counts={plan.counts} />
+      {!isCramped && <ClassCounters counts={plan.counts} />}
       <Card isFlush>
         <Row gap={0} style={localStyles.weekdays}>
           {page.weeks[0].map(day => (
-            <Type key={day} variant="secondary" isFixed lines={1} fills isCentred>
+            <Type key={day} variant="secondary" lines={1} fills isCentred>
               {formatWeekday(day)}
             </Type>
           ))}

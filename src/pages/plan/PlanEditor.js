@@ -1,9 +1,11 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
+import { PlanActions } from '../../actions';
 import { layoutStyles } from '../../globalStyles';
-import { useNameOf } from '../../hooks';
+import { useAttempt, useNameOf } from '../../hooks';
 import { fill, generalStrings, planStrings } from '../../localization';
 import { Button, IconAction, PageFrame, Type } from '../../widgets';
 import { DaySheet } from './DaySheet';
@@ -16,12 +18,14 @@ import { PlanCalendar } from './PlanCalendar';
 import { PlanList } from './PlanList';
 import { PlanOptionsSheet } from './PlanOptionsSheet';
 import { planProp } from './planProp';
+import { PlanProposal } from './PlanProposal';
 import { useCalendarPage } from './useCalendarPage';
 import { useDragToDay } from './useDragToDay';
 import { usePlacing } from './usePlacing';
 
 /** A representative's own plan, while it can be changed. */
 export const PlanEditor = ({ plan, cyclePicker }) => {
+  const dispatch = useDispatch();
   const nameOf = useNameOf('physician');
   const page = useCalendarPage(plan);
   const { held, hold, place } = usePlacing(plan);
@@ -29,6 +33,23 @@ export const PlanEditor = ({ plan, cyclePicker }) => {
   const [openDay, setOpenDay] = useState(null);
   const [showsOptions, setShowsOptions] = useState(false);
   const [addedIds, setAddedIds] = useState([]);
+  const [proposed, propose] = useState(null);
+  const isApproved = plan.status === 'approved';
+
+  const [add] = useAttempt(planned => {
+    setAddedIds(dispatch(PlanActions.addPlanned(plan.cycle, planned)));
+    propose(null);
+  });
+  if (proposed) {
+    return (
+      <PlanProposal
+        plan={plan}
+        planned={proposed}
+        onKeep={() => add(proposed)}
+        onUndo={() => propose(null)}
+      />
+    );
+  }
 
   const renderRow = (shortfall, index) => {
     const physicianId = shortfall.physician.id;
@@ -53,7 +74,7 @@ export const PlanEditor = ({ plan, cyclePicker }) => {
       <Button label={generalStrings.cancel} onPress={() => hold(null)} />
     </>
   );
-  const isSettled = plan.status === 'approved' && !plan.shortfalls.length;
+  const isSettled = isApproved && !plan.shortfalls.length;
   const hasButtons = plan.physicians.length > 0 && !isSettled;
 
   return (
@@ -79,7 +100,10 @@ export const PlanEditor = ({ plan, cyclePicker }) => {
             {drag.dragged && <DropOutline drag={drag} />}
           </PlanCalendar>
         }
-        actions={prompt ?? (hasButtons && <PlanButtons plan={plan} onAdded={setAddedIds} />)}
+        actions={
+          prompt ??
+          (hasButtons && <PlanButtons plan={plan} onPlanned={isApproved ? propose : add} />)
+        }
       >
         <PlanList
           // Starts again from the top, where Plan for me reports.

@@ -4,25 +4,34 @@ import { usePullToSync } from '../../hooks';
 import { counted, planStrings } from '../../localization';
 import { formatEstimate, joinParts } from '../../utilities';
 import { Column, Icon, Row, RowList, Section, Type } from '../../widgets';
+import { ClassCounters } from './ClassCounters';
 import { DecisionNotice } from './DecisionNotice';
 import { planProp } from './planProp';
 import { PlanWarnings } from './PlanWarnings';
 import { keyOfShortfall, renderShortfall } from './ShortfallRow';
+import { useIsCramped } from './useCalendarPage';
 
-/** What scrolls under the calendar: a `notice`, warnings, totals, and who is still to plan. */
-export const PlanList = ({ plan, notice, action, renderRow = renderShortfall }) => {
-  const { record, warnings, visits, distanceM, physicians, shortfalls } = plan;
+/**
+ * What scrolls under the calendar: a `notice`, warnings, totals, and who is still to plan. Other
+ * props go to the RowList, and can list something else under its own `title`.
+ */
+export const PlanList = ({ plan, notice, title, action, ...listProps }) => {
+  const { record, status, counts, warnings, visits, distanceM, physicians, shortfalls } = plan;
+  const isCramped = useIsCramped();
+  const isOutgrown = status === 'approved' && shortfalls.length + plan.proposedStops.length > 0;
   return (
     <RowList
       items={shortfalls}
       keyExtractor={keyOfShortfall}
-      renderRow={renderRow}
+      renderRow={renderShortfall}
       refreshControl={usePullToSync()}
       initialNumToRender={8}
+      tabIndex={0}
       header={
         <>
+          {isCramped && <ClassCounters counts={counts} />}
           {notice}
-          {record && <DecisionNotice record={record} />}
+          {record && !isOutgrown && <DecisionNotice record={record} />}
           <PlanWarnings warnings={warnings} />
           {visits.length > 0 && (
             <Row>
@@ -39,12 +48,15 @@ export const PlanList = ({ plan, notice, action, renderRow = renderShortfall }) 
           )}
           {physicians.length > 0 && (
             <Section
-              title={shortfalls.length ? planStrings.stillToPlan : planStrings.allPlanned}
+              title={
+                title ?? (shortfalls.length ? planStrings.stillToPlan : planStrings.allPlanned)
+              }
               action={action}
             />
           )}
         </>
       }
+      {...listProps}
     />
   );
 };
@@ -52,6 +64,6 @@ export const PlanList = ({ plan, notice, action, renderRow = renderShortfall }) 
 PlanList.propTypes = {
   plan: planProp.isRequired,
   notice: PropTypes.node,
+  title: PropTypes.string,
   action: PropTypes.node,
-  renderRow: PropTypes.func,
 };

@@ -8,7 +8,7 @@ import { COLORS } from '../../globalStyles';
 import { useAttempt, useLocate, useSelected } from '../../hooks';
 import { physicianStrings, planStrings, routeStrings } from '../../localization';
 import { DAILY_LOAD, selectDailyLoad } from '../../selectors';
-import { Button, Card, PinMap, Row, Section, SegmentBar, Sheet, Type } from '../../widgets';
+import { Button, ButtonRow, Card, PinMap, Section, SegmentBar, Sheet, Type } from '../../widgets';
 import { planProp } from './planProp';
 
 const LOADS = Object.entries(planStrings.loads).map(([id, name]) => ({ id, name }));
@@ -52,7 +52,7 @@ export const PlanOptionsSheet = ({ plan: { cycle, start, physicians }, onClose }
         <Type variant="secondary">
           {start ? planStrings.startChosen : planStrings.startInMiddle}
         </Type>
-        <Row gap={10}>
+        <ButtonRow>
           <Button
             label={physicianStrings.useGps}
             icon="locate-fixed"
@@ -61,7 +61,7 @@ export const PlanOptionsSheet = ({ plan: { cycle, start, physicians }, onClose }
             onPress={locate}
           />
           {start && <Button label={planStrings.useMiddle} fills onPress={setStart} />}
-        </Row>
+        </ButtonRow>
       </Section>
       <Section title={planStrings.dailyLoad}>
         <SegmentBar

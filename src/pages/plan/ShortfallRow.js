@@ -12,7 +12,7 @@ export const keyOfShortfall = ({ physician }) => physician.id;
 export const ShortfallRow = ({ shortfall: { physician, missing }, ...rowProps }) => (
   <PhysicianRow
     physician={physician}
-    subtitle={joinParts(physician.area, shortfallText(missing))}
+    subtitle={joinParts(shortfallText(missing), physician.area)}
     {...rowProps}
   />
 );

@@ -11,6 +11,13 @@ import { selectCompany } from '../../selectors';
 
 // The calendar never scrolls, so that a drag can reach it. It leaves the rest to the list.
 const SHARE_OF_SCREEN = 0.32;
+const ROOMY_HEIGHT = 600;
+
+/** Whether the screen is so short for its text that the counters have to scroll with the list. */
+export const useIsCramped = () => {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < ROOMY_HEIGHT;
+};
 
 /**
  * The cycle in pages of as many `weeks` as fit, opening on today's. A week holds the working

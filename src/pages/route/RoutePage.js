@@ -1,8 +1,7 @@
 import { routeOfDay } from '@dayround/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { useDispatch } from 'react-redux';
 
@@ -17,6 +16,7 @@ import { DayPicker } from './DayPicker';
 import { RouteOverview } from './RouteOverview';
 import { RouteStop } from './RouteStop';
 import { useOptimise } from './useOptimise';
+import { useReorderGestures } from './useReorderGestures';
 
 export const RoutePage = () => {
   const dispatch = useDispatch();
@@ -42,13 +42,13 @@ export const RoutePage = () => {
     const ids = stops.map(({ id }) => id);
     if (ids[to]) dispatch(PlanActions.reorderDay(day, reorderItems(ids, from, to)));
   });
-  // Leaves sideways swipes to the navigator, which goes back on them.
-  const verticalPan = useMemo(() => Gesture.Pan().activeOffsetY([-2, 2]), []);
+  const gestures = useReorderGestures();
 
   const isUnderWay = route.ahead.length < route.points.length;
   return (
     <PageFrame
       scrolls={!stops.length}
+      refreshControl={gestures.refreshControl}
       toolbar={
         <>
           <DayPicker day={day} onChange={picked => navigation.setParams({ day: picked })} />
@@ -83,7 +83,7 @@ export const RoutePage = () => {
           data={stops}
           keyExtractor={({ id }) => id}
           onReorder={reorder}
-          panGesture={verticalPan}
+          {...gestures}
           shouldUpdateActiveItem
           contentContainerStyle={[layoutStyles.column, localStyles.list]}
           ListHeaderComponent={

@@ -18,6 +18,7 @@ import {
   pointProp,
   recordProp,
 } from '../../widgets';
+import { HOLD_MS } from './useReorderGestures';
 
 // What a screen reader offers in place of the drag.
 const SHIFTS = { moveUp: -1, moveDown: 1 };
@@ -29,7 +30,7 @@ const describeLeg = point => {
   return point.legM < 1 ? routeStrings.samePlace : formatDriving(point.legM);
 };
 
-/** One stop, with the leg to its `point`. Until it is visited it drags by its grip or a long press. */
+/** One stop, with the leg to its `point`. Until it is visited it drags after a short hold. */
 export const RouteStop = ({ stop, point, index, onOpen, onShift }) => {
   const drag = useReorderableDrag();
   const isDragged = useIsActive();
@@ -51,6 +52,7 @@ export const RouteStop = ({ stop, point, index, onOpen, onShift }) => {
         style={layoutStyles.fill}
         onPress={onOpen}
         onLongPress={isMovable ? drag : undefined}
+        delayLongPress={HOLD_MS}
       >
         <ListRow
           index={index}
@@ -71,7 +73,8 @@ export const RouteStop = ({ stop, point, index, onOpen, onShift }) => {
           aria-label={fill(routeStrings.reorder, { name })}
           accessibilityActions={SHIFT_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => onShift(SHIFTS[nativeEvent.actionName] ?? 0)}
-          onPressIn={drag}
+          onLongPress={drag}
+          delayLongPress={HOLD_MS}
           style={localStyles.grip}
         >
           <Icon name="grip-vertical" />

@@ -18,7 +18,7 @@ import {
   Icon,
   ListRow,
   Notice,
-  SegmentBar,
+  SegmentField,
   Sheet,
   recordProp,
 } from '../../widgets';
@@ -100,14 +100,12 @@ export const MoveVisitSheet = ({ visit, isNotMet = false, onClose }) => {
     >
       {visit.products.length > 0 && <Notice tone="warning" message={visitStrings.notMetClears} />}
       {isNotMet && (
-        <Field label={visitStrings.notMetWhy}>
-          <SegmentBar
-            label={visitStrings.notMetWhy}
-            options={REASONS}
-            value={reason}
-            onChange={setReason}
-          />
-        </Field>
+        <SegmentField
+          label={visitStrings.notMetWhy}
+          options={REASONS}
+          value={reason}
+          onChange={setReason}
+        />
       )}
       <Field label={visitStrings.newDay}>
         <Card isFlush>
