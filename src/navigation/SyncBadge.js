@@ -65,6 +65,6 @@ export const SyncBadge = () => {
 };
 
 const localStyles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '36%' },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '42%' },
   text: { textAlign: 'right' },
 });

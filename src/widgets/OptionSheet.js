@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
 import { NoMatches } from './NoMatches';
 import { optionsProp } from './propTypes';
-import { RowList } from './RowList';
+import { ResultList } from './ResultList';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
@@ -45,7 +45,8 @@ export const OptionSheet = ({ title, options, value, onPick, onClose }) => {
           {!options.length && <EmptyState icon="list" title={generalStrings.noOptions} />}
         </Card>
       ) : (
-        <RowList
+        <ResultList
+          query={query}
           items={found}
           renderRow={renderRow}
           header={<SearchField value={query} onChange={setQuery} />}

@@ -4,6 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { COLORS, GAP, GUTTER, RADIUS, layoutStyles } from '../globalStyles';
 import { Column } from './Column';
 
+export const ROWS_AT_FIRST = 14;
+
 /** A virtualised card of rows, with an optional `header` above it. Other props go to FlatList. */
 export const RowList = ({ items, renderRow, header, empty, ...listProps }) => (
   <FlatList
@@ -23,7 +25,7 @@ export const RowList = ({ items, renderRow, header, empty, ...listProps }) => (
     ListEmptyComponent={empty}
     contentContainerStyle={[layoutStyles.column, localStyles.content]}
     keyboardShouldPersistTaps="handled"
-    initialNumToRender={14}
+    initialNumToRender={ROWS_AT_FIRST}
     windowSize={7}
     {...listProps}
   />

@@ -33,6 +33,7 @@ export * from './PhysicianRow';
 export * from './PinMap';
 export * from './propTypes';
 export * from './ReadProgress';
+export * from './ResultList';
 export * from './Row';
 export * from './RowList';
 export * from './SearchField';

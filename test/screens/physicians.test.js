@@ -83,6 +83,7 @@ test('a physician is edited, archived and restored', async () => {
   await tap('Back');
   await expectText('2 active');
   await tap('Show 1 archived');
+  await expectText('1 archived');
   await tap('Dr Amal Haddad');
   await tap('Restore');
   await expectStored(
@@ -91,6 +92,8 @@ test('a physician is edited, archived and restored', async () => {
     [{ clinic: 'Hill Street Practice', archived: false, history: [{ to: true }, { to: false }] }],
     { id: physician.id }
   );
+  await tap('Back');
+  await expectText('3 active');
 });
 
 test('market share refuses bad counts beside the field, and is edited and deleted', async () => {
@@ -145,6 +148,25 @@ test('a request made inside a visit remembers it, can be edited, and leaves the 
   await expectStored(backend, 'orderRequest', [
     { kind: 'request', type: 'literature', note: 'Ten copies', physicianId: physician.id, visitId },
   ]);
+});
+
+test('a pharmacy is corrected and deleted from the order form', async () => {
+  const { backend } = await openPhysicians(({ rep }) => rep.create('pharmacy', { name: 'Cornr' }));
+  await tap('Dr Amal Haddad');
+  await tap('New order');
+  await tap('Pharmacy', 'radio');
+  await tap('Pharmacy: Choose');
+  await tap('Cornr');
+  await tap('Edit pharmacy');
+  await type('Name', 'Corner Pharmacy');
+  await tapInSheet('Phone', 'Save');
+  await expectStored(backend, 'pharmacy', [{ name: 'Corner Pharmacy' }]);
+
+  await tap('Edit pharmacy');
+  await tap('Delete');
+  await tapInSheet('Delete Corner Pharmacy?', 'Delete');
+  await expectText('Choose');
+  await expectStored(backend, 'pharmacy', []);
 });
 
 test('a New visit of an ended cycle reads Missed, and cannot be made any more', async () => {

@@ -1,7 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, ScrollView } from 'react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { FlatList, Platform, ScrollView } from 'react-native';
 
-import { PageFrame, RowList, Select, ToastProvider } from '../../src/widgets';
+import { PageFrame, ResultList, RowList, Select, ToastProvider } from '../../src/widgets';
 
 const AREAS = Array.from({ length: 40 }, (_, index) => ({ id: `${index}`, name: `Area ${index}` }));
 
@@ -21,6 +21,16 @@ if (Platform.OS === 'ios') {
   });
 }
 
+test('a search draws a screenful of results at once, and the rest when typing pauses', async () => {
+  const listFor = query => <ResultList query={query} items={AREAS} renderRow={() => null} />;
+  const listed = () => screen.UNSAFE_getByType(FlatList).props.data;
+  render(listFor(''));
+  screen.rerender(listFor('area'));
+  expect(listed()).toHaveLength(14);
+  await waitFor(() => expect(listed()).toHaveLength(40));
+  screen.unmount();
+});
+
 test('a page scrolls to a field that the keyboard hides, and not to one in sight', () => {
   render(<PageFrame />);
   const page = screen.UNSAFE_getByType(ScrollView);
@@ -33,6 +43,7 @@ test('a page scrolls to a field that the keyboard hides, and not to one in sight
     fireEvent(page, 'focus', { target });
     resizeTo(300);
   };
+  page.instance.scrollTo.mockClear();
   typeAt(200);
   expect(page.instance.scrollTo).not.toHaveBeenCalled();
   typeAt(600);

@@ -7,8 +7,7 @@ import { startBackend } from '../support/backend.js';
 import { createPhone, signedInPhone } from '../support/phone.js';
 import { physicianFields } from '../support/records.js';
 import { openApp, showApp, tap, type } from '../support/screens.js';
-
-const see = async text => expect(await screen.findByText(text)).toBeOnTheScreen();
+import { expectText } from '../support/screenSteps.js';
 
 test('sign-in explains a wrong password, no server and a stalled first sync, then opens Today', async () => {
   const phone = createPhone(await startBackend(), { isAutomatic: true });
@@ -16,17 +15,17 @@ test('sign-in explains a wrong password, no server and a stalled first sync, the
   await type('E-mail', ' Rep@Dayround.test ');
   await type('Password', 'not it');
   await tap('Sign in');
-  await see('The e-mail or password is not right.');
+  await expectText('The e-mail or password is not right.');
 
   await type('Password', PASSWORD);
   phone.link.next('POST /auth/login', FAULTS.fail());
   await tap('Sign in');
-  await see(/^The server cannot be reached/);
+  await expectText(/^The server cannot be reached/);
 
   phone.link.next('GET /sync', FAULTS.fail());
   await tap('Sign in');
-  await see(/^The first sync needs a connection/);
-  await see('No visits planned for today');
+  await expectText(/^The first sync needs a connection/);
+  await expectText('No visits planned for today');
 });
 
 test.each([
@@ -37,7 +36,7 @@ test.each([
     async () => {
       await type('Password', 'not it');
       await tap('Unlock');
-      await see('That password is not right.');
+      await expectText('That password is not right.');
       expect(screen.queryByText('No visits planned for today')).toBeNull();
       await type('Password', PASSWORD);
       await tap('Unlock');
@@ -49,7 +48,7 @@ test.each([
   await phone.restart();
   showApp(phone);
   await unlock();
-  await see('No visits planned for today');
+  await expectText('No visits planned for today');
 });
 
 test('a refused change stays, with its reason and its text, until it is discarded', async () => {
@@ -62,13 +61,13 @@ test('a refused change stays, with its reason and its text, until it is discarde
   await backend.as('manager').change('physician', id, { ownerRepId: sampleId('rep2') });
 
   await tap('Sync status: 1 unsynced');
-  await see('Waiting to be sent');
+  await expectText('Waiting to be sent');
   await tap('Sync now');
-  await see('This record is not in your territory or team.');
-  await see('Dr Amal Haddad');
-  await see('You entered: New wing');
+  await expectText('This record is not in your territory or team.');
+  await expectText('Dr Amal Haddad');
+  await expectText('You entered: New wing');
 
   await tap('Discard');
   await tap('Discard it');
-  await see('Everything is synced');
+  await expectText('Everything is synced');
 });

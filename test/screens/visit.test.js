@@ -82,6 +82,15 @@ test('a product tapped off by mistake comes back with its rating', async () => {
   expect(screen.getByRole('radio', { name: '5' })).toBeChecked();
 });
 
+test('market share entered in a visit starts on the product detailed', async () => {
+  await openDayWithOneVisit();
+  await tap('Check in');
+  await tap('Lipexa', 'checkbox');
+  await tap('New entry');
+  await screen.findByLabelText('Own prescriptions');
+  expect(screen.getByRole('checkbox', { name: 'Lipexa' })).toBeChecked();
+});
+
 test('Not met records the attempt and moves the visit, as New, to a later day', async () => {
   const { backend, expectStored } = await openDayWithOneVisit();
   await tap('Check in');

@@ -11,7 +11,7 @@ import {
   EmptyState,
   NoMatches,
   PageFrame,
-  RowList,
+  ResultList,
   SearchField,
   SegmentBar,
   useIsKeyboardUp,
@@ -101,8 +101,9 @@ export const OrdersPage = () => {
         )
       }
     >
-      <RowList
+      <ResultList
         key={status}
+        query={query}
         items={isSearching ? search(everything, query) : inState(status)}
         renderRow={renderRow}
         refreshControl={usePullToSync()}

@@ -8,7 +8,7 @@ import { RecordActions } from '../../actions';
 import { useForm, useSelected } from '../../hooks';
 import { generalStrings, orderStrings, physicianStrings } from '../../localization';
 import { selectPharmacyOptions } from '../../selectors';
-import { editedValues, foldedNameOf, trimValues } from '../../utilities';
+import { editedValues, foldText, trimValues } from '../../utilities';
 import {
   Button,
   Card,
@@ -45,7 +45,7 @@ export const PharmacySheet = ({ pharmacy, onPick, onClose }) => {
     },
   });
   const namesakes = useSelected(selectPharmacyOptions).filter(
-    other => !pharmacy && foldedNameOf(other) === foldedNameOf(form.values)
+    ({ name }) => !pharmacy && foldText(name) === foldText(form.values.name)
   );
   const deletion = useCustomerDeletion('pharmacy', pharmacy, () => finishWith(null));
   const [isDeleting, setIsDeleting] = useState(false);

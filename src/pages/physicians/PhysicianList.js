@@ -3,9 +3,9 @@ import PropTypes from 'prop-types';
 import { usePullToSync, useSelected, useToday } from '../../hooks';
 import { fill, physicianStrings } from '../../localization';
 import { selectCycleOn, selectValidVisitCounts } from '../../selectors';
-import { PhysicianRow, RowList, Tag, Type, UnsyncedMark, recordProp } from '../../widgets';
+import { PhysicianRow, ResultList, Tag, Type, UnsyncedMark, recordProp } from '../../widgets';
 
-/** Physicians with their valid visits this cycle. Other props go to RowList. */
+/** Physicians with their valid visits this cycle. Other props go to ResultList. */
 export const PhysicianList = ({ physicians, onOpen, ...listProps }) => {
   const cycle = useSelected(selectCycleOn, useToday());
   const visitCounts = useSelected(selectValidVisitCounts, cycle);
@@ -31,7 +31,7 @@ export const PhysicianList = ({ physicians, onOpen, ...listProps }) => {
     );
   };
   return (
-    <RowList
+    <ResultList
       items={physicians}
       renderRow={renderRow}
       refreshControl={usePullToSync()}

@@ -94,7 +94,13 @@ export const PhysiciansPage = () => {
       {isMap && found.length ? (
         <PhysicianMap physicians={found} onOpen={open} />
       ) : (
-        <PhysicianList physicians={found} onOpen={open} empty={empty} />
+        <PhysicianList
+          key={JSON.stringify(filters)}
+          query={query}
+          physicians={found}
+          onOpen={open}
+          empty={empty}
+        />
       )}
     </PageFrame>
   );

@@ -7,7 +7,7 @@ import { RecordActions } from '../../actions';
 import { useForm, useSelected, useToast } from '../../hooks';
 import { fill, physicianStrings } from '../../localization';
 import { selectMe, selectPhysicians, selectRecord } from '../../selectors';
-import { editedValues, foldedNameOf, trimValues } from '../../utilities';
+import { editedValues, foldText, trimValues } from '../../utilities';
 
 const BLANK = {
   name: '',
@@ -21,7 +21,7 @@ const BLANK = {
   ownerRepId: null,
 };
 
-const withoutTitle = named => foldedNameOf(named).replace(/^(dr|dra|prof)(\. ?| )/, '');
+const withoutTitle = name => foldText(name).replace(/^(dr|dra|prof)(\. ?| )/, '');
 
 /** The form for a new or existing physician, with the `namesakes` that a new one already has. */
 export const usePhysicianForm = physician => {
@@ -53,11 +53,11 @@ export const usePhysicianForm = physician => {
   });
 
   const { territoryId } = useSelected(selectRecord, 'user', form.values.ownerRepId) ?? me;
-  const typedName = withoutTitle(form.values);
+  const typedName = withoutTitle(form.values.name);
   const namesakes = physician
     ? []
     : everyone.filter(
-        other => other.territoryId === territoryId && withoutTitle(other) === typedName
+        other => other.territoryId === territoryId && withoutTitle(other.name) === typedName
       );
   return { ...form, choosesOwner, namesakes };
 };

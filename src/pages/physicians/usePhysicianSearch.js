@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { useMemo, useState } from 'react';
 
 import { useSelected } from '../../hooks';
@@ -8,9 +7,8 @@ import { foldText, searchPhysicians } from '../../utilities';
 export const FILTERED_FIELDS = ['specialty', 'class', 'area'];
 
 const applyFilters = (physicians, filters) => {
-  const fold = memoize(foldText);
   const passes = physician => field =>
-    !filters[field] || fold(physician[field] ?? '') === fold(filters[field]);
+    !filters[field] || foldText(physician[field] ?? '') === foldText(filters[field]);
   return physicians.filter(
     physician => physician.archived === filters.archived && FILTERED_FIELDS.every(passes(physician))
   );
