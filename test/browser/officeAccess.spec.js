@@ -47,6 +47,7 @@ test("a manager's other screens and sheets pass the access checks, in the dark",
 
   await phone.openTab('Messages');
   await checkPage([/^My team/], 'Welcome, Iris!');
+  await phone.checkKeyboard('Message', 'Send');
   await tapAll(['Back']);
 
   await phone.openTab('News');
@@ -95,5 +96,8 @@ test("an admin's other screens and sheets pass the access checks", async ({
   await checkPage([/^Lena Fischer/], 'Delete the target');
   await checkSheets('Delete the target');
   await checkPage(['Back', 'Set targets'], 'Visit target');
+  await phone.checkKeyboard('Unit target', 'Save');
   await checkSheets(/^For:/, /^Product:/);
+  await tapAll(['Back', 'Back', 'Export']);
+  await checkSheets(/^Cycle:/, /^Representative or team:/, /^Product:/);
 });

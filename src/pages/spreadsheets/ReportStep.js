@@ -4,7 +4,7 @@ import groupBy from 'lodash/groupBy';
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 
-import { useIsJustShown } from '../../hooks/useIsJustShown';
+import { useIsJustShown } from '../../hooks';
 import { counted, fill, importStrings } from '../../localization';
 import { formatNumber, joinParts } from '../../utilities';
 import { Button, Card, Column, Notice, Row, Type } from '../../widgets';
