@@ -2,11 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../src/globalStyles';
-import { wrapLongitude } from '../../src/utilities';
+import { METRES_PER_DEGREE, wrapLongitude } from '../../src/utilities';
 import { IconAction, MapMark, mapViewPropTypes } from '../../src/widgets';
 import { failIfStaged } from './stagedFault.js';
 
-const METRES_PER_DEGREE = 111195;
 const GRID_POINTS = 56;
 const UNMOVED = { x: 0, y: 0, zoom: 1 };
 

@@ -53,7 +53,6 @@ export const SyncBadge = () => {
     >
       <Type
         variant="secondary"
-        isFixed
         tone={tone === 'success' ? undefined : tone}
         style={localStyles.text}
       >

@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TextPlaceContext } from '../context';
 import { COLORS, GUTTER, layoutStyles } from '../globalStyles';
 import { useSelected } from '../hooks';
 import { generalStrings, syncStrings } from '../localization';
@@ -10,7 +11,7 @@ import { Column, IconAction, Notice, Row, Type } from '../widgets';
 import { SyncBadge } from './SyncBadge';
 
 /** The one header. A page sets its words with `useHeader`. */
-export const TopBar = ({ title, subtitle, onBack }) => {
+const TopBar = ({ title, subtitle, onBack }) => {
   const insets = useSafeAreaInsets();
   const isSaveFailing = useSelected(selectIsSaveFailing);
   return (
@@ -30,12 +31,12 @@ export const TopBar = ({ title, subtitle, onBack }) => {
         )}
         <Column gap={0} fills>
           {Boolean(title) && (
-            <Type variant="title" isFixed role="heading" lines={2}>
+            <Type variant="title" role="heading" lines={2}>
               {title}
             </Type>
           )}
           {Boolean(subtitle) && (
-            <Type variant="secondary" isFixed lines={2}>
+            <Type variant="secondary" lines={2}>
               {subtitle}
             </Type>
           )}
@@ -50,7 +51,9 @@ export const TopBar = ({ title, subtitle, onBack }) => {
 TopBar.propTypes = { title: PropTypes.string, subtitle: PropTypes.string, onBack: PropTypes.func };
 
 export const renderTopBar = ({ options, back, navigation }) => (
-  <TopBar title={options.title} subtitle={options.subtitle} onBack={back && navigation.goBack} />
+  <TextPlaceContext value="fixed">
+    <TopBar title={options.title} subtitle={options.subtitle} onBack={back && navigation.goBack} />
+  </TextPlaceContext>
 );
 
 const localStyles = StyleSheet.create({

@@ -1,4 +1,4 @@
-const METRES_PER_DEGREE = 111195;
+export const METRES_PER_DEGREE = 111195;
 const SMALLEST_SPAN_M = 700;
 const MARGIN = 1.4;
 const ROOM_FOR_MARKS = 36;

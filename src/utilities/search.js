@@ -16,10 +16,3 @@ export const createSearch = textsOf => {
       : items;
   };
 };
-
-export const searchPhysicians = createSearch(({ name, clinic, specialty, area }) => [
-  name,
-  clinic,
-  specialty,
-  area,
-]);

@@ -2,9 +2,11 @@ import PropTypes from 'prop-types';
 import { Component } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { layoutStyles } from '../globalStyles';
 import { generalStrings } from '../localization';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { PageFrame } from './PageFrame';
 
 /** Reports an error in rendering its children, and offers another try. */
 export class CrashBoundary extends Component {
@@ -26,18 +28,18 @@ export class CrashBoundary extends Component {
     const { hasCrashed } = this.state;
     const { children } = this.props;
     if (!hasCrashed) return children;
+    const retry = () => this.setState({ hasCrashed: false });
     return (
-      <SafeAreaView>
-        <EmptyState
-          icon="circle-alert"
-          title={generalStrings.crashTitle}
-          message={generalStrings.crashMessage}
+      <SafeAreaView edges={['top']} style={layoutStyles.fill}>
+        <PageFrame
+          actions={<Button label={generalStrings.tryAgain} kind="filled" fills onPress={retry} />}
         >
-          <Button
-            label={generalStrings.tryAgain}
-            onPress={() => this.setState({ hasCrashed: false })}
+          <EmptyState
+            icon="circle-alert"
+            title={generalStrings.crashTitle}
+            message={generalStrings.crashMessage}
           />
-        </EmptyState>
+        </PageFrame>
       </SafeAreaView>
     );
   }

@@ -12,12 +12,12 @@ import { VisitTags } from './VisitTags';
  * Children take the place of its tags.
  */
 export const StopRow = ({ stop, nextId, isMissed = false, children, ...rowProps }) => {
-  const { visit, physician } = stop;
+  const { name, visit, physician } = stop;
   const duration = visit.state === 'submitted' && formatMinutes(visit.durationMin);
   return (
     <ListRow
       leading={<MapMark {...markOfStop(stop, nextId)} />}
-      title={physician?.name ?? visit.physicianName}
+      title={name}
       subtitle={
         visit.checkInAt ? joinParts(formatTime(visit.checkInAt), duration) : physician?.clinic
       }

@@ -49,7 +49,7 @@ const pinsOf = (stops, nextId, spanM) => {
       group[0];
     return {
       id: due.id,
-      name: group.map(({ physician }) => physician.name).join(', '),
+      name: group.map(({ name }) => name).join(', '),
       ...pinOf(group[0].physician),
       ...markOfStop(due, nextId),
       label: labelOfNumbers(group.map(({ number }) => number)),

@@ -11,14 +11,21 @@ const checkerOf =
     await phone.checkAccess();
   };
 
-test("a visit's screens and sheets pass the access and keyboard checks", async ({ openPhone }) => {
+test("a visit's screens and sheets pass the access and keyboard checks", async ({
+  backend,
+  openPhone,
+}) => {
+  await backend
+    .as('admin')
+    .push([...'ABCDEF'].map(name => ({ type: 'product', fields: { name, line: 'Other' } })));
   const phone = await openPhone('rep', SMALL_DARK_PHONE);
   const checkAfter = checkerOf(phone);
 
   await checkAfter('Unplanned');
   await checkAfter('Close', /^1 Dr/);
   await checkAfter('Not met');
-  await checkAfter('Close', 'Check in', 'New entry', 'Save');
+  await checkAfter('Close', 'Check in', 'More…');
+  await checkAfter('Close', 'New entry', 'Save');
   await phone.checkKeyboard('Category prescriptions', 'Save');
   await checkAfter(/^Cycle:/);
 
@@ -54,13 +61,16 @@ test("the physicians' sheets and a refused change pass the access and keyboard c
   await checkAfter('Class B');
   await phone.tap('Show all');
 
-  await phone.page.route('**/api/{sync*,physicians/**}', route => route.abort());
+  await phone.page.route('**/api/physicians/**', route => route.abort());
   await checkAfter(/Dr Amal Haddad/, 'Show older history', 'Archive');
   await expect(phone.text('This history is kept on the server.')).toBeVisible();
   await checkAfter('Cancel');
-  await checkAfter('Edit');
+  await checkAfter(/ of \d+ \d+%$/);
+  await checkAfter('Delete the entry');
+  await checkAfter('Cancel', 'Back', 'Edit');
   await phone.checkKeyboard('Phone', 'Save');
   await phone.field('Clinic').fill('New wing');
+  await phone.page.route('**/api/sync*', route => route.abort());
   await phone.tap('Save');
 
   await backend
@@ -72,6 +82,7 @@ test("the physicians' sheets and a refused change pass the access and keyboard c
   await checkAfter('Sync status: 1 refused');
   await expect(phone.text('You entered: New wing')).toBeVisible();
   await checkAfter('Discard');
+  await checkAfter('Cancel', 'Sign out');
   await checkAfter('Cancel', 'Change password', 'Save');
   await phone.checkKeyboard('New password', 'Save');
 });
@@ -115,8 +126,15 @@ test('the screens before the app pass the access and keyboard checks', async ({
   await phone.checkAccess();
 });
 
-test('a page that crashes keeps its way back, and opens on another try', async ({ openPhone }) => {
-  const phone = await openPhone('rep');
+test("an order's decisions and a crashed page pass the access checks", async ({ openPhone }) => {
+  const phone = await openPhone('manager', SMALL_DARK_PHONE);
+  const checkAfter = checkerOf(phone);
+  await checkAfter(/^Orders & requests/, /Open$/, 'Reject', 'Reject');
+  await phone.checkKeyboard('Reason', 'Reject');
+  await checkAfter('Close', 'Approve with a note');
+  await checkAfter('Approve', 'Mark delivered');
+  for (const name of ['Close', 'Back', 'Back']) await phone.tap(name);
+
   await phone.openTab('Physicians');
   await phone.page.evaluate(() => sessionStorage.setItem('crashesMap', true));
   await phone.tap(/Dr Amal Haddad/);
@@ -127,4 +145,5 @@ test('a page that crashes keeps its way back, and opens on another try', async (
   await phone.page.evaluate(() => sessionStorage.removeItem('crashesMap'));
   await phone.tap('Try again');
   await expect(phone.text('Visit history')).toBeVisible();
+  await checkAfter('Edit', /^Representative:/);
 });

@@ -9,6 +9,7 @@ test('check 1: a first physician, added by GPS, is in the list and on the map', 
   openPhone,
 }) => {
   const phone = await openPhone('newrep', { viewport: { width: 360, height: 640 } });
+  await phone.checkAccess();
   await phone.openTab('Physicians');
   await expect(phone.text('No physicians yet — add your first')).toBeVisible();
 
@@ -91,6 +92,7 @@ test('check 11: deleting a physician who has a submitted visit archives them', a
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(phone.text('Dr Amal Haddad has history, so was archived instead')).toBeVisible();
+  await phone.checkAccess();
   await phone.untilSynced();
   expect(await backend.store.find('physician', { name: 'Dr Amal Haddad' })).toMatchObject([
     { archived: true },

@@ -96,6 +96,15 @@ test('a physician is edited, archived and restored', async () => {
   await expectText('3 active');
 });
 
+test('the form of a physician who is handed over meanwhile cannot save them as a new one', async () => {
+  const { physician, backend } = await openPhysicians();
+  await tap('Dr Amal Haddad');
+  await tap('Edit');
+  await backend.as('manager').change('physician', physician.id, { ownerRepId: sampleId('rep2') });
+  await expectText('This is no longer on your phone');
+  expect(screen.queryByLabelText('Save')).toBeNull();
+});
+
 test('market share refuses bad counts beside the field, and is edited and deleted', async () => {
   const { backend } = await openPhysicians();
   await tap('Dr Amal Haddad');

@@ -8,6 +8,7 @@ import {
   Card,
   DiscardGuard,
   Field,
+  GoneState,
   PageFrame,
   PhysicianRow,
   SegmentField,
@@ -24,11 +25,13 @@ const CLASS_OPTIONS = CLASSES.map(id => ({ id, name: id }));
 
 export const PhysicianFormPage = () => {
   const navigation = useNavigation();
-  const physician = useSelected(selectRecord, 'physician', useParams().physicianId);
+  const { physicianId } = useParams();
+  const physician = useSelected(selectRecord, 'physician', physicianId);
   const reps = useSelected(selectOverseenReps);
   const form = usePhysicianForm(physician);
   const hasNamesake = form.namesakes.length > 0;
-  useHeader(physician ? physicianStrings.edit : physicianStrings.add);
+  useHeader(physicianId ? physicianStrings.edit : physicianStrings.add);
+  if (physicianId && !physician) return <GoneState />;
 
   return (
     <PageFrame

@@ -2,9 +2,16 @@ import { useMemo, useState } from 'react';
 
 import { useSelected } from '../../hooks';
 import { selectPhysicians } from '../../selectors';
-import { foldText, searchPhysicians } from '../../utilities';
+import { createSearch, foldText } from '../../utilities';
 
 export const FILTERED_FIELDS = ['specialty', 'class', 'area'];
+
+const searchPhysicians = createSearch(({ name, clinic, specialty, area }) => [
+  name,
+  clinic,
+  specialty,
+  area,
+]);
 
 const applyFilters = (physicians, filters) => {
   const passes = physician => field =>

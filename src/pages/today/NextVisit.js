@@ -6,7 +6,7 @@ import { Button, ButtonRow, Column, Row, Tag, Type, recordProp } from '../../wid
 import { ROUTES } from '../routes';
 import { ArrivalButtons } from '../visit/ArrivalButtons';
 
-export const NextVisit = ({ stop: { visit, physician } }) => {
+export const NextVisit = ({ stop: { name, visit, physician } }) => {
   const navigation = useNavigation();
   const isStarted = visit.state === 'pending';
 
@@ -17,7 +17,7 @@ export const NextVisit = ({ stop: { visit, physician } }) => {
           <Type variant="secondary">
             {joinParts(isStarted ? todayStrings.inProgress : todayStrings.next, physician?.area)}
           </Type>
-          <Type variant="heading">{physician?.name ?? visit.physicianName}</Type>
+          <Type variant="heading">{name}</Type>
           <Type variant="secondary">{joinParts(physician?.specialty, physician?.clinic)}</Type>
         </Column>
         {physician && <Tag label={physician.class} />}
