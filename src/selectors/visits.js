@@ -20,14 +20,13 @@ export const selectVisitsOn = createSelector(
     )
 );
 
-/** `(state, repId, day)`: the same, as `{ id, number, name, visit, physician }`. */
+/** `(state, repId, day)`: the same, as `{ id, number, visit, physician }`. */
 export const selectStopsOn = createSelector(
   [selectVisitsOn, state => selectTable(state, 'physician')],
   (visits, physicians) =>
     visits.map((visit, index) => ({
       id: visit.id,
       number: index + 1,
-      name: physicians.get(visit.physicianId)?.name ?? visit.physicianName,
       visit,
       physician: physicians.get(visit.physicianId),
     }))

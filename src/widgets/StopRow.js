@@ -4,7 +4,7 @@ import { formatMinutes, formatTime, joinParts } from '../utilities';
 import { ListRow } from './ListRow';
 import { MapMark } from './MapMark';
 import { recordProp } from './propTypes';
-import { markOfStop } from './StopsMap';
+import { markOfStop, nameOfStop } from './StopsMap';
 import { VisitTags } from './VisitTags';
 
 /**
@@ -12,12 +12,12 @@ import { VisitTags } from './VisitTags';
  * Children take the place of its tags.
  */
 export const StopRow = ({ stop, nextId, isMissed = false, children, ...rowProps }) => {
-  const { name, visit, physician } = stop;
+  const { visit, physician } = stop;
   const duration = visit.state === 'submitted' && formatMinutes(visit.durationMin);
   return (
     <ListRow
       leading={<MapMark {...markOfStop(stop, nextId)} />}
-      title={name}
+      title={nameOfStop(stop)}
       subtitle={
         visit.checkInAt ? joinParts(formatTime(visit.checkInAt), duration) : physician?.clinic
       }

@@ -10,6 +10,9 @@ const MARK_SIZE = 24;
 const NARROWEST_MAP = 320;
 const MOST_RUNS_NAMED = 3;
 
+/** The physician's present name, or the one that the visit kept if they have left the phone. */
+export const nameOfStop = ({ visit, physician }) => physician?.name ?? visit.physicianName;
+
 /** The MapMark props of one of a day's stops. The stop `nextId` stands out. */
 export const markOfStop = ({ id, number, visit }, nextId) => ({
   label: String(number),
@@ -49,7 +52,7 @@ const pinsOf = (stops, nextId, spanM) => {
       group[0];
     return {
       id: due.id,
-      name: group.map(({ name }) => name).join(', '),
+      name: group.map(nameOfStop).join(', '),
       ...pinOf(group[0].physician),
       ...markOfStop(due, nextId),
       label: labelOfNumbers(group.map(({ number }) => number)),

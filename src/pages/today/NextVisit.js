@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import { todayStrings } from '../../localization';
 import { joinParts } from '../../utilities';
-import { Button, ButtonRow, Column, Row, Tag, Type, recordProp } from '../../widgets';
+import { Button, ButtonRow, Column, Row, Tag, Type, nameOfStop, recordProp } from '../../widgets';
 import { ROUTES } from '../routes';
 import { ArrivalButtons } from '../visit/ArrivalButtons';
 
-export const NextVisit = ({ stop: { name, visit, physician } }) => {
+export const NextVisit = ({ stop: { visit, physician } }) => {
   const navigation = useNavigation();
   const isStarted = visit.state === 'pending';
 
@@ -17,7 +17,7 @@ export const NextVisit = ({ stop: { name, visit, physician } }) => {
           <Type variant="secondary">
             {joinParts(isStarted ? todayStrings.inProgress : todayStrings.next, physician?.area)}
           </Type>
-          <Type variant="heading">{name}</Type>
+          <Type variant="heading">{nameOfStop({ visit, physician })}</Type>
           <Type variant="secondary">{joinParts(physician?.specialty, physician?.clinic)}</Type>
         </Column>
         {physician && <Tag label={physician.class} />}

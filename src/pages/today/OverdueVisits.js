@@ -4,7 +4,7 @@ import { useSelected, useToday } from '../../hooks';
 import { todayStrings } from '../../localization';
 import { selectOverdueVisits, selectTable } from '../../selectors';
 import { formatDay } from '../../utilities';
-import { ListRow, ShortList, VisitTags } from '../../widgets';
+import { ListRow, ShortList, VisitTags, nameOfStop } from '../../widgets';
 import { ROUTES } from '../routes';
 
 export const OverdueVisits = () => {
@@ -16,7 +16,7 @@ export const OverdueVisits = () => {
     <ListRow
       key={visit.id}
       index={index}
-      title={physicians.get(visit.physicianId)?.name ?? visit.physicianName}
+      title={nameOfStop({ visit, physician: physicians.get(visit.physicianId) })}
       subtitle={formatDay(visit.day)}
       onPress={() => navigation.navigate(ROUTES.VISIT, { visitId: visit.id })}
     >
