@@ -10,6 +10,7 @@ import { shortestOrder } from '../routes/optimiseRoute.js';
 import { countsTowardPlan, findShortfalls } from '../rules/frequency.js';
 import { createCalendar, layRoutes } from './calendar.js';
 import { dealVisits } from './dealVisits.js';
+import { fillLightDays } from './fillLightDays.js';
 import { middleOf } from './middleOf.js';
 import { MIN_GAP_DAYS } from './rules.js';
 import { shortenDriving } from './shortenDriving.js';
@@ -18,9 +19,8 @@ import { spreadDays } from './spreadDays.js';
 const MOST_PHYSICIANS = 2000;
 const MOST_VISITS = 10000;
 
-// `spacing` is the least gap between a physician's visits, as a share of equal spacing. Even days
-// leave more of them with room, which makes each trial dearer, so they get a shorter `search`.
-const STYLES = { even: { spacing: 0.6, search: 0.7 }, shortest: { spacing: 1 / 3, search: 1 } };
+// A long cycle has room for wider gaps than the rules ask, at little cost in driving.
+const widerGapFor = equalGapDays => Math.floor(0.6 * (equalGapDays - 7));
 
 const ensurePlannable = ({ dayNames, physicians, shortfalls }) => {
   ensureValid(dayNames.length, 'days', 'No working day is left in this cycle');
@@ -37,7 +37,7 @@ const ensurePlannable = ({ dayNames, physicians, shortfalls }) => {
  * load unless the gaps leave no other way. The same input always gives the same plan.
  *
  * - `visits` are those already placed or made, as `{ physicianId, day }`. They count, and stay.
- * - `isEven` also keeps every day from falling below the even load, and spaces visits more widely.
+ * - `isEven` also keeps all days within one visit of each other, whatever driving that adds.
  * - `onProgress(share)` is awaited between small pieces of work, and may throw to stop it.
  * - `effort` scales the search.
  */
@@ -68,12 +68,11 @@ export const planCycle = async ({
     visits.filter(countsTowardPlan)
   );
 
-  const { spacing, search } = isEven ? STYLES.even : STYLES.shortest;
   const needs = shortfalls.map(({ physician, missing }) => ({
     physician,
     missing,
     takenDates: takenDatesOf(physician),
-    gap: Math.max(minGapDays, Math.floor((spacing * spanDays) / requiredFreq[physician.class])),
+    gap: Math.max(minGapDays, widerGapFor(spanDays / requiredFreq[physician.class])),
   }));
   const { dealt, level } = await dealVisits({ days, needs, minGapDays, random, pause });
   for (const day of days) {
@@ -85,7 +84,8 @@ export const planCycle = async ({
   const origin = start ?? middleOf(pinned);
   layRoutes(days, dealt, new Map(pinned.map(({ id }, index) => [id, index + 1])));
   const table = await distanceTable([origin, ...pinned], 1, pause);
-  await shortenDriving({ days, table, effort: effort * search, random, onProgress: pause });
+  await shortenDriving({ days, table, effort, random, onProgress: pause });
+  await fillLightDays({ days, table, level, pause });
   await spreadDays({ days, spanDays, random, pause });
 
   const planned = [];

@@ -4,7 +4,16 @@
 // Nodes index the distance table, and node 0 is where every day starts. During a trial, a changed
 // day has its earlier route as `keptRoute`, and a removed visit its earlier day as `keptDay`.
 
-const OPEN_DAYS_TRIED = 13;
+const OPEN_DAYS_TRIED = 6;
+// Work is counted in places tried. These steps take about as long as so many.
+const WORK_PER_DAY = 5;
+const WORK_PER_VISIT = 40;
+
+/** How far a `load` is outside a day's limits, where each visit further out counts for more. */
+export const strainAt = ({ least, most }, load) => {
+  const outside = load > most ? load - most : least - load;
+  return outside > 0 ? (outside * (outside + 1)) / 2 : 0;
+};
 
 /** What one more visit adds to a day's strain: above 0 past its `most`, below 0 under its `least`. */
 const strainOfAdding = ({ load, least, most }) => {
@@ -35,16 +44,32 @@ export class Schedule {
   constructor(days, table) {
     this.days = days;
     this.table = table;
-    /** How far the days' loads are outside their limits. `surplus` is the part above them. */
-    this.strain = 0;
-    this.surplus = 0;
+    this.setPrices(0, 0);
+    this.work = 0;
     this.turn = 0;
     this.touched = [];
     this.keep();
   }
 
+  /** A unit of strain costs `strainM`. A place that costs only `trifleM` is taken without more ado. */
+  setPrices(strainM, trifleM) {
+    this.strainM = strainM;
+    this.trifleM = trifleM;
+  }
+
   keep() {
-    this.openDays = this.days.filter(({ load, most }) => load < most);
+    const { days } = this;
+    this.openDays = [];
+    this.strain = 0;
+    /** The part of the strain that is above the days' limits. */
+    this.surplus = 0;
+    for (let index = 0; index < days.length; index += 1) {
+      const day = days[index];
+      if (day.load < day.most) this.openDays.push(day);
+      if (day.load < day.least) this.strain += strainAt(day, day.load);
+      else if (day.load > day.most) this.surplus += strainAt(day, day.load);
+    }
+    this.strain += this.surplus;
     this.keptStrain = this.strain;
     this.keptSurplus = this.surplus;
     this.startTrial();
@@ -109,20 +134,23 @@ export class Schedule {
         visit.keptDay = day;
         visit.day = null;
         this.removed.push(visit);
+        this.work += WORK_PER_VISIT;
       }
     }
   }
 
   /**
-   * Puts a visit where it costs least, at `strainM` for each unit of strain. It gives up, and
-   * returns false, once the trial can no longer come in under `budgetM`.
+   * Puts a visit where it costs least. It gives up, and returns false, once the trial can no longer
+   * come in under `budgetM`.
    */
-  insert(removed, strainM, budgetM) {
-    const { table, candidates } = this;
+  insert(removed, budgetM) {
+    const { table, candidates, strainM, trifleM } = this;
     const visit = removed;
     const row = table[visit.node];
     let bestCost = budgetM - this.addedM - this.surplus * strainM + 1;
-    let bestDay = null;
+    // While a day is under its least, a place there is worth looking for.
+    const enoughM = this.strain > this.surplus ? trifleM - strainM : trifleM;
+    let bestIndex = -1;
     let bestPlace = 0;
 
     for (let index = candidates.length - 1; index >= 0; index -= 1) {
@@ -140,7 +168,7 @@ export class Schedule {
           const detour = toBefore + toNext - table[before][node];
           if (detour < shortest) {
             shortest = detour;
-            bestDay = day;
+            bestIndex = index;
             bestPlace = place;
           }
           before = node;
@@ -148,14 +176,20 @@ export class Schedule {
         }
         if (toBefore < shortest) {
           shortest = toBefore;
-          bestDay = day;
+          bestIndex = index;
           bestPlace = length;
         }
+        this.work += WORK_PER_DAY + length;
         bestCost = shortest + strainCost;
+        if (bestIndex >= 0 && bestCost <= enoughM) break;
       }
     }
-    if (bestDay === null) return false;
+    if (bestIndex < 0) return false;
 
+    // The next visit is likely to be near this one, so it tries this day first.
+    const bestDay = candidates[bestIndex];
+    candidates[bestIndex] = candidates[candidates.length - 1];
+    candidates[candidates.length - 1] = bestDay;
     const strain = strainOfAdding(bestDay);
     this.strain += strain;
     if (strain > 0) this.surplus += strain;

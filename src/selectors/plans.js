@@ -27,8 +27,8 @@ const DAYS_OFFERED_OUTSIDE_A_PLAN = 14;
 
 export const DAILY_LOAD = 'dailyLoad';
 
-/** How the user likes Plan for me to fill days: 'even', or 'shortest' for the least driving. */
-export const selectDailyLoad = state => selectLocal(state, DAILY_LOAD) ?? 'even';
+/** How the user likes Plan for me to fill days: 'shortest' for the least driving, or 'even'. */
+export const selectDailyLoad = state => selectLocal(state, DAILY_LOAD) ?? 'shortest';
 
 const selectVisitsBy = (state, repId) => selectWhere(state, 'visit', 'repId', repId);
 
