@@ -50,7 +50,7 @@ export const createRevealer = () => {
         };
       },
       revealFirst: () => {
-        [wanted] = faulty;
+        if (faulty.size) [wanted] = faulty;
         reveal();
       },
     },

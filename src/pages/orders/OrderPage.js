@@ -28,7 +28,7 @@ export const OrderPage = () => {
 
   const { status, repId, visitId } = order;
   const actions = viewer.oversees(repId)
-    ? ['open', 'approved'].includes(status) && <DecisionButtons order={order} />
+    ? ['open', 'approved'].includes(status) && <DecisionButtons key={order.id} order={order} />
     : status === 'open' &&
       repId === viewer.user.id && (
         <Button
