@@ -42,9 +42,16 @@ test('check 2: a class A physician dragged onto two days blocks the plan', async
   await expect.poll(stored).toMatchObject([{ status: 'draft' }]);
 
   await physician.click();
+  await phone.checkAccess();
   await monday(2).click();
   await phone.tap('Send for approval');
   await expect.poll(stored).toMatchObject([{ status: 'submitted' }]);
+  await phone.checkAccess();
+
+  await phone.tap('Back');
+  await phone.tap('Route');
+  await expect(phone.text('No stops on this day')).toBeVisible();
+  await phone.checkAccess();
 });
 
 test('check 10: Optimise reorders four stops online, and leaves them alone offline', async ({
@@ -69,6 +76,9 @@ test('check 10: Optimise reorders four stops online, and leaves them alone offli
   await phone.tap('Optimise');
   await expect(phone.text('Optimise needs a connection. The order is unchanged.')).toBeVisible();
   await expectOrder(1, 7, 3, 9);
+  await phone.tap(/^Day:/);
+  await phone.checkAccess();
+  await phone.tap('Close');
 
   await phone.setOffline(false);
   await phone.tap('Optimise');
@@ -90,6 +100,12 @@ test('check 10: Optimise reorders four stops online, and leaves them alone offli
   await expect
     .poll(() => backend.store.find('visit', { repId: sampleId('newrep'), position: 0 }))
     .toMatchObject([{ physicianName: 'Dr 7' }]);
+
+  await phone.tap(/^1 Dr 7/);
+  await phone.tap('Move');
+  await phone.checkAccess();
+  await phone.tap(/^Move to/);
+  await expectOrder(1, 3, 9);
 });
 
 test('a plan made offline in one tap is returned, changed and approved', async ({ openPhone }) => {
@@ -103,6 +119,7 @@ test('a plan made offline in one tap is returned, changed and approved', async (
   await rep.tap('Close');
   await rep.tap('Plan for me');
   await expect(rep.text('131 visits planned.')).toBeVisible();
+  await rep.checkAccess();
   await rep.tap('Send for approval');
   await rep.setOffline(false);
   await rep.untilSynced();
@@ -111,14 +128,19 @@ test('a plan made offline in one tap is returned, changed and approved', async (
   await manager.tap('Lena Fischer Cycle 13');
   await expect(manager.text(/131 visits · about [\d.]+\skm/)).toBeVisible();
   await manager.checkAccess();
+  const friday = phone => phone.button(/^Fri/).first();
+  await friday(manager).click();
+  await manager.checkAccess();
+  await manager.tap('Close');
   await manager.tap('Return');
+  await manager.checkAccess();
+  await manager.checkKeyboard('What should change?', 'Return with this note');
   await manager.field('What should change?').fill('Keep the first Friday free.');
   await manager.tap('Return with this note');
 
   await expect(
     rep.page.getByRole('status').getByText(/returned .* Keep the first Friday free/)
   ).toBeVisible();
-  const friday = phone => phone.button(/^Fri/).first();
   await friday(rep).click();
   await rep.tap('Day off', 'checkbox');
   await rep.checkAccess();
@@ -129,4 +151,36 @@ test('a plan made offline in one tap is returned, changed and approved', async (
   await expect(friday(manager)).toHaveAccessibleName(/^[^·]+· Off$/);
   await manager.tap('Approve');
   await expect(rep.text('Approved · Cycle 13')).toBeVisible();
+});
+
+test('an approved plan shows its repair, and stores it only once it is kept', async ({
+  openPhone,
+  backend,
+}) => {
+  const { id: physicianId } = await backend
+    .as('rep')
+    .create('physician', physicianFields({ name: 'Dr Newcomer', class: 'B' }));
+  await backend.as('admin').change('cycle', sampleId('nextCycle'), { name: 'The spring campaign' });
+  const stored = () => backend.store.find('visit', { physicianId });
+  const phone = await openPhone('rep');
+  await phone.tap('Cycle plan');
+  for (const sheet of ['Cycle: Cycle 12', 'Add a visit']) {
+    await phone.tap(sheet);
+    await phone.checkAccess();
+    await phone.tap('Close');
+  }
+
+  await phone.tap('Plan for me');
+  await expect(phone.text(/visits would be added/)).toBeVisible();
+  await expect(phone.text('Dr Newcomer')).toHaveCount(2);
+  await phone.checkAccess();
+  await phone.tap('Back');
+  await phone.checkAccess();
+  await phone.tap('Discard');
+
+  await phone.tap('Cycle plan');
+  await phone.tap('Plan for me');
+  expect(await stored()).toEqual([]);
+  await phone.tap('Keep');
+  await expect.poll(stored).toHaveLength(2);
 });

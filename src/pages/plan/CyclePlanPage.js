@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 
-import { useHeader, useNameOf, useParams, useSelected, useToday } from '../../hooks';
+import { useHeader, useNameOf, useParams, usePullToSync, useSelected, useToday } from '../../hooks';
 import { navStrings, planStrings } from '../../localization';
 import {
   selectCarriedReps,
@@ -11,7 +11,7 @@ import {
   selectRecord,
 } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { EmptyState, SegmentBar, Select } from '../../widgets';
+import { EmptyState, PageFrame, SegmentBar, Select } from '../../widgets';
 import { PlanEditor } from './PlanEditor';
 import { PlanReview } from './PlanReview';
 
@@ -28,6 +28,7 @@ export const CyclePlanPage = () => {
   const cycle = useSelected(selectRecord, 'cycle', cycleId) ?? plannable[0];
   const plan = useSelected(state => cycle && isCarried && selectPlan(state, repId, cycle));
   const repName = useNameOf('user')(repId);
+  const refreshControl = usePullToSync();
   const isMine = repId === me.id;
   useHeader(
     isMine ? navStrings.cyclePlan : repName,
@@ -37,11 +38,13 @@ export const CyclePlanPage = () => {
   if (!plan) {
     const reason = cycle ? 'notCarried' : 'noCycle';
     return (
-      <EmptyState
-        icon="calendar-days"
-        title={planStrings[reason]}
-        message={planStrings[`${reason}Hint`]}
-      />
+      <PageFrame refreshControl={refreshControl}>
+        <EmptyState
+          icon="calendar-days"
+          title={planStrings[reason]}
+          message={planStrings[`${reason}Hint`]}
+        />
+      </PageFrame>
     );
   }
 

@@ -8,7 +8,17 @@ import { useAttempt, useSelected, useToast } from '../../hooks';
 import { counted, fill, generalStrings, navStrings, planStrings } from '../../localization';
 import { selectMe } from '../../selectors';
 import { formatDay, formatEstimate } from '../../utilities';
-import { Button, Card, EmptyState, IconAction, Row, Section, Sheet, StopRow } from '../../widgets';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconAction,
+  Row,
+  Section,
+  Sheet,
+  StopRow,
+  nameOfStop,
+} from '../../widgets';
 import { ROUTES } from '../routes';
 import { DayOffField } from './DayOffField';
 import { planProp } from './planProp';
@@ -39,8 +49,9 @@ export const DaySheet = ({ plan, day, onMove, onClose }) => {
     onClose();
     navigation.navigate(ROUTES.ROUTE, { day });
   };
-  const editButtonsOf = ({ visit, physician }) => {
-    const labelled = template => fill(template, { name: physician?.name ?? visit.physicianName });
+  const editButtonsOf = stop => {
+    const { visit } = stop;
+    const labelled = template => fill(template, { name: nameOfStop(stop) });
     return (
       <Row gap={0}>
         <IconAction

@@ -2,7 +2,7 @@ import { shortfallText } from '@dayround/domain';
 import PropTypes from 'prop-types';
 
 import { joinParts } from '../../utilities';
-import { PhysicianRow, recordProp } from '../../widgets';
+import { PhysicianRow, recordProp, useIsTextLarge } from '../../widgets';
 
 export const shortfallProp = PropTypes.shape({ physician: recordProp, missing: PropTypes.number });
 
@@ -12,7 +12,7 @@ export const keyOfShortfall = ({ physician }) => physician.id;
 export const ShortfallRow = ({ shortfall: { physician, missing }, ...rowProps }) => (
   <PhysicianRow
     physician={physician}
-    subtitle={joinParts(shortfallText(missing), physician.area)}
+    subtitle={joinParts(shortfallText(missing), !useIsTextLarge() && physician.area)}
     {...rowProps}
   />
 );

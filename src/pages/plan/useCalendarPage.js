@@ -9,7 +9,8 @@ import { LARGEST_SCALES, TOUCH_SIZE } from '../../globalStyles';
 import { useSelected, useToday } from '../../hooks';
 import { selectCompany } from '../../selectors';
 
-// The calendar never scrolls, so that a drag can reach it. It leaves the rest to the list.
+// The calendar never scrolls, so that a drag can reach it. It leaves the rest to the list, and
+// leaves more when the list's text is larger than its own.
 const SHARE_OF_SCREEN = 0.32;
 const ROOMY_HEIGHT = 600;
 
@@ -28,7 +29,8 @@ export const useCalendarPage = ({ cycle, stopsByDay }) => {
   const { workingDays } = useSelected(selectCompany);
   const { height, fontScale } = useWindowDimensions();
   const weekHeight = 1 + TOUCH_SIZE * clamp(fontScale, 1, LARGEST_SCALES.fixed);
-  const weeksThatFit = clamp(Math.floor((height * SHARE_OF_SCREEN) / weekHeight), 2, 6);
+  const room = (height * SHARE_OF_SCREEN) / Math.max(1, fontScale / LARGEST_SCALES.fixed);
+  const weeksThatFit = Math.max(2, Math.floor(room / weekHeight));
   const [turnedTo, setTurnedTo] = useState(null);
 
   const pages = useMemo(() => {

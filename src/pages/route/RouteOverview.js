@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { COLORS } from '../../globalStyles';
 import { routeStrings } from '../../localization';
-import { formatDriving, joinParts } from '../../utilities';
+import { formatDriving, joinParts, joinSentences } from '../../utilities';
 import { Card, Column, StopsMap, Type, pointProp, recordProp } from '../../widgets';
 
 const startPin = (id, point) =>
   point && { id, ...point, name: routeStrings.start, color: COLORS.text };
+
+const canReorder = stops => stops.filter(({ visit }) => visit.state === 'new').length > 1;
 
 /** The head of the list of stops: their map and the total. */
 export const RouteOverview = ({ stops, start, here, distanceM }) => (
@@ -22,7 +24,9 @@ export const RouteOverview = ({ stops, start, here, distanceM }) => (
     {distanceM > 0 && (
       <Column gap={0} isPadded>
         <Type variant="heading">{joinParts(routeStrings.total, formatDriving(distanceM))}</Type>
-        <Type variant="secondary">{routeStrings.estimates}</Type>
+        <Type variant="secondary">
+          {joinSentences(routeStrings.estimates, canReorder(stops) && routeStrings.holdToMove)}
+        </Type>
       </Column>
     )}
   </Card>

@@ -10,7 +10,7 @@ import { GAP, GUTTER, layoutStyles } from '../../globalStyles';
 import { useAttempt, useHeader, useLocate, useParams, useSelected, useToday } from '../../hooks';
 import { counted, navStrings, planStrings, routeStrings } from '../../localization';
 import { selectMe, selectStartOn, selectStopsOn } from '../../selectors';
-import { Button, Chip, Column, EmptyState, Notice, PageFrame } from '../../widgets';
+import { Button, Chip, EmptyState, Notice, PageFrame } from '../../widgets';
 import { ROUTES } from '../routes';
 import { DayPicker } from './DayPicker';
 import { RouteOverview } from './RouteOverview';
@@ -58,13 +58,12 @@ export const RoutePage = () => {
       actions={
         route.ahead.length > 0 && (
           <>
-            <Column fills>
-              <Chip
-                label={routeStrings.fromHere}
-                isOn={Boolean(here) || isLocating}
-                onPress={here ? () => startFrom(null) : locate}
-              />
-            </Column>
+            <Chip
+              label={routeStrings.fromHere}
+              isOn={Boolean(here) || isLocating}
+              onPress={here ? () => startFrom(null) : locate}
+            />
+
             <Button
               label={routeStrings.optimise}
               icon="route"

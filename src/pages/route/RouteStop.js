@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
-import { COLORS, GAP, layoutStyles } from '../../globalStyles';
+import { COLORS, layoutStyles } from '../../globalStyles';
 import { useDirections } from '../../hooks';
 import { fill, routeStrings } from '../../localization';
 import { formatDriving, joinParts } from '../../utilities';
@@ -15,8 +15,10 @@ import {
   Touchable,
   VisitTags,
   markOfStop,
+  nameOfStop,
   pointProp,
   recordProp,
+  useIsTextLarge,
 } from '../../widgets';
 import { HOLD_MS } from './useReorderGestures';
 
@@ -35,8 +37,9 @@ export const RouteStop = ({ stop, point, index, onOpen, onShift }) => {
   const drag = useReorderableDrag();
   const isDragged = useIsActive();
   const openDirections = useDirections();
+  const isTextLarge = useIsTextLarge();
   const { visit, physician } = stop;
-  const name = physician?.name ?? visit.physicianName;
+  const name = nameOfStop(stop);
   const isMovable = visit.state === 'new';
 
   return (
@@ -58,32 +61,34 @@ export const RouteStop = ({ stop, point, index, onOpen, onShift }) => {
           index={index}
           leading={<MapMark {...markOfStop(stop)} />}
           title={name}
-          subtitle={joinParts(describeLeg(point), physician?.clinic)}
-        />
-      </Touchable>
-      {point && (
-        <IconAction
-          icon="navigation"
-          label={fill(routeStrings.navigateTo, { name })}
-          onPress={() => openDirections(point)}
-        />
-      )}
-      {isMovable ? (
-        <Touchable
-          aria-label={fill(routeStrings.reorder, { name })}
-          accessibilityActions={SHIFT_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => onShift(SHIFTS[nativeEvent.actionName] ?? 0)}
-          onLongPress={drag}
-          delayLongPress={HOLD_MS}
-          style={localStyles.grip}
+          subtitle={joinParts(describeLeg(point), !isTextLarge && physician?.clinic)}
         >
-          <Icon name="grip-vertical" />
-        </Touchable>
-      ) : (
-        <Row style={localStyles.tags}>
-          <VisitTags visit={visit} />
-        </Row>
-      )}
+          {!isMovable && <VisitTags visit={visit} />}
+        </ListRow>
+      </Touchable>
+      <View style={!isTextLarge && localStyles.sideBySide}>
+        {point && (
+          <IconAction
+            icon="navigation"
+            label={fill(routeStrings.navigateTo, { name })}
+            onPress={() => openDirections(point)}
+          />
+        )}
+        {isMovable && (
+          <Touchable
+            aria-label={fill(routeStrings.reorder, { name })}
+            accessibilityActions={SHIFT_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              onShift(SHIFTS[nativeEvent.actionName] ?? 0)
+            }
+            onLongPress={drag}
+            delayLongPress={HOLD_MS}
+            style={localStyles.grip}
+          >
+            <Icon name="grip-vertical" />
+          </Touchable>
+        )}
+      </View>
     </Row>
   );
 };
@@ -105,6 +110,6 @@ const localStyles = StyleSheet.create({
   },
   striped: { backgroundColor: COLORS.zebra },
   dragged: { boxShadow: `0 0 0 2px ${COLORS.accent}` },
-  grip: { alignItems: 'center', alignSelf: 'stretch' },
-  tags: { paddingRight: GAP },
+  grip: { alignItems: 'center' },
+  sideBySide: { flexDirection: 'row' },
 });
