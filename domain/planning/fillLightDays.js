@@ -3,8 +3,8 @@ import sumBy from 'lodash/sumBy.js';
 
 import { assignRoutes, keepsGap } from './schedule.js';
 
-const SHARE_OF_DRIVING_SPENT = 0.006;
-const LIGHT_SHARE_OF_LOAD = 0.6;
+const SHARE_OF_DRIVING_SPENT = 0.005;
+const LIGHT_SHARE_OF_LOAD = 0.5;
 
 const nodeBefore = (route, place) => (place ? route[place - 1].node : 0);
 

@@ -18,6 +18,8 @@ import { spreadDays } from './spreadDays.js';
 
 const MOST_PHYSICIANS = 2000;
 const MOST_VISITS = 10000;
+// A longer day cannot be worked anyway, so a quick order will do for it.
+const MOST_STOPS_SEARCHED = 25;
 
 // A long cycle has room for wider gaps than the rules ask, at little cost in driving.
 const widerGapFor = equalGapDays => Math.floor(0.6 * (equalGapDays - 7));
@@ -93,7 +95,10 @@ export const planCycle = async ({
     planned.push({ physicianId: physician.id, plannedDate: day.name });
   for (const day of days) {
     const stops = day.route.map(({ node, isNew }) => ({ ...pinned[node - 1], isNew }));
-    const ordered = await shortestOrder(stops, origin, { pause });
+    const ordered = await shortestOrder(stops, origin, {
+      effort: stops.length > MOST_STOPS_SEARCHED ? 0 : 1,
+      pause,
+    });
     ordered.filter(({ isNew }) => isNew).forEach(physician => add(physician, day));
   }
   dealt

@@ -8,7 +8,7 @@ import { Schedule, assignRoutes, strainAt } from './schedule.js';
 // The work depends on the number of visits and never on the clock, so results repeat.
 const ROUNDS_PER_VISIT = 1;
 const FEWEST_ROUNDS = 290;
-const MOST_ROUNDS = 600;
+const MOST_ROUNDS = 1500;
 const MOST_WORK_PER_ROUND = 25000;
 // Trading whole days costs nothing, and opens gaps that were in the way.
 const SWAPS_PER_ROUND = 20;
