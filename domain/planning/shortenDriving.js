@@ -5,8 +5,7 @@ import { tryRoutes } from './exchangeEnds.js';
 import { createTrialRunner } from './ruinAndRecreate.js';
 import { Schedule, assignRoutes, strainAt } from './schedule.js';
 
-// The work depends on the number of visits and never on the clock, so results repeat.
-const ROUNDS_PER_VISIT = 1;
+// A round for each visit, within these limits. The clock plays no part, so results repeat.
 const FEWEST_ROUNDS = 290;
 const MOST_ROUNDS = 1500;
 const MOST_WORK_PER_ROUND = 25000;
@@ -28,7 +27,7 @@ export const shortenDriving = async ({ days, table, effort, random, onProgress }
   const dealtRoutes = days.map(({ route }) => route);
   const meanDistanceFrom = from => meanBy(movable, ({ node }) => table[from][node]);
   const typicalM = 1 + Math.min(meanDistanceFrom(0), meanDistanceFrom(movable[0].node));
-  const rounds = effort * clamp(ROUNDS_PER_VISIT * movable.length, FEWEST_ROUNDS, MOST_ROUNDS);
+  const rounds = effort * clamp(movable.length, FEWEST_ROUNDS, MOST_ROUNDS);
   const workPerRound = Math.min(MOST_WORK_PER_ROUND, (2 * movable.length) ** 2);
 
   const swapDays = schedule => {

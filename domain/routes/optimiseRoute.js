@@ -8,7 +8,9 @@ import { searchTour } from './searchTour.js';
 export const MOST_STOPS = 200;
 
 // The work is counted in links tried, so that no layout of a given size takes longer than another.
-const TRIES_PER_PAIR = { first: 10, second: 60 };
+const TRIES_PER_PAIR = { first: 10, second: 66 };
+// Fewer nodes than this need fewer tries for each pair as well.
+const FULL_SEARCH_NODES = 17;
 // Half the Earth, with tolls, still fits a 32-bit table.
 const UNIT_M = 0.02;
 
@@ -25,7 +27,8 @@ const groupByPlace = stops => {
 // A brief search and a proof settle most days' routes. Where the proof fails, its tolls still help:
 // they change no loop's rank, but bring the links of the shortest one nearer the front.
 const shortestLoop = async (table, { effort, pause }) => {
-  const triesAt = perPair => effort * perPair * table.length ** 2;
+  const pairs = table.length ** 2 * Math.min(1, table.length / FULL_SEARCH_NODES);
+  const triesAt = perPair => effort * perPair * pairs;
   const first = await searchTour(table, [...table.keys()], triesAt(TRIES_PER_PAIR.first), pause);
   const { provenNodes, tolledTable } = await proveTour(table, first, pause);
   if (provenNodes) return provenNodes;

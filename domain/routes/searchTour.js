@@ -29,14 +29,15 @@ const kick = (tour, random) => {
 export const searchTour = async (table, nodes, tries, pause) => {
   const random = createRandom(tries);
   const tour = new Tour(table, nodes);
-  improveAround(tour, nodes);
+  const settledLengths = new Set();
+  improveAround(tour, nodes, settledLengths);
   let best = tour.snapshot();
   let current = best;
   // Wandering up to one average link above the best gets the search out of deep hollows.
   const leeway = meanBy(tour.nodes, node => Math.max(0, table[node][tour.beside(node, 1)]));
   for (let count = 0; tour.linksTried < tries; count += 1) {
     if (count % KICKS_BETWEEN_PAUSES === 0) await pause();
-    improveAround(tour, kick(tour, random), current.length);
+    improveAround(tour, kick(tour, random), settledLengths);
     if (tour.length <= best.length + leeway) current = tour.snapshot();
     else tour.restore(current);
     if (current.length < best.length) best = current;

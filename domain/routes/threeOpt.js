@@ -71,13 +71,14 @@ const improveLink = (tour, b, way) => {
 
 /**
  * Swaps two or three links of `tour` for shorter ones until none is left to swap around `nodes`, or
- * the tour is back at a `knownLength`.
+ * the tour is back at one of the `settledLengths`, to which its own is then added.
  */
-export const improveAround = (tour, nodes, knownLength) => {
+export const improveAround = (tour, nodes, settledLengths) => {
   const waiting = nodes.slice();
-  for (let turn = 0; turn < waiting.length && tour.length !== knownLength; turn += 1) {
+  for (let turn = 0; turn < waiting.length && !settledLengths.has(tour.length); turn += 1) {
     const touched = improveLink(tour, waiting[turn], 1) ?? improveLink(tour, waiting[turn], -1);
     for (let index = 0; touched && index < touched.length; index += 1)
       if (!waiting.includes(touched[index], turn + 1)) waiting.push(touched[index]);
   }
+  settledLengths.add(tour.length);
 };
