@@ -1,9 +1,9 @@
 const PORTAL_PAGE = '<html>Sign in to the hospital Wi-Fi</html>';
 
-const answer = (status, data) => {
+const answer = (status, data, headers) => {
   if (status >= 300)
     throw Object.assign(new Error(`Status ${status}`), { response: { status, data } });
-  return { status, data };
+  return { status, data, headers };
 };
 
 /** What can go wrong with a request. Each takes `deliver`, which passes it on to the server. */
@@ -41,7 +41,8 @@ export const createLink = app => {
       payload: data,
     });
     const isJson = reply.headers['content-type']?.includes('json');
-    return answer(reply.statusCode, isJson || !responseType ? reply.json() : reply.rawPayload);
+    if (!responseType) return answer(reply.statusCode, reply.payload, reply.headers);
+    return answer(reply.statusCode, isJson ? reply.json() : reply.rawPayload);
   };
 
   const link = {

@@ -1,6 +1,5 @@
 import {
   DEFINITIONS,
-  LIMITS,
   MINUTE_MS,
   RECORD_TYPES,
   clockCorrection,
@@ -9,15 +8,8 @@ import {
 import isEqual from 'lodash/isEqual';
 
 import { SyncActions } from '../actions';
-import {
-  selectCarriedTeamId,
-  selectClockOffset,
-  selectCopiesWorld,
-  selectCursor,
-  selectIsReady,
-} from '../selectors';
-import { createBatchSizer } from './batchSize';
-import { PULL_REPLY, checkedReply } from './replies';
+import { selectClockOffset, selectCopiesWorld, selectCursor, selectIsReady } from '../selectors';
+import { createPageReader } from './pageReader';
 
 const agedOutIds = (state, keepFrom) => {
   const world = selectCopiesWorld(state);
@@ -33,23 +25,13 @@ const agedOutIds = (state, keepFrom) => {
 
 /** Returns a function that brings the copies up to date. */
 export const createPull = ({ store, api, clock, signal }) => {
-  const sized = createBatchSizer(LIMITS.recordsPerPull, clock);
+  const readPages = createPageReader({ store, api, clock, signal });
   // The pages of a reset wait here for the last one, so that nobody works from half a territory.
   let staged = [];
 
-  const fetchPage = async limit => {
-    const state = store.getState();
+  const position = () => {
     const last = staged.at(-1);
-    const { since, view } = last ? { since: last.until, view: last.view } : selectCursor(state);
-    const query = {
-      since,
-      view,
-      seen: selectCursor(state).seen,
-      team: selectCarriedTeamId(state),
-      limit,
-    };
-    const page = checkedReply(PULL_REPLY, await api.get('/sync', query, { signal }));
-    return { ...page, startsOver: page.reset || !since };
+    return last ? { since: last.until, view: last.view } : selectCursor(store.getState());
   };
 
   const cursorAfter = ({ until, view, more, now }) => {
@@ -83,11 +65,5 @@ export const createPull = ({ store, api, clock, signal }) => {
     if (hasWindowMoved) store.dispatch(SyncActions.agedOut(agedOutIds(store.getState(), keepFrom)));
   };
 
-  return async () => {
-    let page;
-    do {
-      page = await sized(fetchPage);
-      takeIn(page);
-    } while (page.more);
-  };
+  return () => readPages(position, takeIn);
 };

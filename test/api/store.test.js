@@ -48,6 +48,20 @@ describe.each(Object.entries(STORES))('the %s store', (_, openStore) => {
     expect(await names('product', { companyId: newId() })).toEqual([]);
   });
 
+  test('saves records with their lists outside a lock too', async () => {
+    const { store, as } = await startBackend({ openStore });
+    const physician = await as('rep').create('physician', physicianFields());
+    await as('rep').create(
+      'visit',
+      submittedVisitFields(physician, { nextSteps: 'a\n"b"\\,{null}' })
+    );
+    const [visit] = await store.find('visit', { companyId });
+    const copies = range(200).map(() => ({ ...visit, id: newId() }));
+
+    await store.save('visit', copies);
+    expect(await store.find('visit', { companyId, id: copies[199].id })).toEqual([copies[199]]);
+  });
+
   test('counts what it updates and removes', async () => {
     const store = await openStore();
     await store.save(

@@ -42,7 +42,7 @@ test("a working company's replies are as the schemas describe them", async () =>
   const admin = backend.as('admin');
   const visitor = visitorAt(backend);
 
-  for (let page; page?.more !== false;) page = await admin.pull(page);
+  for (let page = await admin.pull(); page.more;) page = await admin.pull(page);
   for (const cycleId of ['lastCycle', 'thisCycle'].map(sampleId)) {
     await admin.call('GET', '/figures', { query: { cycleId } });
     for (const figure of FIGURES) {

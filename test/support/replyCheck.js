@@ -1,3 +1,5 @@
+import { text } from 'node:stream/consumers';
+
 import { createAjv } from '@dayround/domain';
 
 import { afterTest } from './cleanup.js';
@@ -20,12 +22,14 @@ const faultsOf = ({ routeOptions }, reply, payload) => {
 export const checkReplies = app => {
   const checked = new Set();
   const misfits = {};
-  app.addHook('onSend', async (request, reply, payload) => {
-    if (reply.statusCode >= 300) return;
+  app.addHook('onSend', async (request, reply, sent) => {
+    if (reply.statusCode >= 300) return sent;
+    const payload = sent.pipe ? await text(sent) : sent;
     const route = `${request.method} ${request.routeOptions.url}`;
     const faults = faultsOf(request, reply, payload);
     checked.add(route);
     if (faults.length) misfits[route] = faults;
+    return payload;
   });
   afterTest(() => expect(misfits).toEqual({}));
   return checked;

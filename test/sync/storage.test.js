@@ -1,6 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+
 import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
 
+import { FAULTS } from '../../dev/backend/link.js';
 import { sampleId } from '../../dev/sample/company.js';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage.js';
 import { RecordActions } from '../../src/actions';
@@ -33,6 +36,8 @@ test('a phone killed after any write of a three-page pull catches up after a res
   const phone = createPhone(backend);
   phone.link.fault = async (deliver, { params = {} }) => {
     Object.assign(params, { limit: 100 });
+    // The page before is taken in once this request has left.
+    await setTimeout(10);
     await phone.workspace()?.save();
     return deliver();
   };
@@ -53,6 +58,21 @@ test('a phone killed after any write of a three-page pull catches up after a res
     await phone.sync();
     expect(phoneViewOf(phone)).toEqual(await serverViewFor(backend, sampleId('rep')));
   }
+});
+
+test('a page is kept when the request for the next one, sent ahead of it, fails', async () => {
+  const { backend } = await withVisits(280);
+  const phone = createPhone(backend);
+  await phone.signIn('rep');
+  phone.link.next('GET /sync', (deliver, { params }) =>
+    deliver(Object.assign(params, { limit: 100 }))
+  );
+  phone.link.next('GET /sync', FAULTS.fail());
+
+  expect(await phone.sync()).toMatchObject({ code: 'unreachable' });
+  expect(phone.all('visit')).toHaveLength(100);
+  await phone.sync();
+  expect(phoneViewOf(phone)).toEqual(await serverViewFor(backend, sampleId('rep')));
 });
 
 test('5,000 visits and a queued edit survive the row limit and a failed read', async () => {

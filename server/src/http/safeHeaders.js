@@ -1,8 +1,14 @@
 import helmet from 'helmet';
 
 // Built once, where Fastify's plugin would build it for each request. Nothing here is a page, so the
-// policy allows nothing.
+// policy allows nothing, and no poll carries the headers that only protect pages.
 const secure = helmet({
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
   contentSecurityPolicy: {
     useDefaults: false,
     directives: { defaultSrc: "'none'", frameAncestors: "'none'" },

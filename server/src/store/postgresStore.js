@@ -72,6 +72,9 @@ export const openPostgresStore = async (databaseUrl, log) => {
 
   return {
     ...operationsOn(pool, tableOf),
+    // A record and its lists are several statements, which the pool would run in any order.
+    save: (...request) =>
+      inTransaction(pool, client => operationsOn(client, tableOf).save(...request)),
 
     /** Runs `work(transaction, row)` holding one row's lock. The row starts as `initial`. */
     withLock: (type, initial, work) =>

@@ -32,7 +32,7 @@ const resumeFrom = async (services, clock, query, current) => {
     : { since, baseline: held.baseline };
 };
 
-/** Answers `GET /sync`. */
+/** Answers `GET /sync` with its `json`, and where any `next` page starts. */
 export const pull = async (services, { viewer, setup, clock }, query) => {
   const now = services.clock.now();
   const keepFrom = historyWindowOn(setup.all('cycle'), dayIn(now, viewer.company.timeZone));
@@ -57,14 +57,21 @@ export const pull = async (services, { viewer, setup, clock }, query) => {
           limit: query.limit,
         });
 
-  const until = entries.length >= query.limit ? maxBy(entries, 'stamp').stamp : clock.stamp;
-  return pageAsJson(entries, viewer, {
-    until: toIso(until),
-    view: encodeView({ ...current, baseline }),
-    more: until < clock.stamp,
-    reset,
-    ...(restored && { restored }),
-    keepFrom,
-    now: toIso(now),
-  });
+  const lastStamp = entries.length >= query.limit ? maxBy(entries, 'stamp').stamp : clock.stamp;
+  const more = lastStamp < clock.stamp;
+  const until = toIso(lastStamp);
+  const view = encodeView({ ...current, baseline });
+  return {
+    json: pageAsJson(entries, viewer, {
+      until,
+      view,
+      more,
+      reset,
+      ...(restored && { restored }),
+      keepFrom,
+      now: toIso(now),
+    }),
+    // After a restore the next request needs another `seen`, which only this page's body tells.
+    next: more && !restored && `${until} ${view}`,
+  };
 };

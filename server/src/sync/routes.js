@@ -59,9 +59,10 @@ export const syncRoutes = async (app, { services }) => {
     '/sync',
     { config: { access: 'signedIn' }, schema: pullSchema },
     async ({ caller, query }, reply) => {
-      const page = await pull(services, caller, query);
+      const { json, next } = await pull(services, caller, query);
       await noteSync(caller.viewer.user);
-      return reply.type('application/json').send(page);
+      if (next) reply.header('x-next-page', next);
+      return reply.type('application/json').send(json);
     }
   );
 
