@@ -1,3 +1,5 @@
+import { addDays } from '@dayround/domain';
+
 import { sampleId } from '../../dev/sample/company.js';
 import { expect, test } from '../support/browser.js';
 import { northOfClinic, physicianFields } from '../support/records.js';
@@ -183,4 +185,41 @@ test('an approved plan shows its repair, and stores it only once it is kept', as
   expect(await stored()).toEqual([]);
   await phone.tap('Keep');
   await expect.poll(stored).toHaveLength(2);
+});
+
+test('a plan says when it has left the phone, run out of days or has no cycle', async ({
+  openPhone,
+  backend,
+}) => {
+  const admin = backend.as('admin');
+  const setDays = (cycle, from, to) =>
+    admin.change('cycle', sampleId(cycle), {
+      start: addDays(backend.today(), from),
+      end: addDays(backend.today(), to),
+    });
+  const [manager, rep] = await Promise.all([openPhone('manager'), openPhone('rep')]);
+  const expectOn = async (phone, words) => {
+    await expect(phone.text(words)).toBeVisible();
+    await phone.checkAccess();
+  };
+
+  await manager.tap(/^Cycle plans/);
+  await admin.change('user', sampleId('rep2'), { managerId: sampleId('othermanager') });
+  await expectOn(manager, 'This plan is not on your phone');
+
+  await rep.tap('Cycle plan');
+  await expect(rep.text('Cycle 13')).toHaveCount(1);
+  await setDays('thisCycle', -5, 0);
+  await setDays('nextCycle', -200, -190);
+  await expect(rep.text('Cycle 13')).toHaveCount(0);
+  await rep.tap('Back');
+  await rep.tap(/^1 Dr/);
+  await rep.tap('Move');
+  await expectOn(rep, 'no other working day left');
+  await rep.tap('Close');
+  await rep.tap('Back');
+
+  await setDays('thisCycle', -5, -1);
+  await rep.tap('Cycle plan');
+  await expectOn(rep, 'No cycle to plan');
 });
