@@ -10,9 +10,10 @@ const UNDECIDED = {
 /** By user id, how many plans, flagged visits, orders and pin moves await the caller's decision. */
 export const countWaiting = async ({ store }, { viewer, setup }) => {
   const companyId = viewer.company.id;
+  const ofTheTeam = { companyId, repId: viewer.people.map(({ id }) => id) };
   const work = [];
   for (const [type, where] of Object.entries(UNDECIDED))
-    work.push(await store.find(type, { companyId, ...where }, { fields: ['repId'] }));
+    work.push(await store.find(type, { ...ofTheTeam, ...where }, { fields: ['repId'] }));
 
   const repinned = await store.find(
     'physician',
