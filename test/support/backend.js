@@ -15,18 +15,18 @@ export const middayZone = () => {
   return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
 };
 
-/** The address of an empty database that is dropped after the test. */
-export const createTestDatabase = async () => {
+/** The address of an empty database, or a copy of a `template`, that is dropped after the test. */
+export const createTestDatabase = async template => {
   const name = `dayround_test_${newId()}`;
-  await createDatabase(name);
+  await createDatabase(name, template);
   afterTest(() => dropDatabase(name));
   return urlOfDatabase(name);
 };
 
 export const STORES = {
   memory: async () => createMemoryStore(),
-  PostgreSQL: async () => {
-    const databaseUrl = await createTestDatabase();
+  PostgreSQL: async template => {
+    const databaseUrl = await createTestDatabase(template);
     const store = await openPostgresStore(databaseUrl);
     afterTest(store.close);
     return { ...store, databaseUrl };

@@ -3,10 +3,10 @@ import { preview } from 'vite';
 
 import { panelRoutes } from '../../dev/backend/panelRoutes.js';
 import { PASSWORD, emailOf } from '../../dev/sample/company.js';
-import { loadSample } from '../../dev/sample/loadSample.js';
 import { hostConfig } from '../../dev/viteConfig.js';
 import { STORES, middayZone, startBackend } from './backend.js';
 import { afterTest, cleanUp } from './cleanup.js';
+import { withSampleDatabase } from './sampleDatabase.js';
 import { INSETS, checkAccess, checkKeyboard } from './screenChecks.js';
 
 export { expect };
@@ -56,8 +56,11 @@ export const test = base.extend({
   tidy: [({}, use) => use().then(cleanUp), { auto: true }],
 
   // eslint-disable-next-line no-empty-pattern
-  backend: async ({}, use) => {
-    const backend = await startBackend({ openStore: STORES.PostgreSQL, seed: loadSample });
+  sample: [({}, use) => withSampleDatabase(use), { scope: 'worker' }],
+
+  backend: async ({ sample: { name, timeZone } }, use) => {
+    const openStore = () => STORES.PostgreSQL(name);
+    const backend = await startBackend({ openStore, seed: null, timeZone });
     backend.app.register(panelRoutes, { clock: backend.clock, mailbox: backend.mailbox });
     await use({
       ...backend,
