@@ -8,6 +8,9 @@ export const GAP = 12;
 export const SMALL_GAP = 8;
 export const TOUCH_SIZE = 44;
 
+/** How long a row is held before it lifts for a drag. */
+export const HOLD_MS = 250;
+
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   // Keeps lines a readable length on a tablet.

@@ -3,6 +3,7 @@ import attempt from 'lodash/attempt';
 import noop from 'lodash/noop';
 
 import { selectCarriedTeamId, selectCursor } from '../selectors';
+import { nextTurn } from '../utilities';
 import { createBatchSizer } from './batchSize';
 import { PULL_REPLY, checkedReply } from './replies';
 
@@ -10,11 +11,6 @@ const parsed = text => attempt(JSON.parse, text);
 
 const leavingPageUnparsed = (text, headers, status) =>
   status === 200 ? { text, next: headers['x-next-page'] } : parsed(text);
-
-const letRequestLeave = () =>
-  new Promise(resolve => {
-    setTimeout(resolve);
-  });
 
 /**
  * Returns `readPages(position, onPage)`, which hands over each page from `position()` to the last.
@@ -39,7 +35,7 @@ export const createPageReader = ({ store, api, clock, signal }) => {
       if (coming) {
         // Its failure counts only once this page is in.
         coming.catch(noop);
-        await letRequestLeave();
+        await nextTurn();
       }
       const page = checkedReply(PULL_REPLY, parsed(text));
       onPage({ ...page, startsOver: page.reset || !position().since });

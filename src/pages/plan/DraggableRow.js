@@ -2,11 +2,9 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { COLORS, GAP, TOUCH_SIZE } from '../../globalStyles';
+import { COLORS, GAP, HOLD_MS, TOUCH_SIZE } from '../../globalStyles';
 import { Icon } from '../../widgets';
 import { ShortfallRow, shortfallProp } from './ShortfallRow';
-
-const HOLD_MS = 250;
 
 /** A physician to plan. The grip drags at once; the rest of the row after a hold, so that it scrolls. */
 export const DraggableRow = ({ shortfall, index, isHeld, gestureFor, onPress }) => (

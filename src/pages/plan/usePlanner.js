@@ -4,14 +4,10 @@ import { useStore } from 'react-redux';
 
 import { useAttempt, useToday } from '../../hooks';
 import { selectDailyLoad, selectOpenDays } from '../../selectors';
+import { nextTurn } from '../../utilities';
 
 const WORK_BETWEEN_FRAMES_MS = 30;
 const STOPPED = new Error('Stopped');
-
-const nextFrame = () =>
-  new Promise(resolve => {
-    setTimeout(resolve);
-  });
 
 /**
  * Runs the planner in short spells, so that the screen stays alive, and gives its visits to
@@ -33,7 +29,7 @@ export const usePlanner = ({ cycle, start, physicians, visits }, onPlanned) => {
     const onProgress = async share => {
       if (Date.now() - spellStart < WORK_BETWEEN_FRAMES_MS) return;
       setProgress(share);
-      await nextFrame();
+      await nextTurn();
       if (isStopped.current) throw STOPPED;
       spellStart = Date.now();
     };

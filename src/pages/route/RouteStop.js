@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
-import { COLORS, layoutStyles } from '../../globalStyles';
+import { COLORS, HOLD_MS, layoutStyles } from '../../globalStyles';
 import { useDirections } from '../../hooks';
 import { fill, routeStrings } from '../../localization';
 import { formatDriving, joinParts } from '../../utilities';
@@ -20,7 +20,6 @@ import {
   recordProp,
   useIsTextLarge,
 } from '../../widgets';
-import { HOLD_MS } from './useReorderGestures';
 
 // What a screen reader offers in place of the drag.
 const SHIFTS = { moveUp: -1, moveDown: 1 };

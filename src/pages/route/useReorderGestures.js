@@ -2,10 +2,8 @@ import { cloneElement, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { HOLD_MS } from '../../globalStyles';
 import { usePullToSync } from '../../hooks';
-
-/** How long a stop is held before it lifts. */
-export const HOLD_MS = 250;
 
 // The pan cancels the press under it, so it has to start a little after the lift.
 const PAN_AFTER_MS = HOLD_MS + 80;
